@@ -1,0 +1,36 @@
+package app
+
+import (
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"dayward/internal/visits"
+)
+
+const maxConcurrentJobs = 4
+
+func (s *services) newJobClient() (*river.Client[pgx.Tx], error) {
+	workers := river.NewWorkers()
+	river.AddWorker(workers, &visits.NoShowWorker{Pool: s.pool, Now: s.Now})
+
+	return river.NewClient(riverpgxv5.New(s.pool), &river.Config{
+		Logger:  s.Logger,
+		Queues:  map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		Workers: workers,
+		PeriodicJobs: []*river.PeriodicJob{
+			newPeriodicJob(time.Minute, visits.NoShowArgs{}),
+		},
+	})
+}
+
+// newPeriodicJob runs args at start-up and every interval. The next run replaces a retry.
+func newPeriodicJob(interval time.Duration, args river.JobArgs) *river.PeriodicJob {
+	return river.NewPeriodicJob(
+		river.PeriodicInterval(interval),
+		func() (river.JobArgs, *river.InsertOpts) { return args, &river.InsertOpts{MaxAttempts: 1} },
+		&river.PeriodicJobOpts{RunOnStart: true},
+	)
+}

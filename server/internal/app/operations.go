@@ -1,0 +1,41 @@
+package app
+
+import (
+	"dayward/internal/access"
+	"dayward/internal/api"
+	"dayward/internal/clinics"
+	"dayward/internal/customers"
+	"dayward/internal/schedule"
+	"dayward/internal/stream"
+)
+
+// The aliases give the embedded fields of operations distinct names.
+type (
+	accessHandler    = access.Handler
+	clinicsHandler   = clinics.Handler
+	customersHandler = customers.Handler
+	scheduleHandler  = schedule.Handler
+)
+
+// operations implements the generated server interface with one handler per feature package.
+type operations struct {
+	*accessHandler
+	*clinicsHandler
+	*customersHandler
+	*scheduleHandler
+}
+
+func (s *services) newOperations() api.StrictServerInterface {
+	return operations{
+		accessHandler: &access.Handler{
+			Pool: s.pool, Now: s.Now, Tokens: s.tokens, Groupware: s.Groupware, DefaultClinicCode: s.config.DefaultClinicCode,
+		},
+		clinicsHandler:   &clinics.Handler{Pool: s.pool},
+		customersHandler: &customers.Handler{Pool: s.pool},
+		scheduleHandler:  &schedule.Handler{Pool: s.pool},
+	}
+}
+
+func (s *services) newChangeListener() *stream.Listener {
+	return &stream.Listener{Pool: s.pool, Hub: s.hub, Logger: s.Logger}
+}

@@ -1,0 +1,97 @@
+// Package objectstore keeps photos and PDFs in a directory that instances may share.
+package objectstore
+
+import (
+	"errors"
+	"fmt"
+	"io"
+	"io/fs"
+	"net/http"
+	"os"
+	"path"
+
+	"github.com/google/uuid"
+
+	"dayward/internal/apierror"
+)
+
+const stagingDirectory = "staging"
+
+// ErrUnavailable wraps a failure to write the media directory.
+var ErrUnavailable = apierror.New(http.StatusServiceUnavailable, "storage_unavailable", "the media directory cannot be written")
+
+// Store addresses files by slash-separated keys. No key can reach outside the directory.
+type Store struct {
+	root *os.Root
+}
+
+// Open creates directory if necessary and returns its store.
+func Open(directory string) (*Store, error) {
+	if err := os.MkdirAll(directory, 0o700); err != nil {
+		return nil, fmt.Errorf("create MEDIA_DIRECTORY: %w", err)
+	}
+	root, err := os.OpenRoot(directory)
+	if err != nil {
+		return nil, fmt.Errorf("open MEDIA_DIRECTORY: %w", err)
+	}
+	return &Store{root: root}, nil
+}
+
+// Close releases the directory.
+func (s *Store) Close() error { return s.root.Close() }
+
+// WriteObject streams content to key. The object appears whole and synced to disk, or not at all.
+func (s *Store) WriteObject(key string, content io.Reader) error {
+	stagingKey := path.Join(stagingDirectory, uuid.NewString())
+	err := s.writeStagingFile(stagingKey, content)
+	if err == nil {
+		err = s.moveObject(stagingKey, key)
+	}
+	if err == nil {
+		return nil
+	}
+	_ = s.DeleteObject(stagingKey) // err is the cause to report.
+	_, isPathError := errors.AsType[*fs.PathError](err)
+	_, isLinkError := errors.AsType[*os.LinkError](err)
+	if isPathError || isLinkError {
+		return fmt.Errorf("%w: %w", ErrUnavailable, err)
+	}
+	return err
+}
+
+// OpenObject opens the object at key for reading.
+func (s *Store) OpenObject(key string) (*os.File, error) { return s.root.Open(key) }
+
+// DeleteObject removes the object at key. An absent object is not an error.
+func (s *Store) DeleteObject(key string) error {
+	if err := s.root.Remove(key); !errors.Is(err, fs.ErrNotExist) {
+		return err
+	}
+	return nil
+}
+
+func (s *Store) writeStagingFile(stagingKey string, content io.Reader) error {
+	if err := s.root.MkdirAll(stagingDirectory, 0o700); err != nil {
+		return err
+	}
+	file, err := s.root.OpenFile(stagingKey, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
+	if err != nil {
+		return err
+	}
+	_, err = io.Copy(file, content)
+	return errors.Join(err, file.Sync(), file.Close())
+}
+
+func (s *Store) moveObject(sourceKey, key string) error {
+	if err := s.root.MkdirAll(path.Dir(key), 0o700); err != nil {
+		return err
+	}
+	if err := s.root.Rename(sourceKey, key); err != nil {
+		return err
+	}
+	directory, err := s.root.Open(path.Dir(key))
+	if err != nil {
+		return err
+	}
+	return errors.Join(directory.Sync(), directory.Close())
+}

@@ -1,0 +1,794 @@
+openapi: 3.0.3
+info:
+  title: Dayward API
+  version: 0.1.0
+  description: 'Joined from server/openapi/*.yaml by `npm run generate`; edit those files. An operation requires the bearer token, X-Device-Code and an active membership, unless it has `security: []` (public) or `x-membership-optional: true`. A JSON body may be 1 MiB; an operation with `x-upload-limit-bytes` streams its body up to that size.'
+tags:
+  - name: membership
+    x-displayName: membership
+  - name: clinic
+    x-displayName: clinic
+  - name: room
+    x-displayName: room
+  - name: procedure_type
+    x-displayName: procedure_type
+  - name: customer
+    x-displayName: customer
+  - name: schedule_event
+    x-displayName: schedule_event
+  - name: registration
+    x-displayName: registration
+  - name: session
+    x-displayName: session
+  - name: stream
+    x-displayName: stream
+paths:
+  /staff:
+    servers: []
+    get:
+      operationId: listStaff
+      tags:
+        - membership
+        - clinic
+      summary: List the clinic's active staff, clinicians first.
+      responses:
+        '200':
+          description: The staff members.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StaffMember'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /rooms:
+    servers: []
+    get:
+      operationId: listRooms
+      tags:
+        - room
+      summary: List the clinic's rooms in display order, archived ones included.
+      responses:
+        '200':
+          description: The rooms.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Room'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /procedure-types:
+    servers: []
+    get:
+      operationId: listProcedureTypes
+      tags:
+        - procedure_type
+      summary: List the clinic's procedure types by name.
+      responses:
+        '200':
+          description: The procedure types.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ProcedureType'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customers:
+    servers: []
+    post:
+      operationId: createCustomer
+      tags:
+        - customer
+      summary: Create a customer with an automatic chart number.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCustomer'
+      responses:
+        '201':
+          description: The stored customer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customers/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getCustomer
+      tags:
+        - customer
+      summary: Read a customer.
+      responses:
+        '200':
+          description: The customer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    put:
+      operationId: updateCustomer
+      tags:
+        - customer
+      summary: Replace a customer's details.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerDetails'
+      responses:
+        '200':
+          description: The stored customer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Customer'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /schedule-events:
+    servers: []
+    get:
+      operationId: listScheduleEvents
+      tags:
+        - schedule_event
+      summary: List the events that overlap an inclusive range of dates.
+      parameters:
+        - name: from
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/DateParameter'
+        - name: to
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/DateParameter'
+      responses:
+        '200':
+          description: The events, by start time.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ScheduleEvent'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /devices/requests:
+    servers: []
+    post:
+      operationId: requestDeviceRegistration
+      tags:
+        - registration
+      summary: Ask a clinic to approve this device.
+      description: 409 `device_code_taken` if the code is registered with another secret. 422 `clinic_code_required` or `clinic_code_unknown` if the clinic cannot be determined.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - device_code
+                - device_secret
+                - label
+              properties:
+                device_code:
+                  $ref: '#/components/schemas/DeviceCode'
+                device_secret:
+                  $ref: '#/components/schemas/DeviceSecret'
+                label:
+                  type: string
+                  pattern: \S
+                  maxLength: 100
+                clinic_code:
+                  type: string
+                  maxLength: 40
+      responses:
+        '200':
+          description: The registration.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceRegistration'
+        default:
+          $ref: '#/components/responses/Failure'
+  /devices/{code}:
+    servers: []
+    get:
+      operationId: getDeviceRegistration
+      tags:
+        - registration
+      summary: Read a device's status. An unregistered code gives 404.
+      security: []
+      parameters:
+        - name: code
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/DeviceCode'
+      responses:
+        '200':
+          description: The registration.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceRegistration'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/login:
+    servers: []
+    post:
+      operationId: signIn
+      tags:
+        - session
+      summary: Start a session with a groupware staff ID and password.
+      description: 401 `invalid_credentials`, 403 `device_not_approved` or `revoked`, 502 `groupware_unavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - groupware_staff_id
+                - password
+                - device_code
+                - device_secret
+              properties:
+                groupware_staff_id:
+                  type: string
+                  pattern: \S
+                  maxLength: 200
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+                device_code:
+                  $ref: '#/components/schemas/DeviceCode'
+                device_secret:
+                  $ref: '#/components/schemas/DeviceSecret'
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/refresh:
+    servers: []
+    post:
+      operationId: refreshSession
+      tags:
+        - session
+      summary: Issue a new access token.
+      description: The refresh token does not rotate, so the call can be repeated after a lost response. 401 `session_ended` after sign-out or 7 days without a refresh.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - refresh_token
+                - device_code
+                - device_secret
+              properties:
+                refresh_token:
+                  type: string
+                  maxLength: 2000
+                device_code:
+                  $ref: '#/components/schemas/DeviceCode'
+                device_secret:
+                  $ref: '#/components/schemas/DeviceSecret'
+      responses:
+        '200':
+          description: An access token that is valid for 15 minutes.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - access_token
+                properties:
+                  access_token:
+                    type: string
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/logout:
+    servers: []
+    post:
+      operationId: signOut
+      tags:
+        - session
+      summary: End the current session.
+      x-membership-optional: true
+      responses:
+        '204':
+          description: The session has ended.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /auth/profile:
+    servers: []
+    get:
+      operationId: getProfile
+      tags:
+        - membership
+        - clinic
+      summary: Read the signed-in staff member, their permissions and the clinic.
+      x-membership-optional: true
+      responses:
+        '200':
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /visits/stream:
+    servers: []
+    get:
+      operationId: streamEvents
+      tags:
+        - stream
+      summary: Open a WebSocket that pushes the clinic's changes.
+      description: The first event is `resync`, which tells the client to refetch; it repeats whenever events may have been missed. A `heartbeat` follows every 20 s. The server closes the socket with code 1008 when the access token expires or the session ends.
+      responses:
+        '101':
+          description: Each text message is one event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StreamEvent'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+components:
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+    deviceCode:
+      type: apiKey
+      in: header
+      name: X-Device-Code
+  parameters:
+    ID:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    IfUnmodifiedSince:
+      name: If-Unmodified-Since
+      in: header
+      required: true
+      description: The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428.
+      schema:
+        type: string
+        format: date-time
+  responses:
+    Failure:
+      description: The request failed.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Error'
+  schemas:
+    DateParameter:
+      description: A date in the clinic's time zone, for query and path parameters.
+      type: string
+      format: date
+      x-go-type: openapi_types.Date
+    Error:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+          description: Stable and machine-readable. Each operation describes its own codes.
+        message:
+          type: string
+        field_errors:
+          type: object
+          description: Maps a field's dotted path to the rule that it failed.
+          additionalProperties:
+            type: string
+        revoked_scope:
+          type: string
+          enum:
+            - device
+            - membership
+        conflicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleEvent'
+    ScheduleEventKind:
+      type: string
+      enum:
+        - clinic_event
+        - director_absence
+        - personal
+    ScheduleEvent:
+      type: object
+      required:
+        - id
+        - owner_staff_id
+        - owner_name
+        - kind
+        - title
+        - start_at
+        - end_at
+        - all_day
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        owner_staff_id:
+          type: string
+          format: uuid
+          nullable: true
+        owner_name:
+          type: string
+          nullable: true
+        kind:
+          $ref: '#/components/schemas/ScheduleEventKind'
+        title:
+          type: string
+        start_at:
+          type: string
+          format: date-time
+        end_at:
+          type: string
+          format: date-time
+          description: Exclusive.
+        all_day:
+          type: boolean
+        updated_at:
+          type: string
+          format: date-time
+    StaffMember:
+      type: object
+      required:
+        - id
+        - display_name
+        - role
+        - is_director
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        is_director:
+          type: boolean
+        updated_at:
+          type: string
+          format: date-time
+          description: The membership's.
+    RoomKind:
+      type: string
+      enum:
+        - reception
+        - waiting
+        - consult
+        - treatment
+        - recovery
+    Room:
+      type: object
+      required:
+        - id
+        - name
+        - kind
+        - sort
+        - archived
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/RoomKind'
+        sort:
+          type: integer
+        archived:
+          type: boolean
+        updated_at:
+          type: string
+          format: date-time
+    ProcedureType:
+      type: object
+      required:
+        - id
+        - name
+        - default_duration_min
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        default_duration_min:
+          type: integer
+        updated_at:
+          type: string
+          format: date-time
+    Role:
+      type: string
+      enum:
+        - admin
+        - clinician
+        - coordinator
+        - nurse
+    Sex:
+      type: string
+      enum:
+        - female
+        - male
+        - other
+        - unknown
+    CustomerDetails:
+      type: object
+      required:
+        - name
+        - birth_date
+        - sex
+        - phone
+        - memo
+        - alerts
+      properties:
+        name:
+          type: string
+          pattern: \S
+          maxLength: 200
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        sex:
+          $ref: '#/components/schemas/Sex'
+        phone:
+          type: string
+          maxLength: 50
+        memo:
+          type: string
+          maxLength: 10000
+        alerts:
+          description: Null means not asked; an empty array means none known.
+          type: array
+          nullable: true
+          maxItems: 50
+          items:
+            type: string
+            pattern: \S
+            maxLength: 200
+    NewCustomer:
+      allOf:
+        - $ref: '#/components/schemas/CustomerDetails'
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              type: string
+              format: uuid
+    Customer:
+      description: Has no length limits, because the desktop program is not bound by them.
+      type: object
+      required:
+        - id
+        - chart_no
+        - name
+        - birth_date
+        - sex
+        - phone
+        - memo
+        - alerts
+        - external_id
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        chart_no:
+          type: string
+        name:
+          type: string
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        sex:
+          $ref: '#/components/schemas/Sex'
+        phone:
+          type: string
+        memo:
+          type: string
+        alerts:
+          type: array
+          nullable: true
+          items:
+            type: string
+        external_id:
+          type: string
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+    DeviceCode:
+      type: string
+      pattern: ^[0-9A-Z]{4}-[0-9A-Z]{4}$
+    DeviceSecret:
+      type: string
+      minLength: 32
+      maxLength: 128
+    DeviceStatus:
+      type: string
+      enum:
+        - pending
+        - approved
+        - rejected
+        - revoked
+    DeviceRegistration:
+      type: object
+      required:
+        - status
+        - clinic_name
+      properties:
+        status:
+          $ref: '#/components/schemas/DeviceStatus'
+        clinic_name:
+          type: string
+    Permission:
+      type: string
+      enum:
+        - administer
+        - undo_visit_step
+        - write_clinical_records
+        - void_consent
+        - delete_any_photo
+        - edit_clinic_events
+        - edit_director_absences
+    Clinic:
+      type: object
+      required:
+        - id
+        - name
+        - timezone
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timezone:
+          type: string
+          description: An IANA time zone name.
+    Profile:
+      type: object
+      required:
+        - staff_id
+        - groupware_staff_id
+        - display_name
+        - role
+        - permissions
+        - has_pin
+        - clinic
+      properties:
+        staff_id:
+          type: string
+          format: uuid
+        groupware_staff_id:
+          type: string
+        display_name:
+          type: string
+        role:
+          description: Null without an active membership.
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/Role'
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+        has_pin:
+          type: boolean
+        clinic:
+          $ref: '#/components/schemas/Clinic'
+    SignInResult:
+      type: object
+      required:
+        - access_token
+        - refresh_token
+        - membership
+        - profile
+      properties:
+        access_token:
+          type: string
+        refresh_token:
+          type: string
+        membership:
+          type: string
+          enum:
+            - active
+            - none
+        profile:
+          $ref: '#/components/schemas/Profile'
+    StreamEvent:
+      type: object
+      required:
+        - type
+      properties:
+        type:
+          type: string
+          enum:
+            - resync
+            - heartbeat
+            - entity.changed
+        entity:
+          type: string
+          description: The changed row's entity name, which is also the tag of the operations that read it.
+        id:
+          type: string
+          format: uuid
