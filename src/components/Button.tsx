@@ -1,0 +1,128 @@
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../styles';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  filled: {
+    background: colors.primary,
+    foreground: colors.onPrimary,
+    border: colors.primary,
+  },
+  tonal: {
+    background: colors.primaryContainer,
+    foreground: colors.onPrimaryContainer,
+    border: colors.primaryContainer,
+  },
+  outlined: {
+    background: colors.surface,
+    foreground: colors.onPrimaryContainer,
+    border: colors.divider,
+  },
+  text: {
+    background: colors.transparent,
+    foreground: colors.onPrimaryContainer,
+    border: colors.transparent,
+  },
+  danger: {
+    background: colors.error,
+    foreground: colors.onPrimary,
+    border: colors.error,
+  },
+  dangerText: {
+    background: colors.transparent,
+    foreground: colors.error,
+    border: colors.transparent,
+  },
+  onBand: {
+    background: colors.bandControl,
+    foreground: colors.onPrimary,
+    border: colors.bandControl,
+  },
+};
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Shows only the icon; the label remains for screen readers. */
+  iconOnly?: boolean;
+  /** Replaces the label for screen readers, where several buttons share one label. */
+  accessibilityLabel?: string;
+  disabled?: boolean;
+  loading?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getPalette(variant: ButtonVariant, disabled: boolean) {
+  const palette = VARIANTS[variant];
+  if (!disabled) {
+    return palette;
+  }
+  const background =
+    palette.background === colors.transparent
+      ? colors.transparent
+      : colors.divider;
+  return { background, foreground: colors.outline, border: background };
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  iconOnly = false,
+  accessibilityLabel = label,
+  disabled = false,
+  loading = false,
+  style,
+}: ButtonProps) {
+  const { background, foreground, border } = getPalette(variant, disabled);
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        !iconOnly && styles.labelled,
+        { backgroundColor: background, borderColor: border },
+        style,
+      ]}
+    >
+      {loading && <ActivityIndicator aria-hidden color={foreground} />}
+      {!loading && icon && <Icon name={icon} color={foreground} />}
+      {!iconOnly && (
+        <Text variant="button" color={foreground} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  labelled: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,71 @@
+import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { colors, spacing, typography } from '../styles';
+import { Icon, type IconName } from './Icon';
+import { inputStyles } from './inputStyles';
+
+export type InputHandle = ComponentRef<typeof TextInput>;
+
+export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  ref?: Ref<InputHandle>;
+}
+
+/** A text input whose label only screen readers get. TextField shows the label too. */
+export function InputBox({
+  label,
+  icon,
+  trailing,
+  isInvalid,
+  onFocus,
+  onBlur,
+  ...props
+}: InputBoxProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        inputStyles.box,
+        isFocused && inputStyles.focused,
+        isInvalid && inputStyles.invalid,
+        props.readOnly && inputStyles.disabled,
+      ]}
+    >
+      {icon && <Icon name={icon} />}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        {...props}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, props.multiline && styles.multiline]}
+      />
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 76, textAlignVertical: 'top' },
+  trailing: { marginRight: -spacing.md, marginVertical: -1 },
+});

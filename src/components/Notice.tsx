@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, radius, spacing, type Tone, tones } from '../styles';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+}
+
+/** An inline message, which screen readers announce when it appears. */
+export function Notice({
+  message,
+  tone = 'error',
+  icon = 'alert-outline',
+  action,
+}: NoticeProps) {
+  const { foreground, background } = tones[tone];
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: background }]}
+    >
+      <Icon name={icon} color={foreground} />
+      <Text color={foreground} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="button" color={foreground}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+});

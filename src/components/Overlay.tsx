@@ -1,0 +1,56 @@
+import { type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { ProfileContext } from '../store/hooks';
+
+interface OverlayProps {
+  /** Called for the backdrop and for Android's back button. */
+  onClose(): void;
+  /** Positions the child within the space that the keyboard leaves. */
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The backdrop behind Dialog and Sheet. It is open for as long as it is mounted. */
+export function Overlay({ onClose, style, children }: OverlayProps) {
+  const { t } = useTranslation();
+  // A portal renders at its host, which may be above this context's provider.
+  const profile = use(ProfileContext);
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.wrapper}
+        contentContainerStyle={styles.content}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.content, style]}
+        >
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <ProfileContext value={profile}>{children}</ProfileContext>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { marginTop: 0, marginBottom: 0 },
+  content: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, useLayout } from '../styles';
+
+const BAND_HEIGHT = 124;
+
+interface ScreenProps {
+  /** Draws the teal band behind the header and the top of the first card. */
+  hasBand?: boolean;
+  children: ReactNode;
+}
+
+/** The page of a tab or of the chart: safe areas, page padding and the status bar. */
+export function Screen({ hasBand = false, children }: ScreenProps) {
+  const { isWide, pagePadding } = useLayout();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  // The rail takes the left inset, and the bottom tabs take the bottom one.
+  const padding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right + pagePadding,
+    paddingBottom: isWide ? insets.bottom : 0,
+    paddingLeft: (isWide ? 0 : insets.left) + pagePadding,
+  };
+  return (
+    <View style={[styles.screen, padding]}>
+      {isFocused && (
+        <StatusBar barStyle={hasBand ? 'light-content' : 'dark-content'} />
+      )}
+      {hasBand && (
+        <View style={[styles.band, { height: insets.top + BAND_HEIGHT }]} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  band: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.primary,
+  },
+});

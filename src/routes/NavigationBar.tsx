@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NavigationItem } from './NavigationItem';
+import type { TabName } from './types';
+import { Avatar } from '../components/Avatar';
+import type { IconName } from '../components/Icon';
+import { Logo } from '../components/Logo';
+import { Touchable } from '../components/Touchable';
+import { AccountDialog } from '../screens/Access';
+import { usePermission, useProfile } from '../store/hooks';
+import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
+import { getInitials } from '../utils/names';
+
+const RAIL_WIDTH = 88;
+
+const TABS: { name: TabName; icon: IconName }[] = [
+  { name: 'Today', icon: 'view-column-outline' },
+  { name: 'Calendar', icon: 'calendar-month-outline' },
+  { name: 'Customers', icon: 'account-multiple-outline' },
+  { name: 'Schedule', icon: 'calendar-clock-outline' },
+  { name: 'Admin', icon: 'shield-account-outline' },
+];
+
+/** The rail in a wide window, and the bottom tabs otherwise. */
+export function NavigationBar({
+  activeTab,
+}: {
+  activeTab: string | undefined;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const { display_name: name } = useProfile();
+  const canAdminister = usePermission('administer');
+  const [isAccountOpen, setIsAccountOpen] = useState(false);
+
+  const barStyle = isWide
+    ? [
+        styles.rail,
+        {
+          width: RAIL_WIDTH + insets.left,
+          paddingTop: insets.top + spacing.xl,
+          paddingBottom: insets.bottom + spacing.xl,
+        },
+      ]
+    : [
+        styles.bottomBar,
+        {
+          paddingBottom: insets.bottom,
+          paddingRight: insets.right + spacing.xs,
+        },
+      ];
+
+  return (
+    <View role="navigation" style={[barStyle, { paddingLeft: insets.left }]}>
+      {isWide && <Logo />}
+      <View role="tablist" style={isWide ? styles.railTabs : styles.bottomTabs}>
+        {TABS.filter(tab => tab.name !== 'Admin' || canAdminister).map(tab => (
+          <NavigationItem
+            key={tab.name}
+            label={t(`common.tabs.${tab.name}`)}
+            icon={tab.icon}
+            selected={tab.name === activeTab}
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: tab.name }, { pop: true })
+            }
+          />
+        ))}
+      </View>
+      <Touchable
+        aria-label={t('access.account.label', {
+          name,
+          initials: getInitials(name),
+        })}
+        onPress={() => setIsAccountOpen(true)}
+        style={styles.account}
+      >
+        <Avatar name={name} size={isWide ? 44 : 36} />
+      </Touchable>
+      {isAccountOpen && (
+        <AccountDialog onClose={() => setIsAccountOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: {
+    alignItems: 'center',
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  railTabs: {
+    alignSelf: 'stretch',
+    marginTop: spacing.xl,
+    marginBottom: 'auto',
+  },
+  bottomBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  bottomTabs: { flex: 1, flexDirection: 'row' },
+  account: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,116 @@
+import { useFormik } from 'formik';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WelcomePage } from './WelcomePage';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { bindTextField } from '../../components/formFields';
+import type { InputHandle } from '../../components/InputBox';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { translateErrorCode } from '../../i18n';
+import { api, schemas, toApiError } from '../../services/api';
+import { useAppServices } from '../../services/AppServices';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { deviceRevoked, startSession } from '../../store/sessionSlice';
+import { colors } from '../../styles';
+import { validateWithSchema } from '../../utils/validation';
+
+const formSchema = schemas.SignInBody.pick({
+  groupware_staff_id: true,
+  password: true,
+});
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { identity } = useAppServices();
+  const endReason = useAppSelector(state => state.session.endReason);
+  const passwordInput = useRef<InputHandle>(null);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const [error, setError] = useState<unknown>();
+
+  const form = useFormik({
+    initialValues: { groupware_staff_id: '', password: '' },
+    validate: values => validateWithSchema(formSchema, values),
+    async onSubmit(values) {
+      setError(undefined);
+      const body = {
+        ...values,
+        device_code: identity.code,
+        device_secret: identity.secret,
+      };
+      try {
+        // An untracked request keeps the tokens out of the store.
+        const result = await dispatch(
+          api.endpoints.signIn.initiate({ body }, { track: false }),
+        ).unwrap();
+        await dispatch(startSession(result));
+      } catch (caught) {
+        setError(caught);
+        if (toApiError(caught).code === 'device_not_approved') {
+          dispatch(deviceRevoked());
+        }
+      }
+    },
+  });
+
+  const visibilityButton = (
+    <Button
+      variant="text"
+      iconOnly
+      icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
+      label={t(
+        isPasswordVisible
+          ? 'access.signIn.hidePassword'
+          : 'access.signIn.showPassword',
+      )}
+      onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+    />
+  );
+  return (
+    <WelcomePage
+      title={t('access.signIn.title')}
+      message={t('access.signIn.message')}
+    >
+      {endReason !== null && (
+        <Notice tone="warning" message={translateErrorCode(endReason)} />
+      )}
+      <TextField
+        {...bindTextField(form, 'groupware_staff_id')}
+        label={t('access.signIn.staffId')}
+        icon="account-outline"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <TextField
+        {...bindTextField(form, 'password')}
+        ref={passwordInput}
+        label={t('access.signIn.password')}
+        icon="lock-outline"
+        trailing={visibilityButton}
+        secureTextEntry={!isPasswordVisible}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => form.submitForm()}
+      />
+      <ErrorNotice error={error} onRetry={form.submitForm} />
+      <Button
+        label={t('access.signIn.submit')}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <Text variant="caption" color={colors.textSecondary}>
+        {t('access.signIn.newStaff')}
+      </Text>
+    </WelcomePage>
+  );
+}

@@ -1,0 +1,3 @@
+export { AccountDialog } from './AccountDialog';
+export { DeviceGateScreen } from './DeviceGateScreen';
+export { SignInScreen } from './SignInScreen';

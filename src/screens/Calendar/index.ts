@@ -1,0 +1,1 @@
+export { ClinicCalendarScreen } from './ClinicCalendarScreen';

@@ -1,0 +1,47 @@
+import { createContext, use } from 'react';
+
+import { type ApiClient, createApiClient } from './api/apiClient';
+import { createTokenStore, type TokenStore } from './api/tokenStore';
+import {
+  type DeviceIdentity,
+  loadDeviceIdentity,
+} from './device/deviceIdentity';
+import type { DeviceServices, StringStorage } from './device/DeviceServices';
+import { type Cipher, loadCipher } from './storage/cipher';
+import { createEncryptedStorage } from './storage/encryptedStorage';
+
+/** The services that the app builds on DeviceServices. Thunks receive them as the third argument. */
+export interface AppServices {
+  device: DeviceServices;
+  identity: DeviceIdentity;
+  tokenStore: TokenStore;
+  apiClient: ApiClient;
+  cipher: Cipher;
+  encryptedStorage: StringStorage;
+}
+
+export async function loadAppServices(
+  device: DeviceServices,
+): Promise<AppServices> {
+  const identity = await loadDeviceIdentity(device);
+  const cipher = await loadCipher(device.keychain);
+  const tokenStore = createTokenStore(device.keychain);
+  return {
+    device,
+    identity,
+    tokenStore,
+    apiClient: createApiClient(device, identity, tokenStore),
+    cipher,
+    encryptedStorage: createEncryptedStorage(device.keyValueStorage, cipher),
+  };
+}
+
+export const AppServicesContext = createContext<AppServices | null>(null);
+
+export function useAppServices(): AppServices {
+  const services = use(AppServicesContext);
+  if (!services) {
+    throw new Error('useAppServices requires an AppServicesContext provider');
+  }
+  return services;
+}

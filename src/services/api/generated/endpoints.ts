@@ -1,0 +1,347 @@
+import { baseApi as api } from '../baseApi';
+export const addTagTypes = [
+  'membership',
+  'clinic',
+  'room',
+  'procedure_type',
+  'customer',
+  'schedule_event',
+  'registration',
+  'session',
+  'stream',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
+        query: () => ({ url: `/staff` }),
+        providesTags: ['membership', 'clinic'],
+      }),
+      listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
+        query: () => ({ url: `/rooms` }),
+        providesTags: ['room'],
+      }),
+      listProcedureTypes: build.query<
+        ListProcedureTypesApiResponse,
+        ListProcedureTypesApiArg
+      >({
+        query: () => ({ url: `/procedure-types` }),
+        providesTags: ['procedure_type'],
+      }),
+      createCustomer: build.mutation<
+        CreateCustomerApiResponse,
+        CreateCustomerApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers`,
+          method: 'POST',
+          body: queryArg.newCustomer,
+        }),
+        invalidatesTags: ['customer'],
+      }),
+      getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['customer'],
+      }),
+      updateCustomer: build.mutation<
+        UpdateCustomerApiResponse,
+        UpdateCustomerApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.customerDetails,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['customer'],
+      }),
+      listScheduleEvents: build.query<
+        ListScheduleEventsApiResponse,
+        ListScheduleEventsApiArg
+      >({
+        query: queryArg => ({
+          url: `/schedule-events`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['schedule_event'],
+      }),
+      requestDeviceRegistration: build.mutation<
+        RequestDeviceRegistrationApiResponse,
+        RequestDeviceRegistrationApiArg
+      >({
+        query: queryArg => ({
+          url: `/devices/requests`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['registration'],
+      }),
+      getDeviceRegistration: build.query<
+        GetDeviceRegistrationApiResponse,
+        GetDeviceRegistrationApiArg
+      >({
+        query: queryArg => ({
+          url: `/devices/${encodeURIComponent(String(queryArg.code))}`,
+        }),
+        providesTags: ['registration'],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: queryArg => ({
+          url: `/auth/login`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      refreshSession: build.mutation<
+        RefreshSessionApiResponse,
+        RefreshSessionApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        invalidatesTags: ['session'],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/auth/profile` }),
+        providesTags: ['membership', 'clinic'],
+      }),
+      streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
+        query: () => ({ url: `/visits/stream` }),
+        providesTags: ['stream'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type ListStaffApiResponse =
+  /** status 200 The staff members. */ StaffMember[];
+export type ListStaffApiArg = void;
+export type ListRoomsApiResponse = /** status 200 The rooms. */ Room[];
+export type ListRoomsApiArg = void;
+export type ListProcedureTypesApiResponse =
+  /** status 200 The procedure types. */ ProcedureType[];
+export type ListProcedureTypesApiArg = void;
+export type CreateCustomerApiResponse =
+  /** status 201 The stored customer. */ Customer;
+export type CreateCustomerApiArg = {
+  newCustomer: NewCustomer;
+};
+export type GetCustomerApiResponse = /** status 200 The customer. */ Customer;
+export type GetCustomerApiArg = {
+  id: string;
+};
+export type UpdateCustomerApiResponse =
+  /** status 200 The stored customer. */ Customer;
+export type UpdateCustomerApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  customerDetails: CustomerDetails;
+};
+export type ListScheduleEventsApiResponse =
+  /** status 200 The events, by start time. */ ScheduleEvent[];
+export type ListScheduleEventsApiArg = {
+  from: DateParameter;
+  to: DateParameter;
+};
+export type RequestDeviceRegistrationApiResponse =
+  /** status 200 The registration. */ DeviceRegistration;
+export type RequestDeviceRegistrationApiArg = {
+  body: {
+    device_code: DeviceCode;
+    device_secret: DeviceSecret;
+    label: string;
+    clinic_code?: string;
+  };
+};
+export type GetDeviceRegistrationApiResponse =
+  /** status 200 The registration. */ DeviceRegistration;
+export type GetDeviceRegistrationApiArg = {
+  code: DeviceCode;
+};
+export type SignInApiResponse = /** status 200 The new session. */ SignInResult;
+export type SignInApiArg = {
+  body: {
+    groupware_staff_id: string;
+    password: string;
+    device_code: DeviceCode;
+    device_secret: DeviceSecret;
+  };
+};
+export type RefreshSessionApiResponse =
+  /** status 200 An access token that is valid for 15 minutes. */ {
+    access_token: string;
+  };
+export type RefreshSessionApiArg = {
+  body: {
+    refresh_token: string;
+    device_code: DeviceCode;
+    device_secret: DeviceSecret;
+  };
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetProfileApiResponse = /** status 200 The profile. */ Profile;
+export type GetProfileApiArg = void;
+export type StreamEventsApiResponse = unknown;
+export type StreamEventsApiArg = void;
+export type Role = 'admin' | 'clinician' | 'coordinator' | 'nurse';
+export type StaffMember = {
+  id: string;
+  display_name: string;
+  role: Role;
+  is_director: boolean;
+  /** The membership's. */
+  updated_at: string;
+};
+export type ScheduleEventKind =
+  'clinic_event' | 'director_absence' | 'personal';
+export type ScheduleEvent = {
+  id: string;
+  owner_staff_id: string | null;
+  owner_name: string | null;
+  kind: ScheduleEventKind;
+  title: string;
+  start_at: string;
+  /** Exclusive. */
+  end_at: string;
+  all_day: boolean;
+  updated_at: string;
+};
+export type Error = {
+  /** Stable and machine-readable. Each operation describes its own codes. */
+  code: string;
+  message: string;
+  /** Maps a field's dotted path to the rule that it failed. */
+  field_errors?: {
+    [key: string]: string;
+  };
+  revoked_scope?: 'device' | 'membership';
+  conflicts?: ScheduleEvent[];
+};
+export type RoomKind =
+  'reception' | 'waiting' | 'consult' | 'treatment' | 'recovery';
+export type Room = {
+  id: string;
+  name: string;
+  kind: RoomKind;
+  sort: number;
+  archived: boolean;
+  updated_at: string;
+};
+export type ProcedureType = {
+  id: string;
+  name: string;
+  default_duration_min: number;
+  updated_at: string;
+};
+export type Sex = 'female' | 'male' | 'other' | 'unknown';
+export type Customer = {
+  id: string;
+  chart_no: string;
+  name: string;
+  birth_date: string | null;
+  sex: Sex;
+  phone: string;
+  memo: string;
+  alerts: string[] | null;
+  external_id: string | null;
+  updated_at: string;
+};
+export type CustomerDetails = {
+  name: string;
+  birth_date: string | null;
+  sex: Sex;
+  phone: string;
+  memo: string;
+  /** Null means not asked; an empty array means none known. */
+  alerts: string[] | null;
+};
+export type NewCustomer = CustomerDetails & {
+  id: string;
+};
+export type DateParameter = string;
+export type DeviceStatus = 'pending' | 'approved' | 'rejected' | 'revoked';
+export type DeviceRegistration = {
+  status: DeviceStatus;
+  clinic_name: string;
+};
+export type DeviceCode = string;
+export type DeviceSecret = string;
+export type Permission =
+  | 'administer'
+  | 'undo_visit_step'
+  | 'write_clinical_records'
+  | 'void_consent'
+  | 'delete_any_photo'
+  | 'edit_clinic_events'
+  | 'edit_director_absences';
+export type Clinic = {
+  id: string;
+  name: string;
+  /** An IANA time zone name. */
+  timezone: string;
+};
+export type Profile = {
+  staff_id: string;
+  groupware_staff_id: string;
+  display_name: string;
+  /** Null without an active membership. */
+  role: Role | null;
+  permissions: Permission[];
+  has_pin: boolean;
+  clinic: Clinic;
+};
+export type SignInResult = {
+  access_token: string;
+  refresh_token: string;
+  membership: 'active' | 'none';
+  profile: Profile;
+};
+export type StreamEvent = {
+  type: 'resync' | 'heartbeat' | 'entity.changed';
+  /** The changed row's entity name, which is also the tag of the operations that read it. */
+  entity?: string;
+  id?: string;
+};
+export const {
+  useListStaffQuery,
+  useLazyListStaffQuery,
+  useListRoomsQuery,
+  useLazyListRoomsQuery,
+  useListProcedureTypesQuery,
+  useLazyListProcedureTypesQuery,
+  useCreateCustomerMutation,
+  useGetCustomerQuery,
+  useLazyGetCustomerQuery,
+  useUpdateCustomerMutation,
+  useListScheduleEventsQuery,
+  useLazyListScheduleEventsQuery,
+  useRequestDeviceRegistrationMutation,
+  useGetDeviceRegistrationQuery,
+  useLazyGetDeviceRegistrationQuery,
+  useSignInMutation,
+  useRefreshSessionMutation,
+  useSignOutMutation,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useStreamEventsQuery,
+  useLazyStreamEventsQuery,
+} = injectedRtkApi;

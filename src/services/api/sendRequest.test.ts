@@ -1,0 +1,51 @@
+import { sendRequest } from './sendRequest';
+import { createTestRuntime } from '../../../dev/testing/renderWithApp';
+
+async function createRuntimeWithExpiredToken() {
+  const runtime = await createTestRuntime();
+  runtime.backend.setResponder('GET /rooms', request =>
+    request.headers.Authorization === 'Bearer access-2'
+      ? { body: [] }
+      : { status: 401, body: { code: 'invalid_token' } },
+  );
+  return runtime;
+}
+
+test('concurrent 401 responses share one refresh', async () => {
+  const { store, backend } = await createRuntimeWithExpiredToken();
+  backend.setResponse('POST /auth/refresh', { access_token: 'access-2' });
+
+  const results = await Promise.all(
+    [1, 2, 3].map(() => store.dispatch(sendRequest({ url: '/rooms' }))),
+  );
+
+  expect(results).toEqual([{ data: [] }, { data: [] }, { data: [] }]);
+  expect(backend.getRequests('POST /auth/refresh')).toHaveLength(1);
+});
+
+test('a lost refresh response keeps the session', async () => {
+  const { store, backend, profile } = await createRuntimeWithExpiredToken();
+  backend.setResponder('POST /auth/refresh', () => 'timeout');
+
+  await store.dispatch(sendRequest({ url: '/rooms' }));
+
+  expect(store.getState().session.activeStaffId).toBe(profile.staff_id);
+});
+
+test('a refused refresh signs the user out', async () => {
+  const { store, backend } = await createRuntimeWithExpiredToken();
+  backend.setError('POST /auth/refresh', 401, 'session_ended');
+
+  await store.dispatch(sendRequest({ url: '/rooms' }));
+
+  expect(store.getState().session.activeStaffId).toBeNull();
+});
+
+test('an unreachable server makes the app offline', async () => {
+  const { store, backend } = await createTestRuntime();
+  backend.setResponder('GET /rooms', () => 'offline');
+
+  await store.dispatch(sendRequest({ url: '/rooms' }));
+
+  expect(store.getState().connection.isOffline).toBe(true);
+});

@@ -1,0 +1,38 @@
+import type { AxiosAdapter } from 'axios';
+
+export interface StringStorage {
+  /** Resolves to null only if the key is absent; a read failure rejects. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+export interface DeviceDetails {
+  uniqueId: string;
+  model: string;
+}
+
+export interface SocketHandlers {
+  onMessage(data: string): void;
+  onClose(): void;
+}
+
+/** Everything that the app needs from the platform. The entry point supplies it. */
+export interface DeviceServices {
+  serverUrl: string;
+  httpAdapter: AxiosAdapter | 'xhr';
+  /** Secrets. They stay on this device and out of backups. */
+  keychain: StringStorage;
+  /** Unencrypted. Store clinic data through EncryptedStorage. */
+  keyValueStorage: StringStorage;
+  getDeviceDetails(): Promise<DeviceDetails>;
+  /** Calls `listener` when the device joins a network. Returns the unsubscribe function. */
+  subscribeToReconnect(listener: () => void): () => void;
+  openSocket(
+    url: string,
+    headers: Record<string, string>,
+    handlers: SocketHandlers,
+  ): { close(): void };
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,41 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { Linking } from 'react-native';
+import Config from 'react-native-config';
+import { getModel, getUniqueId } from 'react-native-device-info';
+
+import type { DeviceServices } from '../DeviceServices';
+import { keychain } from './keychain';
+
+// By default NetInfo polls a Google URL, and reports a LAN without internet as unreachable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+if (!Config.SERVER_URL) {
+  throw new Error(
+    'SERVER_URL is not set in the environment file of this build',
+  );
+}
+
+export const nativeDeviceServices: DeviceServices = {
+  serverUrl: Config.SERVER_URL,
+  httpAdapter: 'xhr',
+  keychain,
+  keyValueStorage: createAsyncStorage('dayward'),
+  getDeviceDetails: async () => ({
+    uniqueId: await getUniqueId(),
+    model: getModel(),
+  }),
+  subscribeToReconnect: listener =>
+    NetInfo.addEventListener(state => {
+      if (state.isConnected) {
+        listener();
+      }
+    }),
+  openSocket(url, headers, handlers) {
+    const socket = new WebSocket(url, null, { headers });
+    socket.onmessage = event => handlers.onMessage(event.data);
+    socket.onclose = handlers.onClose;
+    return socket;
+  },
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,15 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { clockSlice } from './clockSlice';
+import { connectionSlice } from './connectionSlice';
+import { sessionSlice } from './sessionSlice';
+import { toastSlice } from './toastSlice';
+import { baseApi } from '../services/api/baseApi';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  clockSlice,
+  connectionSlice,
+  sessionSlice,
+  toastSlice,
+);

@@ -1,0 +1,46 @@
+import { useWindowDimensions } from 'react-native';
+
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+} as const;
+
+export const radius = {
+  badge: 4,
+  control: 10,
+  card: 12,
+  dialog: 20,
+  pill: 999,
+} as const;
+
+export const shadows = {
+  card: { boxShadow: '0 1px 3px rgba(22, 50, 58, 0.12)' },
+  raised: { boxShadow: '0 8px 24px rgba(22, 50, 58, 0.22)' },
+} as const;
+
+export const MIN_TOUCH_SIZE = 48;
+
+const MEDIUM_MIN_WIDTH = 700;
+const WIDE_MIN_WIDTH = 1000;
+
+export interface Layout {
+  /** A phone, or a tablet in a narrow split view. */
+  isCompact: boolean;
+  /** Wide enough for the navigation rail and a sidebar. */
+  isWide: boolean;
+  pagePadding: number;
+}
+
+export function useLayout(): Layout {
+  const { width } = useWindowDimensions();
+  const isCompact = width < MEDIUM_MIN_WIDTH;
+  return {
+    isCompact,
+    isWide: width >= WIDE_MIN_WIDTH,
+    pagePadding: isCompact ? spacing.lg : spacing.xl,
+  };
+}

@@ -1,0 +1,29 @@
+export const fontFamilies = {
+  regular: 'Cairo-Regular',
+  semiBold: 'Cairo-SemiBold',
+  bold: 'Cairo-Bold',
+} as const;
+
+// Cairo has tall metrics, so every style sets lineHeight and drops Android's font padding.
+function defineTextStyle(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+) {
+  return { fontFamily, fontSize, lineHeight, includeFontPadding: false };
+}
+
+export const typography = {
+  display: defineTextStyle(fontFamilies.bold, 44, 56),
+  title: defineTextStyle(fontFamilies.bold, 26, 34),
+  section: defineTextStyle(fontFamilies.bold, 19, 26),
+  cardTitle: defineTextStyle(fontFamilies.bold, 16, 22),
+  button: defineTextStyle(fontFamilies.bold, 15, 22),
+  body: defineTextStyle(fontFamilies.regular, 15, 22),
+  bodyStrong: defineTextStyle(fontFamilies.semiBold, 15, 22),
+  caption: defineTextStyle(fontFamilies.regular, 13, 18),
+  captionStrong: defineTextStyle(fontFamilies.semiBold, 13, 18),
+  consent: defineTextStyle(fontFamilies.regular, 18, 29),
+};
+
+export type TextVariant = keyof typeof typography;
