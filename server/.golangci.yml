@@ -1,7 +1,17 @@
 version: '2'
 linters:
   default: standard
-  enable: [errorlint, gocritic, misspell, revive, testifylint, unconvert, unparam, usestdlibvars]
+  enable:
+    [
+      errorlint,
+      gocritic,
+      misspell,
+      revive,
+      testifylint,
+      unconvert,
+      unparam,
+      usestdlibvars,
+    ]
   settings:
     misspell:
       ignore-rules: [cancelled, cancelling]

@@ -12,7 +12,11 @@ paths:
           description: The staff members.
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/StaffMember' } }
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/StaffMember' },
+                }
         default: { $ref: './common.yaml#/components/responses/Failure' }
   /rooms:
     get:
@@ -24,7 +28,8 @@ paths:
           description: The rooms.
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/Room' } }
+              schema:
+                { type: array, items: { $ref: '#/components/schemas/Room' } }
         default: { $ref: './common.yaml#/components/responses/Failure' }
   /procedure-types:
     get:
@@ -36,7 +41,11 @@ paths:
           description: The procedure types.
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/ProcedureType' } }
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/ProcedureType' },
+                }
         default: { $ref: './common.yaml#/components/responses/Failure' }
 components:
   schemas:
@@ -48,8 +57,10 @@ components:
         display_name: { type: string }
         role: { $ref: './sessions.yaml#/components/schemas/Role' }
         is_director: { type: boolean }
-        updated_at: { type: string, format: date-time, description: The membership's. }
-    RoomKind: { type: string, enum: [reception, waiting, consult, treatment, recovery] }
+        updated_at:
+          { type: string, format: date-time, description: The membership's. }
+    RoomKind:
+      { type: string, enum: [reception, waiting, consult, treatment, recovery] }
     Room:
       type: object
       required: [id, name, kind, sort, archived, updated_at]

@@ -36,7 +36,8 @@ paths:
       operationId: updateCustomer
       tags: [customer]
       summary: Replace a customer's details.
-      parameters: [{ $ref: './common.yaml#/components/parameters/IfUnmodifiedSince' }]
+      parameters:
+        [{ $ref: './common.yaml#/components/parameters/IfUnmodifiedSince' }]
       requestBody:
         required: true
         content:
@@ -77,7 +78,19 @@ components:
     Customer:
       description: Has no length limits, because the desktop program is not bound by them.
       type: object
-      required: [id, chart_no, name, birth_date, sex, phone, memo, alerts, external_id, updated_at]
+      required:
+        [
+          id,
+          chart_no,
+          name,
+          birth_date,
+          sex,
+          phone,
+          memo,
+          alerts,
+          external_id,
+          updated_at,
+        ]
       properties:
         id: { type: string, format: uuid }
         chart_no: { type: string }

@@ -8,21 +8,47 @@ paths:
       tags: [schedule_event]
       summary: List the events that overlap an inclusive range of dates.
       parameters:
-        - { name: from, in: query, required: true, schema: { $ref: './common.yaml#/components/schemas/DateParameter' } }
-        - { name: to, in: query, required: true, schema: { $ref: './common.yaml#/components/schemas/DateParameter' } }
+        - {
+            name: from,
+            in: query,
+            required: true,
+            schema: { $ref: './common.yaml#/components/schemas/DateParameter' },
+          }
+        - {
+            name: to,
+            in: query,
+            required: true,
+            schema: { $ref: './common.yaml#/components/schemas/DateParameter' },
+          }
       responses:
         '200':
           description: The events, by start time.
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/ScheduleEvent' } }
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/ScheduleEvent' },
+                }
         default: { $ref: './common.yaml#/components/responses/Failure' }
 components:
   schemas:
-    ScheduleEventKind: { type: string, enum: [clinic_event, director_absence, personal] }
+    ScheduleEventKind:
+      { type: string, enum: [clinic_event, director_absence, personal] }
     ScheduleEvent:
       type: object
-      required: [id, owner_staff_id, owner_name, kind, title, start_at, end_at, all_day, updated_at]
+      required:
+        [
+          id,
+          owner_staff_id,
+          owner_name,
+          kind,
+          title,
+          start_at,
+          end_at,
+          all_day,
+          updated_at,
+        ]
       properties:
         id: { type: string, format: uuid }
         owner_staff_id: { type: string, format: uuid, nullable: true }

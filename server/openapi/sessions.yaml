@@ -37,7 +37,12 @@ paths:
       summary: Read a device's status. An unregistered code gives 404.
       security: []
       parameters:
-        - { name: code, in: path, required: true, schema: { $ref: '#/components/schemas/DeviceCode' } }
+        - {
+            name: code,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/DeviceCode' },
+          }
       responses:
         '200':
           description: The registration.
@@ -59,9 +64,11 @@ paths:
           application/json:
             schema:
               type: object
-              required: [groupware_staff_id, password, device_code, device_secret]
+              required:
+                [groupware_staff_id, password, device_code, device_secret]
               properties:
-                groupware_staff_id: { type: string, pattern: '\S', maxLength: 200 }
+                groupware_staff_id:
+                  { type: string, pattern: '\S', maxLength: 200 }
                 password: { type: string, minLength: 1, maxLength: 1000 }
                 device_code: { $ref: '#/components/schemas/DeviceCode' }
                 device_secret: { $ref: '#/components/schemas/DeviceSecret' }
@@ -156,7 +163,16 @@ components:
         timezone: { type: string, description: An IANA time zone name. }
     Profile:
       type: object
-      required: [staff_id, groupware_staff_id, display_name, role, permissions, has_pin, clinic]
+      required:
+        [
+          staff_id,
+          groupware_staff_id,
+          display_name,
+          role,
+          permissions,
+          has_pin,
+          clinic,
+        ]
       properties:
         staff_id: { type: string, format: uuid }
         groupware_staff_id: { type: string }
@@ -165,7 +181,8 @@ components:
           description: Null without an active membership.
           nullable: true
           allOf: [{ $ref: '#/components/schemas/Role' }]
-        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        permissions:
+          { type: array, items: { $ref: '#/components/schemas/Permission' } }
         has_pin: { type: boolean }
         clinic: { $ref: '#/components/schemas/Clinic' }
     SignInResult:
