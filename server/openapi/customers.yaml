@@ -53,6 +53,16 @@ paths:
 components:
   schemas:
     Sex: { type: string, enum: [female, male, other, unknown] }
+    CustomerSummary:
+      description: The fields that identify a customer in a list.
+      type: object
+      required: [id, chart_no, name, birth_date, phone]
+      properties:
+        id: { type: string, format: uuid }
+        chart_no: { type: string }
+        name: { type: string }
+        birth_date: { type: string, format: date, nullable: true }
+        phone: { type: string }
     CustomerDetails:
       type: object
       required: [name, birth_date, sex, phone, memo, alerts]
