@@ -29,16 +29,13 @@ export function DeviceGateScreen() {
   const { code } = useAppServices().identity;
   const query = useGetDeviceRegistrationQuery(
     { code },
-    { pollingInterval: POLL_INTERVAL_MS, refetchOnMountOrArgChange: true },
+    { pollingInterval: POLL_INTERVAL_MS },
   );
   const isUnregistered = toApiError(query.error).code === 'not_found';
   const status = isUnregistered ? 'unregistered' : query.data?.status;
 
-  // Cached data may predate a revocation, so only a completed fetch opens sign-in.
   const approvedClinicName =
-    status === 'approved' && query.isSuccess && !query.isFetching
-      ? query.data.clinic_name
-      : null;
+    status === 'approved' && query.isSuccess ? query.data.clinic_name : null;
   useEffect(() => {
     if (approvedClinicName !== null) {
       dispatch(deviceApproved(approvedClinicName));

@@ -16,6 +16,11 @@ for (const name of Object.keys(generatedApi.endpoints)) {
   }
 }
 
+// A cached approval would reopen sign-in after a revocation.
+generatedApi.enhanceEndpoints({
+  endpoints: { getDeviceRegistration: { keepUnusedDataFor: 0 } },
+});
+
 export { generatedApi as api, schemas };
 export * from './ApiError';
 export * from './generated/endpoints';
