@@ -12,6 +12,8 @@ tags:
     x-displayName: room
   - name: procedure_type
     x-displayName: procedure_type
+  - name: opening_hours
+    x-displayName: opening_hours
   - name: customer
     x-displayName: customer
   - name: schedule_event
@@ -82,6 +84,27 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/ProcedureType'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /opening-hours:
+    servers: []
+    get:
+      operationId: listOpeningHours
+      tags:
+        - opening_hours
+      summary: List the week's open intervals in order. A weekday without one is closed.
+      responses:
+        '200':
+          description: The intervals.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/OpeningInterval'
         default:
           $ref: '#/components/responses/Failure'
       security:
@@ -574,6 +597,25 @@ components:
         updated_at:
           type: string
           format: date-time
+    OpeningInterval:
+      description: Times are `HH:mm` in the clinic's time zone; `closes_at` may be `24:00`.
+      type: object
+      required:
+        - iso_weekday
+        - opens_at
+        - closes_at
+      properties:
+        iso_weekday:
+          type: integer
+          minimum: 1
+          maximum: 7
+          description: 1 is Monday.
+        opens_at:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        closes_at:
+          type: string
+          pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
     Role:
       type: string
       enum:

@@ -47,6 +47,22 @@ paths:
                   items: { $ref: '#/components/schemas/ProcedureType' },
                 }
         default: { $ref: './common.yaml#/components/responses/Failure' }
+  /opening-hours:
+    get:
+      operationId: listOpeningHours
+      tags: [opening_hours]
+      summary: List the week's open intervals in order. A weekday without one is closed.
+      responses:
+        '200':
+          description: The intervals.
+          content:
+            application/json:
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/OpeningInterval' },
+                }
+        default: { $ref: './common.yaml#/components/responses/Failure' }
 components:
   schemas:
     StaffMember:
@@ -79,3 +95,13 @@ components:
         name: { type: string }
         default_duration_min: { type: integer }
         updated_at: { type: string, format: date-time }
+    OpeningInterval:
+      description: Times are `HH:mm` in the clinic's time zone; `closes_at` may be `24:00`.
+      type: object
+      required: [iso_weekday, opens_at, closes_at]
+      properties:
+        iso_weekday:
+          { type: integer, minimum: 1, maximum: 7, description: 1 is Monday. }
+        opens_at: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$' }
+        closes_at:
+          { type: string, pattern: '^(([01]\d|2[0-3]):[0-5]\d|24:00)$' }

@@ -2,6 +2,7 @@ package app
 
 import (
 	"fmt"
+	"net/netip"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -14,6 +15,8 @@ type Config struct {
 	TokenSecret       string `env:"TOKEN_SECRET,notEmpty"`
 	MediaDirectory    string `env:"MEDIA_DIRECTORY,notEmpty"`
 	DefaultClinicCode string `env:"DEFAULT_CLINIC_CODE"`
+	// TrustedProxies are the reverse proxies whose X-Forwarded-For names the client.
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES" envDefault:"127.0.0.0/8,::1/128"`
 }
 
 // ParseConfig reads and checks the configuration in the environment.

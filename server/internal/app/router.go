@@ -12,6 +12,7 @@ import (
 	"dayward/internal/api"
 	"dayward/internal/apierror"
 	"dayward/internal/auth"
+	"dayward/internal/ratelimit"
 	"dayward/internal/stream"
 )
 
@@ -37,7 +38,7 @@ func (s *services) newHTTPHandler(shutdown <-chan struct{}) (http.Handler, error
 	socketHandler := &stream.SocketHandler{Pool: s.pool, Hub: s.hub, Now: s.Now, Shutdown: shutdown}
 	router.HandleFunc("GET /visits/stream", socketHandler.ServeHTTP)
 	router.ServeMux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) { s.writeError(w, r, apierror.ErrNotFound) })
-	return s.setCommonHeaders(router), nil
+	return s.setCommonHeaders(ratelimit.WithClientAddress(router, s.config.TrustedProxies)), nil
 }
 
 // operationRouter puts the checks that openapi.yaml declares in front of each operation.

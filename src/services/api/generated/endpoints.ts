@@ -4,6 +4,7 @@ export const addTagTypes = [
   'clinic',
   'room',
   'procedure_type',
+  'opening_hours',
   'customer',
   'schedule_event',
   'registration',
@@ -30,6 +31,13 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/procedure-types` }),
         providesTags: ['procedure_type'],
+      }),
+      listOpeningHours: build.query<
+        ListOpeningHoursApiResponse,
+        ListOpeningHoursApiArg
+      >({
+        query: () => ({ url: `/opening-hours` }),
+        providesTags: ['opening_hours'],
       }),
       createCustomer: build.mutation<
         CreateCustomerApiResponse,
@@ -138,6 +146,9 @@ export type ListRoomsApiArg = void;
 export type ListProcedureTypesApiResponse =
   /** status 200 The procedure types. */ ProcedureType[];
 export type ListProcedureTypesApiArg = void;
+export type ListOpeningHoursApiResponse =
+  /** status 200 The intervals. */ OpeningInterval[];
+export type ListOpeningHoursApiArg = void;
 export type CreateCustomerApiResponse =
   /** status 201 The stored customer. */ Customer;
 export type CreateCustomerApiArg = {
@@ -252,6 +263,12 @@ export type ProcedureType = {
   default_duration_min: number;
   updated_at: string;
 };
+export type OpeningInterval = {
+  /** 1 is Monday. */
+  iso_weekday: number;
+  opens_at: string;
+  closes_at: string;
+};
 export type Sex = 'female' | 'male' | 'other' | 'unknown';
 export type Customer = {
   id: string;
@@ -328,6 +345,8 @@ export const {
   useLazyListRoomsQuery,
   useListProcedureTypesQuery,
   useLazyListProcedureTypesQuery,
+  useListOpeningHoursQuery,
+  useLazyListOpeningHoursQuery,
   useCreateCustomerMutation,
   useGetCustomerQuery,
   useLazyGetCustomerQuery,
