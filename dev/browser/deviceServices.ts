@@ -1,6 +1,8 @@
 import { DEVICE_SECRET_KEY } from '../../src/services/device/deviceIdentity';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
 import { logins, PREVIEW_UNIQUE_ID } from '../logins';
+import { createBrowserFiles } from './files';
+import { browserImages } from './images';
 import { createBrowserStorage } from './storage';
 
 const seededDevices: Record<string, { secret: string } | undefined> =
@@ -21,6 +23,8 @@ export async function createBrowserDeviceServices(
     httpAdapter: 'xhr',
     keychain,
     keyValueStorage: createBrowserStorage(storage, `${deviceName}/storage/`),
+    files: createBrowserFiles(deviceName),
+    images: browserImages,
     getDeviceDetails: async () => ({
       uniqueId: PREVIEW_UNIQUE_ID,
       model: 'Preview tablet',

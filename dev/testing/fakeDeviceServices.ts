@@ -1,4 +1,6 @@
 import type { FakeBackend } from './FakeBackend';
+import { createMemoryFiles } from './fakeFiles';
+import { FakeImageServices } from './FakeImageServices';
 import type {
   DeviceServices,
   StringStorage,
@@ -25,6 +27,8 @@ export function createFakeDeviceServices(backend: FakeBackend): DeviceServices {
     httpAdapter: backend.httpAdapter,
     keychain: createMemoryStorage(),
     keyValueStorage: createMemoryStorage(),
+    files: createMemoryFiles(),
+    images: new FakeImageServices(),
     getDeviceDetails: async () => ({
       uniqueId: 'test-device',
       model: 'Test tablet',

@@ -1,5 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { FileStorage } from './FileStorage';
+import type { ImageServices } from './ImageServices';
+
 export interface StringStorage {
   /** Resolves to null only if the key is absent; a read failure rejects. */
   getItem(key: string): Promise<string | null>;
@@ -26,6 +29,8 @@ export interface DeviceServices {
   keychain: StringStorage;
   /** Unencrypted. Store clinic data through EncryptedStorage. */
   keyValueStorage: StringStorage;
+  files: FileStorage;
+  images: ImageServices;
   getDeviceDetails(): Promise<DeviceDetails>;
   /** Calls `listener` when the device joins a network. Returns the unsubscribe function. */
   subscribeToReconnect(listener: () => void): () => void;

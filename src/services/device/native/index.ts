@@ -5,6 +5,8 @@ import Config from 'react-native-config';
 import { getModel, getUniqueId } from 'react-native-device-info';
 
 import type { DeviceServices } from '../DeviceServices';
+import { files } from './files';
+import { images } from './images';
 import { keychain } from './keychain';
 
 // By default NetInfo polls a Google URL, and reports a LAN without internet as unreachable.
@@ -21,6 +23,8 @@ export const nativeDeviceServices: DeviceServices = {
   httpAdapter: 'xhr',
   keychain,
   keyValueStorage: createAsyncStorage('dayward'),
+  files,
+  images,
   getDeviceDetails: async () => ({
     uniqueId: await getUniqueId(),
     model: getModel(),
