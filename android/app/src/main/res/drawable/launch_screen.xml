@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/primary_dark" />
+    <item android:width="192dp" android:height="192dp" android:drawable="@drawable/logo_mark" android:gravity="center" />
+</layer-list>
