@@ -442,6 +442,13 @@ components:
       schema:
         type: string
         format: date-time
+    Cursor:
+      name: cursor
+      in: query
+      description: The previous page's `next_cursor`. Absent for the first page.
+      schema:
+        type: string
+        maxLength: 200
   responses:
     Failure:
       description: The request failed.

@@ -24,6 +24,11 @@ components:
       required: true
       description: The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428.
       schema: { type: string, format: date-time }
+    Cursor:
+      name: cursor
+      in: query
+      description: The previous page's `next_cursor`. Absent for the first page.
+      schema: { type: string, maxLength: 200 }
   responses:
     Failure:
       description: The request failed.
