@@ -7,6 +7,7 @@ import {
   loadDeviceIdentity,
 } from './device/deviceIdentity';
 import type { DeviceServices, StringStorage } from './device/DeviceServices';
+import { type Cache, createCache } from './storage/cache';
 import { type Cipher, loadCipher } from './storage/cipher';
 import { createEncryptedStorage } from './storage/encryptedStorage';
 
@@ -18,6 +19,7 @@ export interface AppServices {
   apiClient: ApiClient;
   cipher: Cipher;
   encryptedStorage: StringStorage;
+  cache: Cache;
 }
 
 export async function loadAppServices(
@@ -33,6 +35,7 @@ export async function loadAppServices(
     apiClient: createApiClient(device, identity, tokenStore),
     cipher,
     encryptedStorage: createEncryptedStorage(device.keyValueStorage, cipher),
+    cache: createCache(device.keyValueStorage, cipher),
   };
 }
 

@@ -3,6 +3,22 @@ import { base64, utf8 } from '@scure/base';
 import type { Cipher } from './cipher';
 import type { StringStorage } from '../device/DeviceServices';
 
+export function encryptText(
+  cipher: Cipher,
+  text: string,
+  context: string,
+): string {
+  return base64.encode(cipher.encrypt(utf8.decode(text), context));
+}
+
+export function decryptText(
+  cipher: Cipher,
+  ciphertext: string,
+  context: string,
+): string {
+  return utf8.encode(cipher.decrypt(base64.decode(ciphertext), context));
+}
+
 /**
  * Encrypts values, but not keys: a key may hold IDs, never a name. Keep a value under 700 kB,
  * which is 1 MB once encoded.
@@ -16,13 +32,10 @@ export function createEncryptedStorage(
       const storedValue = await storage.getItem(key);
       return storedValue === null
         ? null
-        : utf8.encode(cipher.decrypt(base64.decode(storedValue), key));
+        : decryptText(cipher, storedValue, key);
     },
     setItem: async (key, value) =>
-      storage.setItem(
-        key,
-        base64.encode(cipher.encrypt(utf8.decode(value), key)),
-      ),
+      storage.setItem(key, encryptText(cipher, value, key)),
     removeItem: key => storage.removeItem(key),
     getAllKeys: () => storage.getAllKeys(),
   };
