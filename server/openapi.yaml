@@ -4,10 +4,14 @@ info:
   version: 0.1.0
   description: 'Joined from server/openapi/*.yaml by `npm run generate`; edit those files. An operation requires the bearer token, X-Device-Code and an active membership, unless it has `security: []` (public) or `x-membership-optional: true`. A JSON body may be 1 MiB; an operation with `x-upload-limit-bytes` streams its body up to that size.'
 tags:
-  - name: membership
-    x-displayName: membership
+  - name: appointment
+    x-displayName: appointment
+  - name: schedule_event
+    x-displayName: schedule_event
   - name: clinic
     x-displayName: clinic
+  - name: membership
+    x-displayName: membership
   - name: room
     x-displayName: room
   - name: procedure_type
@@ -16,8 +20,8 @@ tags:
     x-displayName: opening_hours
   - name: customer
     x-displayName: customer
-  - name: schedule_event
-    x-displayName: schedule_event
+  - name: customer_duplicate
+    x-displayName: customer_duplicate
   - name: registration
     x-displayName: registration
   - name: session
@@ -25,6 +29,42 @@ tags:
   - name: stream
     x-displayName: stream
 paths:
+  /calendar-days:
+    servers: []
+    get:
+      operationId: listCalendarDays
+      tags:
+        - appointment
+        - schedule_event
+        - clinic
+      summary: Summarize each day of a month.
+      parameters:
+        - name: month
+          in: query
+          required: true
+          description: Any date in the month.
+          schema:
+            $ref: '#/components/schemas/DateParameter'
+        - name: staff_id
+          in: query
+          description: Counts only this staff member's appointments.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: Every day of the month, in order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CalendarDay'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /staff:
     servers: []
     get:
@@ -112,6 +152,30 @@ paths:
           deviceCode: []
   /customers:
     servers: []
+    get:
+      operationId: searchCustomers
+      tags:
+        - customer
+      summary: Search by name, phone digits or chart number. A blank `q` lists customers by name.
+      parameters:
+        - name: q
+          in: query
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 100
+      responses:
+        '200':
+          description: Up to 50 matches, exact ones first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerSearchResult'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
     post:
       operationId: createCustomer
       tags:
@@ -176,6 +240,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Customer'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customer-summaries:
+    servers: []
+    get:
+      operationId: listCustomerSummaries
+      tags:
+        - customer
+      summary: Read several customers by ID. Unknown IDs are omitted.
+      parameters:
+        - name: ids
+          in: query
+          required: true
+          description: Up to 50 UUIDs, separated by commas.
+          schema:
+            type: string
+            pattern: ^[0-9a-f-]{36}(,[0-9a-f-]{36}){0,49}$
+      responses:
+        '200':
+          description: The customers, in the order of `ids`.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CustomerSummary'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customer-duplicates:
+    servers: []
+    post:
+      operationId: findDuplicateCustomers
+      tags:
+        - customer_duplicate
+      summary: List the other customers who have this name and also this birth date or phone. Changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCustomer'
+      responses:
+        '200':
+          description: Up to 10 likely duplicates.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Customer'
         default:
           $ref: '#/components/responses/Failure'
       security:
@@ -532,6 +652,26 @@ components:
         updated_at:
           type: string
           format: date-time
+    CalendarDay:
+      type: object
+      required:
+        - date
+        - appointment_count
+        - has_director_absence
+        - clinic_event_titles
+      properties:
+        date:
+          type: string
+          format: date
+        appointment_count:
+          type: integer
+          description: Appointments that start on this date, except cancelled ones.
+        has_director_absence:
+          type: boolean
+        clinic_event_titles:
+          type: array
+          items:
+            type: string
     StaffMember:
       type: object
       required:
@@ -660,6 +800,19 @@ components:
           nullable: true
         phone:
           type: string
+    CustomerSearchResult:
+      type: object
+      required:
+        - customers
+        - has_more
+      properties:
+        customers:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomerSummary'
+        has_more:
+          type: boolean
+          description: More customers match; a longer `q` narrows them.
     CustomerDetails:
       type: object
       required:
@@ -678,6 +831,7 @@ components:
           type: string
           format: date
           nullable: true
+          description: A future date gives 422.
         sex:
           $ref: '#/components/schemas/Sex'
         phone:

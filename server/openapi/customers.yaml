@@ -3,6 +3,24 @@ info: { title: Customers, version: 0.1.0 }
 security: [{ accessToken: [], deviceCode: [] }]
 paths:
   /customers:
+    get:
+      operationId: searchCustomers
+      tags: [customer]
+      summary: Search by name, phone digits or chart number. A blank `q` lists customers by name.
+      parameters:
+        - {
+            name: q,
+            in: query,
+            allowEmptyValue: true,
+            schema: { type: string, maxLength: 100 },
+          }
+      responses:
+        '200':
+          description: Up to 50 matches, exact ones first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CustomerSearchResult' }
+        default: { $ref: './common.yaml#/components/responses/Failure' }
     post:
       operationId: createCustomer
       tags: [customer]
@@ -50,6 +68,50 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Customer' }
         default: { $ref: './common.yaml#/components/responses/Failure' }
+  /customer-summaries:
+    get:
+      operationId: listCustomerSummaries
+      tags: [customer]
+      summary: Read several customers by ID. Unknown IDs are omitted.
+      parameters:
+        - name: ids
+          in: query
+          required: true
+          description: Up to 50 UUIDs, separated by commas.
+          schema:
+            { type: string, pattern: '^[0-9a-f-]{36}(,[0-9a-f-]{36}){0,49}$' }
+      responses:
+        '200':
+          description: The customers, in the order of `ids`.
+          content:
+            application/json:
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/CustomerSummary' },
+                }
+        default: { $ref: './common.yaml#/components/responses/Failure' }
+  /customer-duplicates:
+    post:
+      operationId: findDuplicateCustomers
+      tags: [customer_duplicate]
+      summary: List the other customers who have this name and also this birth date or phone. Changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewCustomer' }
+      responses:
+        '200':
+          description: Up to 10 likely duplicates.
+          content:
+            application/json:
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/Customer' },
+                }
+        default: { $ref: './common.yaml#/components/responses/Failure' }
 components:
   schemas:
     Sex: { type: string, enum: [female, male, other, unknown] }
@@ -63,12 +125,32 @@ components:
         name: { type: string }
         birth_date: { type: string, format: date, nullable: true }
         phone: { type: string }
+    CustomerSearchResult:
+      type: object
+      required: [customers, has_more]
+      properties:
+        customers:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/CustomerSummary' },
+          }
+        has_more:
+          {
+            type: boolean,
+            description: More customers match; a longer `q` narrows them.,
+          }
     CustomerDetails:
       type: object
       required: [name, birth_date, sex, phone, memo, alerts]
       properties:
         name: { type: string, pattern: '\S', maxLength: 200 }
-        birth_date: { type: string, format: date, nullable: true }
+        birth_date:
+          {
+            type: string,
+            format: date,
+            nullable: true,
+            description: A future date gives 422.,
+          }
         sex: { $ref: '#/components/schemas/Sex' }
         phone: { type: string, maxLength: 50 }
         memo: { type: string, maxLength: 10000 }

@@ -3,6 +3,7 @@ package app
 import (
 	"dayward/internal/access"
 	"dayward/internal/api"
+	"dayward/internal/calendar"
 	"dayward/internal/clinics"
 	"dayward/internal/customers"
 	"dayward/internal/schedule"
@@ -12,6 +13,7 @@ import (
 // The aliases give the embedded fields of operations distinct names.
 type (
 	accessHandler    = access.Handler
+	calendarHandler  = calendar.Handler
 	clinicsHandler   = clinics.Handler
 	customersHandler = customers.Handler
 	scheduleHandler  = schedule.Handler
@@ -20,6 +22,7 @@ type (
 // operations implements the generated server interface with one handler per feature package.
 type operations struct {
 	*accessHandler
+	*calendarHandler
 	*clinicsHandler
 	*customersHandler
 	*scheduleHandler
@@ -30,8 +33,9 @@ func (s *services) newOperations() api.StrictServerInterface {
 		accessHandler: &access.Handler{
 			Pool: s.pool, Now: s.Now, Tokens: s.tokens, Groupware: s.Groupware, DefaultClinicCode: s.config.DefaultClinicCode,
 		},
+		calendarHandler:  &calendar.Handler{Pool: s.pool},
 		clinicsHandler:   &clinics.Handler{Pool: s.pool},
-		customersHandler: &customers.Handler{Pool: s.pool},
+		customersHandler: &customers.Handler{Pool: s.pool, Now: s.Now},
 		scheduleHandler:  &schedule.Handler{Pool: s.pool},
 	}
 }

@@ -1,12 +1,14 @@
 import { baseApi as api } from '../baseApi';
 export const addTagTypes = [
-  'membership',
+  'appointment',
+  'schedule_event',
   'clinic',
+  'membership',
   'room',
   'procedure_type',
   'opening_hours',
   'customer',
-  'schedule_event',
+  'customer_duplicate',
   'registration',
   'session',
   'stream',
@@ -17,6 +19,19 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: build => ({
+      listCalendarDays: build.query<
+        ListCalendarDaysApiResponse,
+        ListCalendarDaysApiArg
+      >({
+        query: queryArg => ({
+          url: `/calendar-days`,
+          params: {
+            month: queryArg.month,
+            staff_id: queryArg.staffId,
+          },
+        }),
+        providesTags: ['appointment', 'schedule_event', 'clinic'],
+      }),
       listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
         query: () => ({ url: `/staff` }),
         providesTags: ['membership', 'clinic'],
@@ -38,6 +53,18 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/opening-hours` }),
         providesTags: ['opening_hours'],
+      }),
+      searchCustomers: build.query<
+        SearchCustomersApiResponse,
+        SearchCustomersApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers`,
+          params: {
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['customer'],
       }),
       createCustomer: build.mutation<
         CreateCustomerApiResponse,
@@ -69,6 +96,29 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ['customer'],
+      }),
+      listCustomerSummaries: build.query<
+        ListCustomerSummariesApiResponse,
+        ListCustomerSummariesApiArg
+      >({
+        query: queryArg => ({
+          url: `/customer-summaries`,
+          params: {
+            ids: queryArg.ids,
+          },
+        }),
+        providesTags: ['customer'],
+      }),
+      findDuplicateCustomers: build.mutation<
+        FindDuplicateCustomersApiResponse,
+        FindDuplicateCustomersApiArg
+      >({
+        query: queryArg => ({
+          url: `/customer-duplicates`,
+          method: 'POST',
+          body: queryArg.newCustomer,
+        }),
+        invalidatesTags: ['customer_duplicate'],
       }),
       listScheduleEvents: build.query<
         ListScheduleEventsApiResponse,
@@ -138,6 +188,14 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type ListCalendarDaysApiResponse =
+  /** status 200 Every day of the month, in order. */ CalendarDay[];
+export type ListCalendarDaysApiArg = {
+  /** Any date in the month. */
+  month: DateParameter;
+  /** Counts only this staff member's appointments. */
+  staffId?: string;
+};
 export type ListStaffApiResponse =
   /** status 200 The staff members. */ StaffMember[];
 export type ListStaffApiArg = void;
@@ -149,6 +207,11 @@ export type ListProcedureTypesApiArg = void;
 export type ListOpeningHoursApiResponse =
   /** status 200 The intervals. */ OpeningInterval[];
 export type ListOpeningHoursApiArg = void;
+export type SearchCustomersApiResponse =
+  /** status 200 Up to 50 matches, exact ones first. */ CustomerSearchResult;
+export type SearchCustomersApiArg = {
+  q?: string;
+};
 export type CreateCustomerApiResponse =
   /** status 201 The stored customer. */ Customer;
 export type CreateCustomerApiArg = {
@@ -165,6 +228,17 @@ export type UpdateCustomerApiArg = {
   /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
   'If-Unmodified-Since': string;
   customerDetails: CustomerDetails;
+};
+export type ListCustomerSummariesApiResponse =
+  /** status 200 The customers, in the order of `ids`. */ CustomerSummary[];
+export type ListCustomerSummariesApiArg = {
+  /** Up to 50 UUIDs, separated by commas. */
+  ids: string;
+};
+export type FindDuplicateCustomersApiResponse =
+  /** status 200 Up to 10 likely duplicates. */ Customer[];
+export type FindDuplicateCustomersApiArg = {
+  newCustomer: NewCustomer;
 };
 export type ListScheduleEventsApiResponse =
   /** status 200 The events, by start time. */ ScheduleEvent[];
@@ -213,14 +287,12 @@ export type GetProfileApiResponse = /** status 200 The profile. */ Profile;
 export type GetProfileApiArg = void;
 export type StreamEventsApiResponse = unknown;
 export type StreamEventsApiArg = void;
-export type Role = 'admin' | 'clinician' | 'coordinator' | 'nurse';
-export type StaffMember = {
-  id: string;
-  display_name: string;
-  role: Role;
-  is_director: boolean;
-  /** The membership's. */
-  updated_at: string;
+export type CalendarDay = {
+  date: string;
+  /** Appointments that start on this date, except cancelled ones. */
+  appointment_count: number;
+  has_director_absence: boolean;
+  clinic_event_titles: string[];
 };
 export type ScheduleEventKind =
   'clinic_event' | 'director_absence' | 'personal';
@@ -247,6 +319,16 @@ export type Error = {
   revoked_scope?: 'device' | 'membership';
   conflicts?: ScheduleEvent[];
 };
+export type DateParameter = string;
+export type Role = 'admin' | 'clinician' | 'coordinator' | 'nurse';
+export type StaffMember = {
+  id: string;
+  display_name: string;
+  role: Role;
+  is_director: boolean;
+  /** The membership's. */
+  updated_at: string;
+};
 export type RoomKind =
   'reception' | 'waiting' | 'consult' | 'treatment' | 'recovery';
 export type Room = {
@@ -269,6 +351,18 @@ export type OpeningInterval = {
   opens_at: string;
   closes_at: string;
 };
+export type CustomerSummary = {
+  id: string;
+  chart_no: string;
+  name: string;
+  birth_date: string | null;
+  phone: string;
+};
+export type CustomerSearchResult = {
+  customers: CustomerSummary[];
+  /** More customers match; a longer `q` narrows them. */
+  has_more: boolean;
+};
 export type Sex = 'female' | 'male' | 'other' | 'unknown';
 export type Customer = {
   id: string;
@@ -284,6 +378,7 @@ export type Customer = {
 };
 export type CustomerDetails = {
   name: string;
+  /** A future date gives 422. */
   birth_date: string | null;
   sex: Sex;
   phone: string;
@@ -294,7 +389,6 @@ export type CustomerDetails = {
 export type NewCustomer = CustomerDetails & {
   id: string;
 };
-export type DateParameter = string;
 export type DeviceStatus = 'pending' | 'approved' | 'rejected' | 'revoked';
 export type DeviceRegistration = {
   status: DeviceStatus;
@@ -339,6 +433,8 @@ export type StreamEvent = {
   id?: string;
 };
 export const {
+  useListCalendarDaysQuery,
+  useLazyListCalendarDaysQuery,
   useListStaffQuery,
   useLazyListStaffQuery,
   useListRoomsQuery,
@@ -347,10 +443,15 @@ export const {
   useLazyListProcedureTypesQuery,
   useListOpeningHoursQuery,
   useLazyListOpeningHoursQuery,
+  useSearchCustomersQuery,
+  useLazySearchCustomersQuery,
   useCreateCustomerMutation,
   useGetCustomerQuery,
   useLazyGetCustomerQuery,
   useUpdateCustomerMutation,
+  useListCustomerSummariesQuery,
+  useLazyListCustomerSummariesQuery,
+  useFindDuplicateCustomersMutation,
   useListScheduleEventsQuery,
   useLazyListScheduleEventsQuery,
   useRequestDeviceRegistrationMutation,

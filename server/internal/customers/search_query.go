@@ -1,0 +1,110 @@
+package customers
+
+import (
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+)
+
+const (
+	// gramLength is the longest substring that list_name_grams indexes.
+	gramLength = 3
+	// significantPhoneDigits is how many trailing digits identify a phone with or without its
+	// country code or trunk prefix.
+	significantPhoneDigits = 9
+)
+
+// searchTier is one kind of match, served by one index.
+type searchTier struct {
+	condition string
+	// indexOrder is the btree expression that orders the matches. Without one, the tier takes the
+	// first matches that it finds and sorts only those by name.
+	indexOrder string
+}
+
+// containsEveryWord lets digits beside a name, as in "kim 4417", match the phone or chart number.
+const containsEveryWord = `remove_spaces(search_name) || ' ' || search_phone || ' ' || search_chart_no LIKE ALL (@word_patterns)`
+
+var (
+	exactNumberTier = searchTier{condition: `(search_chart_no IN (@compact_text, 'dw' || @compact_text)
+		OR reverse(search_phone) = reverse(@compact_text))`}
+	phoneSuffixTier = searchTier{
+		condition:  `reverse(search_phone) LIKE reverse(right(@compact_text, @digit_count)) || '%'`,
+		indexOrder: `reverse(search_phone)`,
+	}
+	chartNoPrefixTier   = searchTier{condition: `search_chart_no LIKE @compact_text || '%'`, indexOrder: `search_chart_no`}
+	numberSubstringTier = searchTier{condition: `search_phone || ' ' || search_chart_no LIKE '%' || @compact_text || '%'`}
+
+	exactNameTier  = searchTier{condition: `(is_same_name(search_name, @text) OR search_chart_no = @compact_text)`}
+	namePrefixTier = searchTier{condition: `remove_spaces(search_name) LIKE @compact_text || '%'`, indexOrder: `remove_spaces(search_name)`}
+	wordPrefixTier = searchTier{condition: `list_name_grams(search_name) @> (@prefix_grams::text[] || @grams::text[])
+		AND ' ' || search_name LIKE ALL (@word_prefix_patterns)`}
+	nameSubstringTier = searchTier{condition: `list_name_grams(search_name) @> @grams AND ` + containsEveryWord}
+)
+
+func (t searchTier) buildSQL() string {
+	matches := `FROM customers WHERE clinic_id = @clinic_id AND id <> ALL (@found_ids) AND ` + t.condition
+	if t.indexOrder != "" {
+		return `SELECT ` + summaryColumns + ` ` + matches + ` ORDER BY ` + t.indexOrder + ` LIMIT @row_limit`
+	}
+	return `SELECT ` + summaryColumns + ` FROM (
+		SELECT id, chart_no, name, birth_date, phone, search_name ` + matches + ` LIMIT @row_limit) AS matches
+		ORDER BY search_name, chart_no`
+}
+
+// searchQuery is the content of the search box.
+type searchQuery struct {
+	isBlank bool
+	// text is the result of normalize_search_text. It is empty if the input was only punctuation.
+	text string
+}
+
+// listTiers returns the kinds of match that apply to the query, best first.
+func (q searchQuery) listTiers() []searchTier {
+	switch {
+	case q.isBlank:
+		return []searchTier{namePrefixTier}
+	case q.text == "":
+		return nil
+	case isNumeric(q.text):
+		return []searchTier{exactNumberTier, phoneSuffixTier, chartNoPrefixTier, numberSubstringTier}
+	case strings.ContainsAny(q.text, "0123456789"):
+		return []searchTier{exactNameTier, chartNoPrefixTier, namePrefixTier, nameSubstringTier}
+	default:
+		return []searchTier{exactNameTier, namePrefixTier, wordPrefixTier, nameSubstringTier}
+	}
+}
+
+func (q searchQuery) buildArgs() pgx.NamedArgs {
+	var grams, prefixGrams, wordPatterns, wordPrefixPatterns []string
+	for word := range strings.SplitSeq(q.text, " ") {
+		wordPatterns = append(wordPatterns, "%"+word+"%")
+		wordPrefixPatterns = append(wordPrefixPatterns, "% "+word+"%")
+		if !isNumeric(word) {
+			wordGrams := listGrams(word)
+			grams = append(grams, wordGrams...)
+			prefixGrams = append(prefixGrams, "^"+wordGrams[0])
+		}
+	}
+	return pgx.NamedArgs{
+		"text": q.text, "compact_text": strings.ReplaceAll(q.text, " ", ""), "digit_count": significantPhoneDigits,
+		"grams": grams, "prefix_grams": prefixGrams, "word_patterns": wordPatterns, "word_prefix_patterns": wordPrefixPatterns,
+	}
+}
+
+// listGrams returns every substring of word with gramLength characters, or word itself if it is shorter.
+func listGrams(word string) []string {
+	characters := []rune(word)
+	if len(characters) <= gramLength {
+		return []string{word}
+	}
+	var grams []string
+	for start := range len(characters) - gramLength + 1 {
+		grams = append(grams, string(characters[start:start+gramLength]))
+	}
+	return grams
+}
+
+func isNumeric(text string) bool {
+	return strings.Trim(text, "0123456789 ") == ""
+}
