@@ -16,12 +16,11 @@ func (s *services) setCommonHeaders(next http.Handler) http.Handler {
 	})
 }
 
-// writeError sends the client-facing form of err. It logs the route pattern and not the URL,
-// whose query may hold a customer's name.
+// writeError sends the client-facing form of err, and logs the cause of a server error.
 func (s *services) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	apiError := apierror.Classify(err)
 	if apiError.Status >= http.StatusInternalServerError && r.Context().Err() == nil {
-		s.Logger.Error("request failed", "route", r.Pattern, "error", err)
+		s.Logger.Error("request failed", "request_id", w.Header().Get(requestIDHeader), "route", r.Pattern, "error", err)
 	}
 	apiError.WriteResponse(w)
 }

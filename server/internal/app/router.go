@@ -37,8 +37,10 @@ func (s *services) newHTTPHandler(shutdown <-chan struct{}) (http.Handler, error
 
 	socketHandler := &stream.SocketHandler{Pool: s.pool, Hub: s.hub, Now: s.Now, Shutdown: shutdown}
 	router.HandleFunc("GET /visits/stream", socketHandler.ServeHTTP)
+	router.ServeMux.HandleFunc("GET /health/live", serveLiveness)
+	router.ServeMux.HandleFunc("GET /health/ready", s.serveReadiness)
 	router.ServeMux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) { s.writeError(w, r, apierror.ErrNotFound) })
-	return s.setCommonHeaders(ratelimit.WithClientAddress(router, s.config.TrustedProxies)), nil
+	return s.setCommonHeaders(ratelimit.WithClientAddress(s.logRequests(router), s.config.TrustedProxies)), nil
 }
 
 // operationRouter puts the checks that openapi.yaml declares in front of each operation.

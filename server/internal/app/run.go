@@ -26,6 +26,7 @@ import (
 const (
 	shutdownTimeout   = 15 * time.Second
 	readHeaderTimeout = 10 * time.Second
+	readTimeout       = 150 * time.Second // Above the app's 120 s upload timeout.
 	idleTimeout       = 2 * time.Minute
 )
 
@@ -95,7 +96,7 @@ func (s *services) serve(ctx context.Context) error {
 	listener := s.newChangeListener()
 	background.Go(func() { listener.Listen(ctx) })
 
-	server := &http.Server{Handler: handler, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
+	server := &http.Server{Handler: handler, ReadHeaderTimeout: readHeaderTimeout, ReadTimeout: readTimeout, IdleTimeout: idleTimeout}
 	serveResult := make(chan error, 1)
 	background.Go(func() { serveResult <- server.Serve(s.Listener) })
 	s.Logger.Info("server started", "url", "http://"+s.Listener.Addr().String())
