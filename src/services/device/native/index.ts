@@ -18,6 +18,10 @@ if (!Config.SERVER_URL) {
   );
 }
 
+if (!__DEV__ && !Config.SERVER_URL.startsWith('https://')) {
+  throw new Error('SERVER_URL must be an https URL in a release build');
+}
+
 export const nativeDeviceServices: DeviceServices = {
   serverUrl: Config.SERVER_URL,
   httpAdapter: 'xhr',
