@@ -6,8 +6,14 @@ info:
 tags:
   - name: appointment
     x-displayName: appointment
+  - name: customer
+    x-displayName: customer
+  - name: visit
+    x-displayName: visit
   - name: schedule_event
     x-displayName: schedule_event
+  - name: opening_hours
+    x-displayName: opening_hours
   - name: clinic
     x-displayName: clinic
   - name: membership
@@ -16,10 +22,6 @@ tags:
     x-displayName: room
   - name: procedure_type
     x-displayName: procedure_type
-  - name: opening_hours
-    x-displayName: opening_hours
-  - name: customer
-    x-displayName: customer
   - name: customer_duplicate
     x-displayName: customer_duplicate
   - name: registration
@@ -29,6 +31,326 @@ tags:
   - name: stream
     x-displayName: stream
 paths:
+  /appointments:
+    servers: []
+    get:
+      operationId: listAppointments
+      tags:
+        - appointment
+        - customer
+        - visit
+      summary: List the appointments that start on a date, cancelled ones included.
+      parameters:
+        - name: date
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/DateParameter'
+      responses:
+        '200':
+          description: The appointments, by start time.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Appointment'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    post:
+      operationId: createAppointment
+      tags:
+        - appointment
+      summary: Book an appointment.
+      description: '422 `conflict` lists the overlapping director absences and clinic events, unless `override_conflict` is true. Other 422 codes: `date_in_past`, `date_too_distant`, `staff_inactive`.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAppointment'
+      responses:
+        '201':
+          description: The stored appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedAppointment'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /appointments/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getAppointment
+      tags:
+        - appointment
+        - customer
+        - visit
+      summary: Read an appointment.
+      responses:
+        '200':
+          description: The appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    put:
+      operationId: updateAppointment
+      tags:
+        - appointment
+      summary: Change a booked appointment that has not started.
+      description: Fails as createAppointment does, and with 409 `appointment_not_editable` after `editable_until`. A stored override applies until the start time or duration changes.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppointmentDetails'
+      responses:
+        '200':
+          description: The stored appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedAppointment'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /appointments/{id}/cancel:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: cancelAppointment
+      tags:
+        - appointment
+      summary: Cancel a booked appointment, even after its start time.
+      description: Any other status gives 409 `appointment_not_booked`.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - reason
+              properties:
+                reason:
+                  description: At least 2 characters after trimming.
+                  type: string
+                  pattern: \S[\s\S]*\S
+                  maxLength: 1000
+      responses:
+        '200':
+          description: The cancelled appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customers/{id}/appointments:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listCustomerAppointments
+      tags:
+        - appointment
+        - visit
+      summary: List a customer's appointments, latest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of appointments.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - next_cursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Appointment'
+                  next_cursor:
+                    type: string
+                    nullable: true
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /schedule-events/{id}/appointments:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listAffectedAppointments
+      tags:
+        - appointment
+        - schedule_event
+      summary: List the first 500 booked appointments that overlap an event and have not ended.
+      description: A personal event affects only its owner's appointments.
+      responses:
+        '200':
+          description: The appointments, by start time.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Appointment'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /availability:
+    servers: []
+    get:
+      operationId: checkAvailability
+      tags:
+        - appointment
+        - schedule_event
+        - opening_hours
+      summary: List what an appointment at this time would overlap.
+      parameters:
+        - name: start_at
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date-time
+        - $ref: '#/components/parameters/DurationMin'
+        - name: staff_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: customer_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: '#/components/parameters/ExcludedAppointmentID'
+      responses:
+        '200':
+          description: The conflicts and warnings.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Availability'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /available-slots:
+    servers: []
+    get:
+      operationId: listAvailableSlots
+      tags:
+        - appointment
+        - schedule_event
+        - opening_hours
+      summary: List a staff member's next 4 free start times, within 60 days of `from`.
+      description: With `customer_id`, that customer is free too.
+      parameters:
+        - name: from
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date-time
+        - $ref: '#/components/parameters/DurationMin'
+        - name: staff_id
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - name: customer_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: '#/components/parameters/ExcludedAppointmentID'
+      responses:
+        '200':
+          description: The start times, in order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: string
+                  format: date-time
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /free-intervals:
+    servers: []
+    get:
+      operationId: listFreeIntervals
+      tags:
+        - appointment
+        - schedule_event
+        - opening_hours
+      summary: List a date's remaining opening hours in which an active staff member has no appointment or event.
+      description: A clinic without any opening hours counts as open from 09:00 to 18:00 every day.
+      parameters:
+        - name: date
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/DateParameter'
+        - name: staff_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: The intervals of at least 10 minutes, by start time.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FreeInterval'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /calendar-days:
     servers: []
     get:
@@ -333,6 +655,91 @@ paths:
       security:
         - accessToken: []
           deviceCode: []
+    post:
+      operationId: createScheduleEvent
+      tags:
+        - schedule_event
+      summary: Create an event.
+      description: A personal event belongs to the caller and an absence to the director. A clinic event requires `edit_clinic_events`, and an absence `edit_director_absences`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewScheduleEvent'
+      responses:
+        '201':
+          description: The stored event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduleEvent'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /schedule-events/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getScheduleEvent
+      tags:
+        - schedule_event
+      summary: Read an event.
+      responses:
+        '200':
+          description: The stored event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduleEvent'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    put:
+      operationId: updateScheduleEvent
+      tags:
+        - schedule_event
+      summary: Replace an event. Only its owner may change a personal event.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleEventDetails'
+      responses:
+        '200':
+          description: The stored event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduleEvent'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    delete:
+      operationId: deleteScheduleEvent
+      tags:
+        - schedule_event
+      summary: Delete an event.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      responses:
+        '204':
+          description: The event is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /devices/requests:
     servers: []
     post:
@@ -569,6 +976,19 @@ components:
       schema:
         type: string
         maxLength: 200
+    DurationMin:
+      name: duration_min
+      in: query
+      required: true
+      schema:
+        $ref: '#/components/schemas/DurationMinutes'
+    ExcludedAppointmentID:
+      name: excluded_appointment_id
+      in: query
+      description: The appointment being changed, which does not occupy its own time.
+      schema:
+        type: string
+        format: uuid
   responses:
     Failure:
       description: The request failed.
@@ -650,6 +1070,226 @@ components:
         all_day:
           type: boolean
         updated_at:
+          type: string
+          format: date-time
+    AppointmentStatus:
+      type: string
+      enum:
+        - booked
+        - cancelled
+        - no_show
+        - arrived
+    DurationMinutes:
+      type: integer
+      minimum: 10
+      maximum: 480
+    AppointmentDetails:
+      type: object
+      required:
+        - customer_id
+        - staff_id
+        - procedure_type
+        - start_at
+        - duration_min
+        - memo
+        - override_conflict
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+        staff_id:
+          type: string
+          format: uuid
+        procedure_type:
+          type: string
+          pattern: \S
+          maxLength: 200
+        start_at:
+          type: string
+          format: date-time
+        duration_min:
+          $ref: '#/components/schemas/DurationMinutes'
+        memo:
+          type: string
+          maxLength: 10000
+        override_conflict:
+          type: boolean
+    NewAppointment:
+      allOf:
+        - $ref: '#/components/schemas/AppointmentDetails'
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              type: string
+              format: uuid
+    Appointment:
+      type: object
+      required:
+        - id
+        - customer
+        - staff_id
+        - staff_name
+        - procedure_type
+        - start_at
+        - end_at
+        - duration_min
+        - status
+        - visit_status
+        - cancel_reason
+        - memo
+        - override_conflict
+        - editable_until
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        customer:
+          $ref: '#/components/schemas/CustomerSummary'
+        staff_id:
+          type: string
+          format: uuid
+        staff_name:
+          type: string
+        procedure_type:
+          type: string
+        start_at:
+          type: string
+          format: date-time
+        end_at:
+          type: string
+          format: date-time
+          description: Exclusive.
+        duration_min:
+          type: integer
+        status:
+          $ref: '#/components/schemas/AppointmentStatus'
+        visit_status:
+          type: string
+          nullable: true
+          enum:
+            - expected
+            - waiting
+            - in_progress
+            - discharged
+            - null
+        cancel_reason:
+          type: string
+        memo:
+          type: string
+        override_conflict:
+          type: boolean
+        editable_until:
+          description: Null unless the appointment is booked.
+          type: string
+          format: date-time
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+    SavedAppointment:
+      type: object
+      required:
+        - appointment
+        - overlaps
+      properties:
+        appointment:
+          $ref: '#/components/schemas/Appointment'
+        overlaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Overlap'
+    CustomerSummary:
+      description: The fields that identify a customer in a list.
+      type: object
+      required:
+        - id
+        - chart_no
+        - name
+        - birth_date
+        - phone
+      properties:
+        id:
+          type: string
+          format: uuid
+        chart_no:
+          type: string
+        name:
+          type: string
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        phone:
+          type: string
+    Overlap:
+      description: Warns, and never blocks a save.
+      type: object
+      required:
+        - kind
+        - id
+        - staff_name
+        - title
+        - start_at
+        - end_at
+        - all_day
+      properties:
+        kind:
+          type: string
+          enum:
+            - staff_appointment
+            - customer_appointment
+            - personal_event
+        id:
+          type: string
+          format: uuid
+        staff_name:
+          type: string
+        title:
+          type: string
+          description: The customer's name or the event's title.
+        start_at:
+          type: string
+          format: date-time
+        end_at:
+          type: string
+          format: date-time
+        all_day:
+          type: boolean
+    Availability:
+      type: object
+      required:
+        - conflicts
+        - overlaps
+        - is_outside_opening_hours
+      properties:
+        conflicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleEvent'
+        overlaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Overlap'
+        is_outside_opening_hours:
+          type: boolean
+          description: False for a clinic without any opening hours.
+    FreeInterval:
+      type: object
+      required:
+        - staff_id
+        - start_at
+        - end_at
+      properties:
+        staff_id:
+          type: string
+          format: uuid
+        start_at:
+          type: string
+          format: date-time
+        end_at:
           type: string
           format: date-time
     CalendarDay:
@@ -777,29 +1417,6 @@ components:
         - male
         - other
         - unknown
-    CustomerSummary:
-      description: The fields that identify a customer in a list.
-      type: object
-      required:
-        - id
-        - chart_no
-        - name
-        - birth_date
-        - phone
-      properties:
-        id:
-          type: string
-          format: uuid
-        chart_no:
-          type: string
-        name:
-          type: string
-        birth_date:
-          type: string
-          format: date
-          nullable: true
-        phone:
-          type: string
     CustomerSearchResult:
       type: object
       required:
@@ -902,6 +1519,41 @@ components:
         updated_at:
           type: string
           format: date-time
+    ScheduleEventDetails:
+      type: object
+      required:
+        - kind
+        - title
+        - start_at
+        - end_at
+        - all_day
+      properties:
+        kind:
+          $ref: '#/components/schemas/ScheduleEventKind'
+        title:
+          type: string
+          pattern: \S
+          maxLength: 200
+        start_at:
+          type: string
+          format: date-time
+        end_at:
+          type: string
+          format: date-time
+          description: Exclusive, and after `start_at`.
+        all_day:
+          type: boolean
+          description: Extends the period to whole days in the clinic's time zone.
+    NewScheduleEvent:
+      allOf:
+        - $ref: '#/components/schemas/ScheduleEventDetails'
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              type: string
+              format: uuid
     DeviceCode:
       type: string
       pattern: ^[0-9A-Z]{4}-[0-9A-Z]{4}$

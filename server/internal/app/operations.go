@@ -3,6 +3,7 @@ package app
 import (
 	"dayward/internal/access"
 	"dayward/internal/api"
+	"dayward/internal/appointments"
 	"dayward/internal/calendar"
 	"dayward/internal/clinics"
 	"dayward/internal/customers"
@@ -12,16 +13,18 @@ import (
 
 // The aliases give the embedded fields of operations distinct names.
 type (
-	accessHandler    = access.Handler
-	calendarHandler  = calendar.Handler
-	clinicsHandler   = clinics.Handler
-	customersHandler = customers.Handler
-	scheduleHandler  = schedule.Handler
+	accessHandler       = access.Handler
+	appointmentsHandler = appointments.Handler
+	calendarHandler     = calendar.Handler
+	clinicsHandler      = clinics.Handler
+	customersHandler    = customers.Handler
+	scheduleHandler     = schedule.Handler
 )
 
 // operations implements the generated server interface with one handler per feature package.
 type operations struct {
 	*accessHandler
+	*appointmentsHandler
 	*calendarHandler
 	*clinicsHandler
 	*customersHandler
@@ -33,10 +36,11 @@ func (s *services) newOperations() api.StrictServerInterface {
 		accessHandler: &access.Handler{
 			Pool: s.pool, Now: s.Now, Tokens: s.tokens, Groupware: s.Groupware, DefaultClinicCode: s.config.DefaultClinicCode,
 		},
-		calendarHandler:  &calendar.Handler{Pool: s.pool},
-		clinicsHandler:   &clinics.Handler{Pool: s.pool},
-		customersHandler: &customers.Handler{Pool: s.pool, Now: s.Now},
-		scheduleHandler:  &schedule.Handler{Pool: s.pool},
+		appointmentsHandler: &appointments.Handler{Pool: s.pool, Now: s.Now},
+		calendarHandler:     &calendar.Handler{Pool: s.pool},
+		clinicsHandler:      &clinics.Handler{Pool: s.pool},
+		customersHandler:    &customers.Handler{Pool: s.pool, Now: s.Now},
+		scheduleHandler:     &schedule.Handler{Pool: s.pool, Now: s.Now},
 	}
 }
 

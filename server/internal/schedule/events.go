@@ -3,7 +3,9 @@ package schedule
 
 import (
 	"context"
+	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -19,6 +21,7 @@ const maxRangeDays = 366
 // Handler implements the schedule event operations.
 type Handler struct {
 	Pool *pgxpool.Pool
+	Now  func() time.Time
 }
 
 // SelectEvents selects api.ScheduleEvent rows from schedule_events, aliased e.
@@ -40,4 +43,15 @@ func (h *Handler) ListScheduleEvents(ctx context.Context, request api.ListSchedu
 		ORDER BY e.start_at, e.id`,
 		pgx.NamedArgs{"clinic_id": principal.ClinicID, "timezone": principal.ClinicTimezone, "from": from, "to": to})
 	return api.ListScheduleEvents200JSONResponse(events), err
+}
+
+// GetScheduleEvent returns one of the clinic's events.
+func (h *Handler) GetScheduleEvent(ctx context.Context, request api.GetScheduleEventRequestObject) (api.GetScheduleEventResponseObject, error) {
+	event, err := queryEvent(ctx, h.Pool, request.ID)
+	return api.GetScheduleEvent200JSONResponse(event), err
+}
+
+func queryEvent(ctx context.Context, db postgres.Querier, id uuid.UUID) (api.ScheduleEvent, error) {
+	return postgres.QueryOne[api.ScheduleEvent](ctx, db, SelectEvents+` WHERE e.clinic_id = $1 AND e.id = $2`,
+		auth.GetPrincipal(ctx).ClinicID, id)
 }

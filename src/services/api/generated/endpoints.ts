@@ -1,13 +1,14 @@
 import { baseApi as api } from '../baseApi';
 export const addTagTypes = [
   'appointment',
+  'customer',
+  'visit',
   'schedule_event',
+  'opening_hours',
   'clinic',
   'membership',
   'room',
   'procedure_type',
-  'opening_hours',
-  'customer',
   'customer_duplicate',
   'registration',
   'session',
@@ -19,6 +20,132 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: build => ({
+      listAppointments: build.query<
+        ListAppointmentsApiResponse,
+        ListAppointmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/appointments`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['appointment', 'customer', 'visit'],
+      }),
+      createAppointment: build.mutation<
+        CreateAppointmentApiResponse,
+        CreateAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/appointments`,
+          method: 'POST',
+          body: queryArg.newAppointment,
+        }),
+        invalidatesTags: ['appointment'],
+      }),
+      getAppointment: build.query<
+        GetAppointmentApiResponse,
+        GetAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['appointment', 'customer', 'visit'],
+      }),
+      updateAppointment: build.mutation<
+        UpdateAppointmentApiResponse,
+        UpdateAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.appointmentDetails,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['appointment'],
+      }),
+      cancelAppointment: build.mutation<
+        CancelAppointmentApiResponse,
+        CancelAppointmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['appointment'],
+      }),
+      listCustomerAppointments: build.query<
+        ListCustomerAppointmentsApiResponse,
+        ListCustomerAppointmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/appointments`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['appointment', 'visit'],
+      }),
+      listAffectedAppointments: build.query<
+        ListAffectedAppointmentsApiResponse,
+        ListAffectedAppointmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/schedule-events/${encodeURIComponent(String(queryArg.id))}/appointments`,
+        }),
+        providesTags: ['appointment', 'schedule_event'],
+      }),
+      checkAvailability: build.query<
+        CheckAvailabilityApiResponse,
+        CheckAvailabilityApiArg
+      >({
+        query: queryArg => ({
+          url: `/availability`,
+          params: {
+            start_at: queryArg.startAt,
+            duration_min: queryArg.durationMin,
+            staff_id: queryArg.staffId,
+            customer_id: queryArg.customerId,
+            excluded_appointment_id: queryArg.excludedAppointmentId,
+          },
+        }),
+        providesTags: ['appointment', 'schedule_event', 'opening_hours'],
+      }),
+      listAvailableSlots: build.query<
+        ListAvailableSlotsApiResponse,
+        ListAvailableSlotsApiArg
+      >({
+        query: queryArg => ({
+          url: `/available-slots`,
+          params: {
+            from: queryArg['from'],
+            duration_min: queryArg.durationMin,
+            staff_id: queryArg.staffId,
+            customer_id: queryArg.customerId,
+            excluded_appointment_id: queryArg.excludedAppointmentId,
+          },
+        }),
+        providesTags: ['appointment', 'schedule_event', 'opening_hours'],
+      }),
+      listFreeIntervals: build.query<
+        ListFreeIntervalsApiResponse,
+        ListFreeIntervalsApiArg
+      >({
+        query: queryArg => ({
+          url: `/free-intervals`,
+          params: {
+            date: queryArg.date,
+            staff_id: queryArg.staffId,
+          },
+        }),
+        providesTags: ['appointment', 'schedule_event', 'opening_hours'],
+      }),
       listCalendarDays: build.query<
         ListCalendarDaysApiResponse,
         ListCalendarDaysApiArg
@@ -133,6 +260,53 @@ const injectedRtkApi = api
         }),
         providesTags: ['schedule_event'],
       }),
+      createScheduleEvent: build.mutation<
+        CreateScheduleEventApiResponse,
+        CreateScheduleEventApiArg
+      >({
+        query: queryArg => ({
+          url: `/schedule-events`,
+          method: 'POST',
+          body: queryArg.newScheduleEvent,
+        }),
+        invalidatesTags: ['schedule_event'],
+      }),
+      getScheduleEvent: build.query<
+        GetScheduleEventApiResponse,
+        GetScheduleEventApiArg
+      >({
+        query: queryArg => ({
+          url: `/schedule-events/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['schedule_event'],
+      }),
+      updateScheduleEvent: build.mutation<
+        UpdateScheduleEventApiResponse,
+        UpdateScheduleEventApiArg
+      >({
+        query: queryArg => ({
+          url: `/schedule-events/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.scheduleEventDetails,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['schedule_event'],
+      }),
+      deleteScheduleEvent: build.mutation<
+        DeleteScheduleEventApiResponse,
+        DeleteScheduleEventApiArg
+      >({
+        query: queryArg => ({
+          url: `/schedule-events/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['schedule_event'],
+      }),
       requestDeviceRegistration: build.mutation<
         RequestDeviceRegistrationApiResponse,
         RequestDeviceRegistrationApiArg
@@ -188,6 +362,81 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type ListAppointmentsApiResponse =
+  /** status 200 The appointments, by start time. */ Appointment[];
+export type ListAppointmentsApiArg = {
+  date: DateParameter;
+};
+export type CreateAppointmentApiResponse =
+  /** status 201 The stored appointment. */ SavedAppointment;
+export type CreateAppointmentApiArg = {
+  newAppointment: NewAppointment;
+};
+export type GetAppointmentApiResponse =
+  /** status 200 The appointment. */ Appointment;
+export type GetAppointmentApiArg = {
+  id: string;
+};
+export type UpdateAppointmentApiResponse =
+  /** status 200 The stored appointment. */ SavedAppointment;
+export type UpdateAppointmentApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  appointmentDetails: AppointmentDetails;
+};
+export type CancelAppointmentApiResponse =
+  /** status 200 The cancelled appointment. */ Appointment;
+export type CancelAppointmentApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  body: {
+    /** At least 2 characters after trimming. */
+    reason: string;
+  };
+};
+export type ListCustomerAppointmentsApiResponse =
+  /** status 200 One page of appointments. */ {
+    items: Appointment[];
+    next_cursor: string | null;
+  };
+export type ListCustomerAppointmentsApiArg = {
+  id: string;
+  /** The previous page's `next_cursor`. Absent for the first page. */
+  cursor?: string;
+};
+export type ListAffectedAppointmentsApiResponse =
+  /** status 200 The appointments, by start time. */ Appointment[];
+export type ListAffectedAppointmentsApiArg = {
+  id: string;
+};
+export type CheckAvailabilityApiResponse =
+  /** status 200 The conflicts and warnings. */ Availability;
+export type CheckAvailabilityApiArg = {
+  startAt: string;
+  durationMin: DurationMinutes;
+  staffId?: string;
+  customerId?: string;
+  /** The appointment being changed, which does not occupy its own time. */
+  excludedAppointmentId?: string;
+};
+export type ListAvailableSlotsApiResponse =
+  /** status 200 The start times, in order. */ string[];
+export type ListAvailableSlotsApiArg = {
+  from: string;
+  durationMin: DurationMinutes;
+  staffId: string;
+  customerId?: string;
+  /** The appointment being changed, which does not occupy its own time. */
+  excludedAppointmentId?: string;
+};
+export type ListFreeIntervalsApiResponse =
+  /** status 200 The intervals of at least 10 minutes, by start time. */ FreeInterval[];
+export type ListFreeIntervalsApiArg = {
+  date: DateParameter;
+  staffId?: string;
+};
 export type ListCalendarDaysApiResponse =
   /** status 200 Every day of the month, in order. */ CalendarDay[];
 export type ListCalendarDaysApiArg = {
@@ -246,6 +495,30 @@ export type ListScheduleEventsApiArg = {
   from: DateParameter;
   to: DateParameter;
 };
+export type CreateScheduleEventApiResponse =
+  /** status 201 The stored event. */ ScheduleEvent;
+export type CreateScheduleEventApiArg = {
+  newScheduleEvent: NewScheduleEvent;
+};
+export type GetScheduleEventApiResponse =
+  /** status 200 The stored event. */ ScheduleEvent;
+export type GetScheduleEventApiArg = {
+  id: string;
+};
+export type UpdateScheduleEventApiResponse =
+  /** status 200 The stored event. */ ScheduleEvent;
+export type UpdateScheduleEventApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  scheduleEventDetails: ScheduleEventDetails;
+};
+export type DeleteScheduleEventApiResponse = unknown;
+export type DeleteScheduleEventApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+};
 export type RequestDeviceRegistrationApiResponse =
   /** status 200 The registration. */ DeviceRegistration;
 export type RequestDeviceRegistrationApiArg = {
@@ -287,12 +560,33 @@ export type GetProfileApiResponse = /** status 200 The profile. */ Profile;
 export type GetProfileApiArg = void;
 export type StreamEventsApiResponse = unknown;
 export type StreamEventsApiArg = void;
-export type CalendarDay = {
-  date: string;
-  /** Appointments that start on this date, except cancelled ones. */
-  appointment_count: number;
-  has_director_absence: boolean;
-  clinic_event_titles: string[];
+export type CustomerSummary = {
+  id: string;
+  chart_no: string;
+  name: string;
+  birth_date: string | null;
+  phone: string;
+};
+export type AppointmentStatus = 'booked' | 'cancelled' | 'no_show' | 'arrived';
+export type Appointment = {
+  id: string;
+  customer: CustomerSummary;
+  staff_id: string;
+  staff_name: string;
+  procedure_type: string;
+  start_at: string;
+  /** Exclusive. */
+  end_at: string;
+  duration_min: number;
+  status: AppointmentStatus;
+  visit_status:
+    ('expected' | 'waiting' | 'in_progress' | 'discharged' | null) | null;
+  cancel_reason: string;
+  memo: string;
+  override_conflict: boolean;
+  /** Null unless the appointment is booked. */
+  editable_until: string | null;
+  updated_at: string;
 };
 export type ScheduleEventKind =
   'clinic_event' | 'director_absence' | 'personal';
@@ -320,6 +614,51 @@ export type Error = {
   conflicts?: ScheduleEvent[];
 };
 export type DateParameter = string;
+export type Overlap = {
+  kind: 'staff_appointment' | 'customer_appointment' | 'personal_event';
+  id: string;
+  staff_name: string;
+  /** The customer's name or the event's title. */
+  title: string;
+  start_at: string;
+  end_at: string;
+  all_day: boolean;
+};
+export type SavedAppointment = {
+  appointment: Appointment;
+  overlaps: Overlap[];
+};
+export type DurationMinutes = number;
+export type AppointmentDetails = {
+  customer_id: string;
+  staff_id: string;
+  procedure_type: string;
+  start_at: string;
+  duration_min: DurationMinutes;
+  memo: string;
+  override_conflict: boolean;
+};
+export type NewAppointment = AppointmentDetails & {
+  id: string;
+};
+export type Availability = {
+  conflicts: ScheduleEvent[];
+  overlaps: Overlap[];
+  /** False for a clinic without any opening hours. */
+  is_outside_opening_hours: boolean;
+};
+export type FreeInterval = {
+  staff_id: string;
+  start_at: string;
+  end_at: string;
+};
+export type CalendarDay = {
+  date: string;
+  /** Appointments that start on this date, except cancelled ones. */
+  appointment_count: number;
+  has_director_absence: boolean;
+  clinic_event_titles: string[];
+};
 export type Role = 'admin' | 'clinician' | 'coordinator' | 'nurse';
 export type StaffMember = {
   id: string;
@@ -351,13 +690,6 @@ export type OpeningInterval = {
   opens_at: string;
   closes_at: string;
 };
-export type CustomerSummary = {
-  id: string;
-  chart_no: string;
-  name: string;
-  birth_date: string | null;
-  phone: string;
-};
 export type CustomerSearchResult = {
   customers: CustomerSummary[];
   /** More customers match; a longer `q` narrows them. */
@@ -387,6 +719,18 @@ export type CustomerDetails = {
   alerts: string[] | null;
 };
 export type NewCustomer = CustomerDetails & {
+  id: string;
+};
+export type ScheduleEventDetails = {
+  kind: ScheduleEventKind;
+  title: string;
+  start_at: string;
+  /** Exclusive, and after `start_at`. */
+  end_at: string;
+  /** Extends the period to whole days in the clinic's time zone. */
+  all_day: boolean;
+};
+export type NewScheduleEvent = ScheduleEventDetails & {
   id: string;
 };
 export type DeviceStatus = 'pending' | 'approved' | 'rejected' | 'revoked';
@@ -433,6 +777,23 @@ export type StreamEvent = {
   id?: string;
 };
 export const {
+  useListAppointmentsQuery,
+  useLazyListAppointmentsQuery,
+  useCreateAppointmentMutation,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useUpdateAppointmentMutation,
+  useCancelAppointmentMutation,
+  useListCustomerAppointmentsQuery,
+  useLazyListCustomerAppointmentsQuery,
+  useListAffectedAppointmentsQuery,
+  useLazyListAffectedAppointmentsQuery,
+  useCheckAvailabilityQuery,
+  useLazyCheckAvailabilityQuery,
+  useListAvailableSlotsQuery,
+  useLazyListAvailableSlotsQuery,
+  useListFreeIntervalsQuery,
+  useLazyListFreeIntervalsQuery,
   useListCalendarDaysQuery,
   useLazyListCalendarDaysQuery,
   useListStaffQuery,
@@ -454,6 +815,11 @@ export const {
   useFindDuplicateCustomersMutation,
   useListScheduleEventsQuery,
   useLazyListScheduleEventsQuery,
+  useCreateScheduleEventMutation,
+  useGetScheduleEventQuery,
+  useLazyGetScheduleEventQuery,
+  useUpdateScheduleEventMutation,
+  useDeleteScheduleEventMutation,
   useRequestDeviceRegistrationMutation,
   useGetDeviceRegistrationQuery,
   useLazyGetDeviceRegistrationQuery,
