@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../styles';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  /** Follow the title on its line. */
+  badges?: ReactNode;
+  onPress?(): void;
+  /** Buttons at the end of the row, in place of the chevron. */
+  trailing?: ReactNode;
+  /** Shown below the row, inside its card. */
+  children?: ReactNode;
+}
+
+/** One card of a settings list. */
+export function ListRow({
+  title,
+  detail,
+  leading,
+  badges,
+  onPress,
+  trailing,
+  children,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="cardTitle" style={styles.title}>
+            {title}
+          </Text>
+          {badges}
+        </View>
+        {detail !== undefined && (
+          <Text variant="caption" color={colors.textSecondary}>
+            {detail}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        {onPress ? (
+          <Touchable onPress={() => onPress()} style={styles.main}>
+            {content}
+            {!trailing && <Icon name="chevron-right" />}
+          </Touchable>
+        ) : (
+          <View style={styles.main}>{content}</View>
+        )}
+        {trailing}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.sm, paddingVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+});
