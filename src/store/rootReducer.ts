@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
+import { recentCustomersSlice } from './recentCustomersSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 import { baseApi } from '../services/api/baseApi';
@@ -10,6 +11,7 @@ export const rootReducer = combineSlices(
   baseApi,
   clockSlice,
   connectionSlice,
+  recentCustomersSlice,
   sessionSlice,
   toastSlice,
 );

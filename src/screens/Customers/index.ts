@@ -1,1 +1,5 @@
+export { CustomerEditor } from './CustomerEditor';
+export { CustomerPicker } from './CustomerPicker';
 export { CustomersScreen } from './CustomersScreen';
+export { SelectedCustomer } from './SelectedCustomer';
+export { recordChartOpened } from '../../store/recentCustomersSlice';
