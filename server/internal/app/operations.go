@@ -6,6 +6,7 @@ import (
 	"dayward/internal/appointments"
 	"dayward/internal/calendar"
 	"dayward/internal/clinics"
+	"dayward/internal/consents"
 	"dayward/internal/customers"
 	"dayward/internal/schedule"
 	"dayward/internal/stream"
@@ -17,6 +18,7 @@ type (
 	appointmentsHandler = appointments.Handler
 	calendarHandler     = calendar.Handler
 	clinicsHandler      = clinics.Handler
+	consentsHandler     = consents.Handler
 	customersHandler    = customers.Handler
 	scheduleHandler     = schedule.Handler
 )
@@ -27,6 +29,7 @@ type operations struct {
 	*appointmentsHandler
 	*calendarHandler
 	*clinicsHandler
+	*consentsHandler
 	*customersHandler
 	*scheduleHandler
 }
@@ -39,6 +42,7 @@ func (s *services) newOperations() api.StrictServerInterface {
 		appointmentsHandler: &appointments.Handler{Pool: s.pool, Now: s.Now},
 		calendarHandler:     &calendar.Handler{Pool: s.pool},
 		clinicsHandler:      &clinics.Handler{Pool: s.pool},
+		consentsHandler:     &consents.Handler{Pool: s.pool, Objects: s.objects, Now: s.Now},
 		customersHandler:    &customers.Handler{Pool: s.pool, Now: s.Now},
 		scheduleHandler:     &schedule.Handler{Pool: s.pool, Now: s.Now},
 	}

@@ -9,6 +9,8 @@ export const addTagTypes = [
   'membership',
   'room',
   'procedure_type',
+  'consent_template',
+  'consent_document',
   'customer_duplicate',
   'registration',
   'session',
@@ -180,6 +182,120 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/opening-hours` }),
         providesTags: ['opening_hours'],
+      }),
+      listConsentTemplates: build.query<
+        ListConsentTemplatesApiResponse,
+        ListConsentTemplatesApiArg
+      >({
+        query: () => ({ url: `/consent-templates` }),
+        providesTags: ['consent_template'],
+      }),
+      createConsentTemplate: build.mutation<
+        CreateConsentTemplateApiResponse,
+        CreateConsentTemplateApiArg
+      >({
+        query: queryArg => ({
+          url: `/consent-templates`,
+          method: 'POST',
+          body: queryArg.newConsentTemplate,
+        }),
+        invalidatesTags: ['consent_template'],
+      }),
+      getConsentTemplate: build.query<
+        GetConsentTemplateApiResponse,
+        GetConsentTemplateApiArg
+      >({
+        query: queryArg => ({
+          url: `/consent-templates/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['consent_template'],
+      }),
+      updateConsentTemplate: build.mutation<
+        UpdateConsentTemplateApiResponse,
+        UpdateConsentTemplateApiArg
+      >({
+        query: queryArg => ({
+          url: `/consent-templates/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.consentTemplateDetails,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['consent_template'],
+      }),
+      setConsentTemplateActive: build.mutation<
+        SetConsentTemplateActiveApiResponse,
+        SetConsentTemplateActiveApiArg
+      >({
+        query: queryArg => ({
+          url: `/consent-templates/${encodeURIComponent(String(queryArg.id))}/active`,
+          method: 'PUT',
+          body: queryArg.body,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['consent_template'],
+      }),
+      startConsent: build.mutation<StartConsentApiResponse, StartConsentApiArg>(
+        {
+          query: queryArg => ({
+            url: `/consents`,
+            method: 'POST',
+            body: queryArg.newConsent,
+          }),
+          invalidatesTags: ['consent_document'],
+        },
+      ),
+      getConsent: build.query<GetConsentApiResponse, GetConsentApiArg>({
+        query: queryArg => ({
+          url: `/consents/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['consent_document'],
+      }),
+      uploadConsentPdf: build.mutation<
+        UploadConsentPdfApiResponse,
+        UploadConsentPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/consents/${encodeURIComponent(String(queryArg.id))}/pdf`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['consent_document'],
+      }),
+      downloadConsentPdf: build.query<
+        DownloadConsentPdfApiResponse,
+        DownloadConsentPdfApiArg
+      >({
+        query: queryArg => ({
+          url: `/consents/${encodeURIComponent(String(queryArg.id))}/pdf`,
+        }),
+        providesTags: ['consent_document'],
+      }),
+      voidConsent: build.mutation<VoidConsentApiResponse, VoidConsentApiArg>({
+        query: queryArg => ({
+          url: `/consents/${encodeURIComponent(String(queryArg.id))}/void`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['consent_document'],
+      }),
+      listConsentDocuments: build.query<
+        ListConsentDocumentsApiResponse,
+        ListConsentDocumentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/consents`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['consent_document'],
       }),
       searchCustomers: build.query<
         SearchCustomersApiResponse,
@@ -456,6 +572,76 @@ export type ListProcedureTypesApiArg = void;
 export type ListOpeningHoursApiResponse =
   /** status 200 The intervals. */ OpeningInterval[];
 export type ListOpeningHoursApiArg = void;
+export type ListConsentTemplatesApiResponse =
+  /** status 200 The templates. */ ConsentTemplate[];
+export type ListConsentTemplatesApiArg = void;
+export type CreateConsentTemplateApiResponse =
+  /** status 201 The stored template. */ ConsentTemplate;
+export type CreateConsentTemplateApiArg = {
+  newConsentTemplate: NewConsentTemplate;
+};
+export type GetConsentTemplateApiResponse =
+  /** status 200 The template. */ ConsentTemplate;
+export type GetConsentTemplateApiArg = {
+  id: string;
+};
+export type UpdateConsentTemplateApiResponse =
+  /** status 200 The stored template. */ ConsentTemplate;
+export type UpdateConsentTemplateApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  consentTemplateDetails: ConsentTemplateDetails;
+};
+export type SetConsentTemplateActiveApiResponse =
+  /** status 200 The stored template. */ ConsentTemplate;
+export type SetConsentTemplateActiveApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  body: {
+    active: boolean;
+  };
+};
+export type StartConsentApiResponse = /** status 201 The draft. */ ConsentDraft;
+export type StartConsentApiArg = {
+  newConsent: NewConsent;
+};
+export type GetConsentApiResponse =
+  /** status 200 The document. */ ConsentRecord;
+export type GetConsentApiArg = {
+  id: string;
+};
+export type UploadConsentPdfApiResponse =
+  /** status 200 The signed document. */ ConsentSummary;
+export type UploadConsentPdfApiArg = {
+  id: string;
+  body: {
+    signature: ConsentSignature;
+    pdf: Blob;
+  };
+};
+export type DownloadConsentPdfApiResponse = /** status 200 The PDF. */ Blob;
+export type DownloadConsentPdfApiArg = {
+  id: string;
+};
+export type VoidConsentApiResponse =
+  /** status 200 The voided document. */ ConsentSummary;
+export type VoidConsentApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  body: {
+    reason: string;
+  };
+};
+export type ListConsentDocumentsApiResponse =
+  /** status 200 One page. */ ConsentPage;
+export type ListConsentDocumentsApiArg = {
+  id: string;
+  /** The previous page's `next_cursor`. Absent for the first page. */
+  cursor?: string;
+};
 export type SearchCustomersApiResponse =
   /** status 200 Up to 50 matches, exact ones first. */ CustomerSearchResult;
 export type SearchCustomersApiArg = {
@@ -690,6 +876,102 @@ export type OpeningInterval = {
   opens_at: string;
   closes_at: string;
 };
+export type ConsentBlockKind = 'heading' | 'paragraph' | 'list_item';
+export type ConsentBlock = {
+  kind: ConsentBlockKind;
+  /** Plain text that may hold line feeds. */
+  text: string;
+  bold: boolean;
+};
+export type ConsentTemplate = {
+  id: string;
+  title: string;
+  blocks: ConsentBlock[];
+  required_checks: string[];
+  version: number;
+  active: boolean;
+  updated_at: string;
+};
+export type ConsentTemplateDetails = {
+  title: string;
+  blocks: {
+    kind: ConsentBlockKind;
+    text: string;
+    bold: boolean;
+  }[];
+  required_checks: string[];
+};
+export type NewConsentTemplate = ConsentTemplateDetails & {
+  id: string;
+};
+export type ConsentGuardian = {
+  name: string;
+  relationship: string;
+};
+export type LatinSpellings = {
+  customer?: string;
+  guardian?: string;
+  witness?: string;
+  clinic?: string;
+};
+export type ConsentSnapshot = {
+  title: string;
+  blocks: ConsentBlock[];
+  required_checks: string[];
+  template_version: number;
+  clinic_name: string;
+  timezone: string;
+  customer_name: string;
+  chart_no: string;
+  procedure_name: string;
+  witness_name: string;
+  guardian?: ConsentGuardian;
+  latin_spellings: LatinSpellings;
+};
+export type ConsentDraft = {
+  id: string;
+  customer_id: string;
+  witness_staff_id: string;
+  snapshot: ConsentSnapshot;
+};
+export type NewConsent = {
+  id: string;
+  customer_id: string;
+  template_id: string;
+  procedure_name: string;
+  guardian?: ConsentGuardian;
+  latin_spellings: LatinSpellings;
+};
+export type ConsentSummary = {
+  id: string;
+  title: string;
+  procedure_name: string;
+  template_version: number;
+  status: 'signed' | 'voided';
+  signed_at: string | null;
+  witness_name: string;
+  void_reason: string | null;
+  voided_at: string | null;
+  voided_by_name: string | null;
+  updated_at: string;
+};
+export type SignatureStrokes = number[][][];
+export type ConsentSignature = {
+  /** The time printed in the PDF. */
+  signed_at: string;
+  /** Indexes into the snapshot's `required_checks`. */
+  checked_items: number[];
+  strokes: SignatureStrokes;
+};
+export type ConsentRecord = {
+  summary: ConsentSummary;
+  snapshot?: ConsentSnapshot;
+  signature?: ConsentSignature;
+};
+export type ConsentPage = {
+  items: ConsentSummary[];
+  next_cursor: string | null;
+};
 export type CustomerSearchResult = {
   customers: CustomerSummary[];
   /** More customers match; a longer `q` narrows them. */
@@ -804,6 +1086,22 @@ export const {
   useLazyListProcedureTypesQuery,
   useListOpeningHoursQuery,
   useLazyListOpeningHoursQuery,
+  useListConsentTemplatesQuery,
+  useLazyListConsentTemplatesQuery,
+  useCreateConsentTemplateMutation,
+  useGetConsentTemplateQuery,
+  useLazyGetConsentTemplateQuery,
+  useUpdateConsentTemplateMutation,
+  useSetConsentTemplateActiveMutation,
+  useStartConsentMutation,
+  useGetConsentQuery,
+  useLazyGetConsentQuery,
+  useUploadConsentPdfMutation,
+  useDownloadConsentPdfQuery,
+  useLazyDownloadConsentPdfQuery,
+  useVoidConsentMutation,
+  useListConsentDocumentsQuery,
+  useLazyListConsentDocumentsQuery,
   useSearchCustomersQuery,
   useLazySearchCustomersQuery,
   useCreateCustomerMutation,

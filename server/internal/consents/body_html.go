@@ -1,0 +1,40 @@
+package consents
+
+import (
+	"html"
+	"strings"
+
+	"github.com/microcosm-cc/bluemonday"
+
+	"dayward/internal/api"
+)
+
+var bodyPolicy = bluemonday.NewPolicy().AllowElements("h2", "p", "ul", "li", "strong", "br")
+
+var tagByBlockKind = map[api.ConsentBlockKind]string{
+	api.ConsentBlockKindHeading:   "h2",
+	api.ConsentBlockKindParagraph: "p",
+	api.ConsentBlockKindListItem:  "li",
+}
+
+// renderBodyHTML returns the body_html value that parseBodyHTML reads back as blocks.
+func renderBodyHTML(blocks []api.ConsentBlock) string {
+	var body strings.Builder
+	for _, block := range blocks {
+		content := strings.ReplaceAll(html.EscapeString(normalizeLines(block.Text)), "\n", "<br>")
+		if block.Bold {
+			content = wrapInTag("strong", content)
+		}
+		content = wrapInTag(tagByBlockKind[block.Kind], content)
+		if block.Kind == api.ConsentBlockKindListItem {
+			content = wrapInTag("ul", content)
+		}
+		body.WriteString(content)
+	}
+	// Adjacent list items share one list.
+	return bodyPolicy.Sanitize(strings.ReplaceAll(body.String(), "</ul><ul>", ""))
+}
+
+func wrapInTag(tag, content string) string {
+	return "<" + tag + ">" + content + "</" + tag + ">"
+}

@@ -1,0 +1,165 @@
+package consents
+
+import (
+	"regexp"
+	"strconv"
+	"strings"
+
+	"golang.org/x/net/html"
+	"golang.org/x/net/html/atom"
+
+	"dayward/internal/api"
+)
+
+// markupPattern matches a well-formed tag (group 1 is its name), a comment, a declaration or a lone "<".
+var markupPattern = regexp.MustCompile(`(?is)</?([a-z][\w:-]*)` +
+	`(?:\s+(?:[\w:-]+\s*=\s*(?:"[^"]*"|'[^']*'|[^\s<>"']+)|checked|compact|disabled|hidden|noshade|nowrap|open|readonly|required|selected))*\s*/?>` +
+	`|<!--.*?-->|<(?:!doctype|!\[if|!\[endif|\?xml)[^<>]*>|<`)
+
+// escapeLiteralBrackets escapes each "<" that starts no HTML markup. The HTML parser would
+// otherwise read "a<b" or "<initials>" as a tag and drop its text.
+func escapeLiteralBrackets(bodyHTML string) string {
+	return markupPattern.ReplaceAllStringFunc(bodyHTML, func(markup string) string {
+		tagName := strings.ToLower(markupPattern.FindStringSubmatch(markup)[1])
+		// Word writes namespaced tags such as <o:p>.
+		isUnknownTag := tagName != "" && !strings.Contains(tagName, ":") && atom.Lookup([]byte(tagName)) == 0
+		if markup == "<" || isUnknownTag {
+			return "&lt;" + markup[1:]
+		}
+		return markup
+	})
+}
+
+// parseBodyHTML converts any HTML to blocks, keeping all of its visible text.
+// A block is bold only if all of its text is.
+func parseBodyHTML(bodyHTML string) ([]api.ConsentBlock, error) {
+	document, err := html.ParseWithOptions(strings.NewReader(escapeLiteralBrackets(bodyHTML)), html.ParseOptionEnableScripting(false))
+	if err != nil {
+		return nil, err
+	}
+	// A body without any tag is plain text, whose line feeds are significant.
+	isPlainText := !strings.Contains(escapeLiteralBrackets(bodyHTML), "<")
+	collector := blockCollector{blocks: []api.ConsentBlock{}}
+	collector.visitNode(document, textStyle{kind: api.ConsentBlockKindParagraph, keepsLineFeeds: isPlainText})
+	collector.endBlock()
+	return collector.blocks, nil
+}
+
+// textStyle is what a node inherits from its ancestors.
+type textStyle struct {
+	kind           api.ConsentBlockKind
+	isBold         bool
+	keepsLineFeeds bool
+}
+
+type blockCollector struct {
+	blocks []api.ConsentBlock
+	// The remaining fields describe the block in progress.
+	text           strings.Builder
+	kind           api.ConsentBlockKind
+	hasRegularText bool
+	numberPrefix   string
+}
+
+func (c *blockCollector) visitNode(node *html.Node, style textStyle) {
+	if node.Type == html.TextNode {
+		c.appendText(node.Data, style)
+		return
+	}
+	switch node.DataAtom {
+	case atom.Head, atom.Script, atom.Style, atom.Template:
+		return
+	case atom.Br:
+		c.text.WriteString("\n")
+	case atom.Img:
+		c.appendText(" "+getAttribute(node, "alt")+" ", style)
+	case atom.Td, atom.Th:
+		if strings.TrimSpace(c.text.String()) != "" {
+			c.text.WriteString(" | ")
+		}
+	case atom.Sup:
+		c.text.WriteString("^") // Keeps 10<sup>3</sup> from reading as 103.
+	case atom.B, atom.Strong:
+		style.isBold = true
+	case atom.Pre:
+		style.keepsLineFeeds = true
+	case atom.H1, atom.H2, atom.H3, atom.H4, atom.H5, atom.H6:
+		style.kind = api.ConsentBlockKindHeading
+	case atom.Li:
+		style.kind = api.ConsentBlockKindListItem
+	}
+	if blockElements[node.DataAtom] {
+		c.endBlock()
+		defer c.endBlock()
+	}
+	// The text may refer to an item by its number, so numbered items keep it.
+	if node.DataAtom == atom.Li && node.Parent.DataAtom == atom.Ol {
+		style.kind = api.ConsentBlockKindParagraph
+		c.numberPrefix = formatItemNumber(node) + ". "
+	}
+	for child := range node.ChildNodes() {
+		c.visitNode(child, style)
+	}
+	if node.DataAtom == atom.Li {
+		c.endBlock()
+		c.numberPrefix = ""
+	}
+}
+
+func (c *blockCollector) appendText(text string, style textStyle) {
+	if !style.keepsLineFeeds {
+		text = strings.ReplaceAll(text, "\n", " ")
+	}
+	c.text.WriteString(text)
+	if strings.TrimSpace(text) != "" {
+		c.kind = style.kind
+		c.hasRegularText = c.hasRegularText || !style.isBold
+	}
+}
+
+func (c *blockCollector) endBlock() {
+	if c.kind != "" {
+		text := c.numberPrefix + normalizeLines(c.text.String())
+		c.blocks = append(c.blocks, api.ConsentBlock{Kind: c.kind, Text: text, Bold: !c.hasRegularText})
+		c.numberPrefix = ""
+	}
+	c.text.Reset()
+	c.kind, c.hasRegularText = "", false
+}
+
+// formatItemNumber returns the marker of an item in an <ol>, honouring its start and alphabetic type.
+func formatItemNumber(item *html.Node) string {
+	number, err := strconv.Atoi(getAttribute(item.Parent, "start"))
+	if err != nil {
+		number = 1
+	}
+	for sibling := item.PrevSibling; sibling != nil; sibling = sibling.PrevSibling {
+		if sibling.DataAtom == atom.Li {
+			number++
+		}
+	}
+	const letterCount = 26
+	if listType := getAttribute(item.Parent, "type"); strings.EqualFold(listType, "a") && number >= 1 && number <= letterCount {
+		return string(rune(int(listType[0]) + number - 1))
+	}
+	return strconv.Itoa(number)
+}
+
+func getAttribute(node *html.Node, name string) string {
+	for _, attribute := range node.Attr {
+		if attribute.Key == name {
+			return attribute.Val
+		}
+	}
+	return ""
+}
+
+var blockElements = map[atom.Atom]bool{
+	atom.Address: true, atom.Article: true, atom.Aside: true, atom.Blockquote: true, atom.Caption: true,
+	atom.Center: true, atom.Dd: true, atom.Details: true, atom.Div: true, atom.Dl: true, atom.Dt: true,
+	atom.Fieldset: true, atom.Figcaption: true, atom.Figure: true, atom.Footer: true, atom.Form: true,
+	atom.H1: true, atom.H2: true, atom.H3: true, atom.H4: true, atom.H5: true, atom.H6: true,
+	atom.Header: true, atom.Hr: true, atom.Legend: true, atom.Li: true, atom.Main: true, atom.Nav: true,
+	atom.Ol: true, atom.Option: true, atom.P: true, atom.Pre: true, atom.Section: true, atom.Summary: true,
+	atom.Table: true, atom.Tr: true, atom.Ul: true,
+}

@@ -1,0 +1,84 @@
+package consents
+
+import (
+	"strings"
+	"testing"
+	"unicode/utf8"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dayward/internal/api"
+)
+
+func TestParseBodyHTMLKeepsAllText(t *testing.T) {
+	t.Parallel()
+	for name, testCase := range map[string]struct {
+		bodyHTML      string
+		expectedTexts []string
+	}{
+		"text outside a block":  {`Before<p>Inside</p>After`, []string{"Before", "Inside", "After"}},
+		"inline elements":       {`<p>Do <i>not</i> <font color="red">dri</font>ve</p>`, []string{"Do not drive"}},
+		"table cells":           {`<table><tr><td>3</td><td>4</td></tr><tr><td>5</td></tr></table>`, []string{"3 | 4", "5"}},
+		"unescaped bracket":     {`<p>If a<b and c>d, or x < 5, stop</p>`, []string{"If a<b and c>d, or x < 5, stop"}},
+		"unknown tag":           {`<p>Sign <initials> here</p>`, []string{"Sign <initials> here"}},
+		"entities":              {`<p>A&nbsp;&amp; B &lt;b&gt;</p>`, []string{"A & B <b>"}},
+		"line break":            {"<p>One\ntwo<br/>three</p>", []string{"One two\nthree"}},
+		"plain text":            {"One\r\nTwo", []string{"One\nTwo"}},
+		"nested list":           {`<ul><li>A<ul><li>B</li></ul>C</li></ul>`, []string{"A", "B", "C"}},
+		"numbered list":         {`<ol start="3"><li><p>A</p></li><li>B</li></ol>`, []string{"3. A", "4. B"}},
+		"lettered list":         {`<ol type="a"><li>One</li><li>Two</li></ol>`, []string{"a. One", "b. Two"}},
+		"superscript":           {`<p>10<sup>3</sup></p>`, []string{"10^3"}},
+		"image description":     {`<p><img src="x.png" alt="Face map"></p>`, []string{"Face map"}},
+		"Word markup":           {`<!--[if gte mso 9]><xml></xml><![endif]--><p class=MsoNormal>Text<o:p></o:p></p>`, []string{"Text"}},
+		"scripts and style":     {`<style>p{}</style><p>Text</p><script>alert(1)</script>`, []string{"Text"}},
+		"unclosed tag at end":   {`<p>Dose <b`, []string{"Dose <b"}},
+		"unclosed comment text": {`<p>A <!-- B</p>`, []string{"A <!-- B"}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			blocks, err := parseBodyHTML(testCase.bodyHTML)
+
+			require.NoError(t, err)
+			var texts []string
+			for _, block := range blocks {
+				texts = append(texts, block.Text)
+			}
+			assert.Equal(t, testCase.expectedTexts, texts)
+		})
+	}
+}
+
+func TestRenderBodyHTMLWritesOnlyTheSubset(t *testing.T) {
+	t.Parallel()
+
+	bodyHTML := renderBodyHTML([]api.ConsentBlock{
+		{Kind: api.ConsentBlockKindHeading, Text: "<script>&"},
+		{Kind: api.ConsentBlockKindListItem, Text: "A", Bold: true},
+		{Kind: api.ConsentBlockKindListItem, Text: "B\nC"},
+	})
+
+	assert.Equal(t, `<h2>&lt;script&gt;&amp;</h2><ul><li><strong>A</strong></li><li>B<br>C</li></ul>`, bodyHTML)
+}
+
+func TestFillPlaceholdersLeavesValuesLiteral(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, "[Procedure] $1: Peel", fillPlaceholders("[customer NAME]: [Procedure]", "[Procedure] $1", "Peel"))
+}
+
+func FuzzBlockTextSurvivesRenderAndParse(f *testing.F) {
+	for _, text := range []string{"a<b", "<p>&amp;</p>", "One\n\nTwo", "김하윤 'Żak' \"x\"", "</ul><ul>"} {
+		f.Add(text, true)
+	}
+	f.Fuzz(func(t *testing.T, text string, isBold bool) {
+		if normalizeLines(text) == "" || !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+			t.Skip("the API rejects this text")
+		}
+		expected := []api.ConsentBlock{{Kind: api.ConsentBlockKindListItem, Text: normalizeLines(text), Bold: isBold}}
+
+		blocks, err := parseBodyHTML(renderBodyHTML(expected))
+
+		require.NoError(t, err)
+		assert.Equal(t, expected, blocks)
+	})
+}
