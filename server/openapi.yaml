@@ -12,6 +12,8 @@ tags:
     x-displayName: visit
   - name: schedule_event
     x-displayName: schedule_event
+  - name: audit_entry
+    x-displayName: audit_entry
   - name: opening_hours
     x-displayName: opening_hours
   - name: clinic
@@ -28,6 +30,10 @@ tags:
     x-displayName: consent_document
   - name: customer_duplicate
     x-displayName: customer_duplicate
+  - name: device
+    x-displayName: device
+  - name: access_request
+    x-displayName: access_request
   - name: registration
     x-displayName: registration
   - name: session
@@ -235,6 +241,41 @@ paths:
       security:
         - accessToken: []
           deviceCode: []
+  /audit-log:
+    servers: []
+    get:
+      operationId: listAuditEntries
+      tags:
+        - audit_entry
+      summary: List the clinic's audit log, newest first. Administrators only.
+      parameters:
+        - name: customer_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: staff_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: date
+          in: query
+          schema:
+            $ref: '#/components/schemas/DateParameter'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditPage'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /availability:
     servers: []
     get:
@@ -434,6 +475,44 @@ paths:
       security:
         - accessToken: []
           deviceCode: []
+    post:
+      operationId: createRoom
+      tags:
+        - room
+      summary: Add a room after the others. Administrators only.
+      description: 409 `name_taken` if another has this name.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - id
+                - name
+                - kind
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                name:
+                  type: string
+                  pattern: \S
+                  maxLength: 100
+                kind:
+                  $ref: '#/components/schemas/RoomKind'
+      responses:
+        '201':
+          description: The stored room.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /procedure-types:
     servers: []
     get:
@@ -455,6 +534,46 @@ paths:
       security:
         - accessToken: []
           deviceCode: []
+    post:
+      operationId: createProcedureType
+      tags:
+        - procedure_type
+      summary: Add a procedure type. Administrators only.
+      description: 409 `name_taken` if another has this name.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - id
+                - name
+                - default_duration_min
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                name:
+                  type: string
+                  pattern: \S
+                  maxLength: 100
+                default_duration_min:
+                  type: integer
+                  minimum: 10
+                  maximum: 480
+      responses:
+        '201':
+          description: The stored procedure type.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProcedureType'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /opening-hours:
     servers: []
     get:
@@ -471,6 +590,40 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/OpeningInterval'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    put:
+      operationId: setOpeningHours
+      tags:
+        - opening_hours
+      summary: Replace the week's open intervals. Administrators only.
+      description: 409 `stale` if the stored week is neither `previous_intervals` nor `intervals`. 422 `invalid_interval` or `overlapping_intervals`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - intervals
+                - previous_intervals
+              properties:
+                intervals:
+                  type: array
+                  maxItems: 70
+                  items:
+                    $ref: '#/components/schemas/OpeningInterval'
+                previous_intervals:
+                  type: array
+                  maxItems: 70
+                  items:
+                    $ref: '#/components/schemas/OpeningInterval'
+      responses:
+        '204':
+          description: The intervals are stored.
         default:
           $ref: '#/components/responses/Failure'
       security:
@@ -915,6 +1068,347 @@ paths:
       security:
         - accessToken: []
           deviceCode: []
+  /devices:
+    servers: []
+    get:
+      operationId: listDevices
+      tags:
+        - device
+      summary: List the clinic's devices, pending ones first. Administrators only.
+      responses:
+        '200':
+          description: The devices.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Device'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /devices/{id}/label:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: renameDevice
+      tags:
+        - device
+      summary: Rename a device. Administrators only.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - label
+              properties:
+                label:
+                  type: string
+                  pattern: \S
+                  maxLength: 100
+      responses:
+        '200':
+          description: The stored device.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /devices/{id}/status:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: setDeviceStatus
+      tags:
+        - device
+      summary: Approve or reject a pending device, or revoke an approved one. Administrators only.
+      description: 409 `already_decided` for any other transition; 409 `current_device` for the caller's own device.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - status
+              properties:
+                status:
+                  type: string
+                  enum:
+                    - approved
+                    - rejected
+                    - revoked
+      responses:
+        '204':
+          description: The status is stored.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /access-requests:
+    servers: []
+    get:
+      operationId: listAccessRequests
+      tags:
+        - access_request
+        - membership
+      summary: List the pending access requests, oldest first. Administrators only.
+      responses:
+        '200':
+          description: The requests.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AccessRequest'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    post:
+      operationId: createAccessRequest
+      tags:
+        - access_request
+      summary: Ask for a membership, and mail the administrators.
+      description: 409 `already_member` with an active membership; 409 `already_exists` while another request is pending.
+      x-membership-optional: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - id
+                - role
+                - note
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                role:
+                  $ref: '#/components/schemas/Role'
+                note:
+                  type: string
+                  maxLength: 1000
+      responses:
+        '201':
+          description: The stored request.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequest'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /access-requests/current:
+    servers: []
+    get:
+      operationId: getCurrentAccessRequest
+      tags:
+        - access_request
+      summary: Read the caller's latest request.
+      x-membership-optional: true
+      responses:
+        '200':
+          description: Null without a request, or if the membership that it granted was revoked.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - access_request
+                properties:
+                  access_request:
+                    nullable: true
+                    allOf:
+                      - $ref: '#/components/schemas/AccessRequest'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /access-requests/{id}/approval:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: approveAccessRequest
+      tags:
+        - access_request
+        - membership
+      summary: Grant a membership with a role, and mail the requester. Administrators only.
+      description: 409 `already_decided` unless the request is pending.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - role
+              properties:
+                role:
+                  $ref: '#/components/schemas/Role'
+      responses:
+        '204':
+          description: The membership is active.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /access-requests/{id}/rejection:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: rejectAccessRequest
+      tags:
+        - access_request
+      summary: Reject a request, and mail the requester. Administrators only.
+      description: 409 `already_decided` unless the request is pending.
+      responses:
+        '204':
+          description: The request is rejected.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /memberships:
+    servers: []
+    get:
+      operationId: listMemberships
+      tags:
+        - membership
+        - clinic
+      summary: List active, then revoked memberships by name. Administrators only.
+      responses:
+        '200':
+          description: The memberships.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Membership'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /memberships/{id}/role:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: setMembershipRole
+      tags:
+        - membership
+      summary: Change an active member's role. Administrators only.
+      description: 409 `last_administrator` if no administrator would remain.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - role
+              properties:
+                role:
+                  $ref: '#/components/schemas/Role'
+      responses:
+        '204':
+          description: The role is stored.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /memberships/{id}/revocation:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: revokeMembership
+      tags:
+        - membership
+        - clinic
+      summary: Revoke a membership and end its sessions. Administrators only.
+      description: A revoked director is no longer the director. 409 `last_administrator` if no administrator would remain.
+      responses:
+        '204':
+          description: The membership is revoked.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /memberships/{id}/pin-reset:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: resetMembershipPin
+      tags:
+        - membership
+      summary: Delete a member's PIN and end their sessions in the clinic. Administrators only.
+      responses:
+        '204':
+          description: The next sign-in sets a new PIN.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /director:
+    servers: []
+    put:
+      operationId: setDirector
+      tags:
+        - clinic
+      summary: Make an active member the clinic's director. Administrators only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - staff_id
+              properties:
+                staff_id:
+                  type: string
+                  format: uuid
+      responses:
+        '204':
+          description: The director is stored.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /schedule-events:
     servers: []
     get:
@@ -1039,7 +1533,7 @@ paths:
       tags:
         - registration
       summary: Ask a clinic to approve this device.
-      description: 409 `device_code_taken` if the code is registered with another secret. 422 `clinic_code_required` or `clinic_code_unknown` if the clinic cannot be determined.
+      description: 409 `device_code_taken` if the code is registered with another secret. 422 `clinic_code_required` or `clinic_code_unknown` if the clinic cannot be determined. 429 `rate_limited` after 60 requests from one address in 10 minutes.
       security: []
       requestBody:
         required: true
@@ -1102,7 +1596,7 @@ paths:
       tags:
         - session
       summary: Start a session with a groupware staff ID and password.
-      description: 401 `invalid_credentials`, 403 `device_not_approved` or `revoked`, 502 `groupware_unavailable`.
+      description: 401 `invalid_credentials`, 403 `device_not_approved` or `revoked`, 502 `groupware_unavailable`. 429 `rate_limited` after 10 failures for one staff ID, or 50 in all, on one device in 5 minutes.
       security: []
       requestBody:
         required: true
@@ -1210,6 +1704,160 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Profile'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /admin-summary:
+    servers: []
+    get:
+      operationId: getAdminSummary
+      tags:
+        - access_request
+        - membership
+        - device
+        - room
+        - opening_hours
+        - consent_template
+      summary: Read the pending request counts and the setup progress. Administrators only.
+      responses:
+        '200':
+          description: The summary.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminSummary'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /rooms/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateRoom
+      tags:
+        - room
+      summary: Change, archive or restore a room. Administrators only.
+      description: 409 `name_taken` if another has this name. 409 `room_occupied` when archiving a room that holds a customer today.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+                - kind
+                - archived
+              properties:
+                name:
+                  type: string
+                  pattern: \S
+                  maxLength: 100
+                kind:
+                  $ref: '#/components/schemas/RoomKind'
+                archived:
+                  type: boolean
+      responses:
+        '200':
+          description: The stored room.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /room-order:
+    servers: []
+    put:
+      operationId: setRoomOrder
+      tags:
+        - room
+      summary: Reorder the rooms. Administrators only.
+      description: 409 `stale` if `room_ids` omits a room that is not archived.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - room_ids
+              properties:
+                room_ids:
+                  type: array
+                  uniqueItems: true
+                  maxItems: 1000
+                  items:
+                    type: string
+                    format: uuid
+      responses:
+        '204':
+          description: The order is stored.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /procedure-types/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateProcedureType
+      tags:
+        - procedure_type
+      summary: Change a procedure type. Appointments keep their text. Administrators only.
+      description: 409 `name_taken` if another has this name.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+                - default_duration_min
+              properties:
+                name:
+                  type: string
+                  pattern: \S
+                  maxLength: 100
+                default_duration_min:
+                  type: integer
+                  minimum: 10
+                  maximum: 480
+      responses:
+        '200':
+          description: The stored procedure type.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProcedureType'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    delete:
+      operationId: deleteProcedureType
+      tags:
+        - procedure_type
+      summary: Delete a procedure type. Appointments keep their text. Administrators only.
+      responses:
+        '204':
+          description: The procedure type is deleted.
         default:
           $ref: '#/components/responses/Failure'
       security:
@@ -1550,6 +2198,73 @@ components:
           format: date-time
         all_day:
           type: boolean
+    AuditPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        next_cursor:
+          type: string
+          nullable: true
+    AuditEntry:
+      type: object
+      required:
+        - id
+        - occurred_at
+        - source
+        - action
+        - entity
+        - entity_name
+        - changed_columns
+        - staff_name
+        - device_label
+        - customer_name
+      properties:
+        id:
+          type: integer
+          format: int64
+        occurred_at:
+          type: string
+          format: date-time
+        source:
+          type: string
+          enum:
+            - app
+            - job
+            - cli
+            - desktop
+        action:
+          type: string
+          enum:
+            - insert
+            - update
+            - delete
+            - read
+            - export
+        entity:
+          type: string
+        entity_name:
+          type: string
+          nullable: true
+          description: The current name of a staff member, device, room, procedure type or template.
+        changed_columns:
+          type: array
+          items:
+            type: string
+        staff_name:
+          type: string
+          nullable: true
+        device_label:
+          type: string
+          nullable: true
+        customer_name:
+          type: string
+          nullable: true
     Availability:
       type: object
       required:
@@ -2137,6 +2852,109 @@ components:
         updated_at:
           type: string
           format: date-time
+    Device:
+      type: object
+      required:
+        - id
+        - device_code
+        - label
+        - status
+        - requested_at
+        - last_seen_at
+        - is_current
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        device_code:
+          type: string
+        label:
+          type: string
+        status:
+          $ref: '#/components/schemas/DeviceStatus'
+        requested_at:
+          type: string
+          format: date-time
+        last_seen_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The latest sign-in or token refresh, which an open app makes every 15 minutes.
+        is_current:
+          type: boolean
+        updated_at:
+          type: string
+          format: date-time
+    DeviceStatus:
+      type: string
+      enum:
+        - pending
+        - approved
+        - rejected
+        - revoked
+    AccessRequest:
+      type: object
+      required:
+        - id
+        - groupware_staff_id
+        - display_name
+        - role
+        - note
+        - status
+        - requested_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        groupware_staff_id:
+          type: string
+        display_name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        note:
+          type: string
+        status:
+          type: string
+          enum:
+            - pending
+            - approved
+            - rejected
+        requested_at:
+          type: string
+          format: date-time
+    Membership:
+      type: object
+      required:
+        - id
+        - groupware_staff_id
+        - display_name
+        - role
+        - is_active
+        - is_director
+        - has_pin
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The staff ID.
+        groupware_staff_id:
+          type: string
+        display_name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        is_active:
+          type: boolean
+        is_director:
+          type: boolean
+        has_pin:
+          type: boolean
+        updated_at:
+          type: string
+          format: date-time
     ScheduleEventDetails:
       type: object
       required:
@@ -2179,13 +2997,6 @@ components:
       type: string
       minLength: 32
       maxLength: 128
-    DeviceStatus:
-      type: string
-      enum:
-        - pending
-        - approved
-        - rejected
-        - revoked
     DeviceRegistration:
       type: object
       required:
@@ -2271,6 +3082,28 @@ components:
             - none
         profile:
           $ref: '#/components/schemas/Profile'
+    AdminSummary:
+      type: object
+      required:
+        - clinic_code
+        - pending_access_request_count
+        - pending_device_count
+        - has_rooms
+        - has_opening_hours
+        - has_consent_template
+      properties:
+        clinic_code:
+          type: string
+        pending_access_request_count:
+          type: integer
+        pending_device_count:
+          type: integer
+        has_rooms:
+          type: boolean
+        has_opening_hours:
+          type: boolean
+        has_consent_template:
+          type: boolean
     StreamEvent:
       type: object
       required:

@@ -80,9 +80,10 @@ func runServer(ctx context.Context) (err error) {
 		return err
 	}
 	return app.Run(ctx, config, app.Dependencies{
-		Listener:  listener,
-		Groupware: &fakes.FakeGroupwareClient{},
-		Now:       clock.Now,
-		Logger:    slog.Default(),
+		Listener:   listener,
+		Groupware:  &fakes.FakeGroupwareClient{},
+		MailSender: fakes.LoggingMailSender{Logger: slog.Default()},
+		Now:        clock.Now,
+		Logger:     slog.Default(),
 	})
 }

@@ -10,6 +10,7 @@ paths:
       description: >-
         409 `device_code_taken` if the code is registered with another secret.
         422 `clinic_code_required` or `clinic_code_unknown` if the clinic cannot be determined.
+        429 `rate_limited` after 60 requests from one address in 10 minutes.
       security: []
       requestBody:
         required: true
@@ -57,6 +58,7 @@ paths:
       summary: Start a session with a groupware staff ID and password.
       description: >-
         401 `invalid_credentials`, 403 `device_not_approved` or `revoked`, 502 `groupware_unavailable`.
+        429 `rate_limited` after 10 failures for one staff ID, or 50 in all, on one device in 5 minutes.
       security: []
       requestBody:
         required: true

@@ -14,6 +14,7 @@ import (
 
 	"dayward/internal/app"
 	"dayward/internal/groupware"
+	"dayward/internal/mail"
 )
 
 // dependencyConfig configures the production implementations of app.Dependencies.
@@ -21,6 +22,7 @@ type dependencyConfig struct {
 	ListenAddress   string  `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
 	GroupwareURL    url.URL `env:"GROUPWARE_URL,notEmpty"`
 	GroupwareAPIKey string  `env:"GROUPWARE_API_KEY,notEmpty"`
+	SMTP            mail.SMTPConfig
 }
 
 func runServer(ctx context.Context) error {
@@ -33,14 +35,19 @@ func runServer(ctx context.Context) error {
 	if settings.GroupwareURL.Scheme != "https" && !isLoopback {
 		return errors.New("GROUPWARE_URL receives passwords, so it must be an https or loopback URL")
 	}
+	mailSender, err := mail.NewSMTPSender(settings.SMTP)
+	if err != nil {
+		return err
+	}
 	listener, err := net.Listen("tcp", settings.ListenAddress)
 	if err != nil {
 		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
 	}
 	return app.Run(ctx, config, app.Dependencies{
-		Listener:  listener,
-		Groupware: groupware.HTTPClient{URL: settings.GroupwareURL.String(), APIKey: settings.GroupwareAPIKey},
-		Now:       time.Now,
-		Logger:    slog.New(slog.NewJSONHandler(os.Stderr, nil)),
+		Listener:   listener,
+		Groupware:  groupware.HTTPClient{URL: settings.GroupwareURL.String(), APIKey: settings.GroupwareAPIKey},
+		MailSender: mailSender,
+		Now:        time.Now,
+		Logger:     slog.New(slog.NewJSONHandler(os.Stderr, nil)),
 	})
 }

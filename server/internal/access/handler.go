@@ -8,6 +8,7 @@ import (
 
 	"dayward/internal/auth"
 	"dayward/internal/groupware"
+	"dayward/internal/mail"
 )
 
 // Handler implements the device registration and session operations.
@@ -17,4 +18,6 @@ type Handler struct {
 	Tokens            auth.Tokens
 	Groupware         groupware.Client
 	DefaultClinicCode string
+	Mail              mail.Queue
+	RateLimits        RateLimits
 }

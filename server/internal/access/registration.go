@@ -13,7 +13,9 @@ import (
 
 	"dayward/internal/api"
 	"dayward/internal/apierror"
+	"dayward/internal/mail"
 	"dayward/internal/postgres"
+	"dayward/internal/ratelimit"
 )
 
 var (
@@ -22,8 +24,12 @@ var (
 	errClinicCodeUnknown  = apierror.New(http.StatusUnprocessableEntity, "clinic_code_unknown", "no clinic has this clinic_code")
 )
 
-// RequestDeviceRegistration makes a new, rejected or revoked device pending. Others are unchanged.
+// RequestDeviceRegistration makes a new, rejected or revoked device pending, and mails the
+// administrators. Other devices are unchanged.
 func (h *Handler) RequestDeviceRegistration(ctx context.Context, request api.RequestDeviceRegistrationRequestObject) (api.RequestDeviceRegistrationResponseObject, error) {
+	if err := h.RateLimits.registrationsByAddress.ConsumeAttempt(ratelimit.GetClientAddress(ctx)); err != nil {
+		return nil, err
+	}
 	body := request.Body
 	secretHash := HashDeviceSecret(body.DeviceSecret)
 	actor := postgres.NewAppActor(uuid.Nil, uuid.Nil)
@@ -32,14 +38,19 @@ func (h *Handler) RequestDeviceRegistration(ctx context.Context, request api.Req
 		if err != nil {
 			return api.DeviceRegistration{}, err
 		}
-		if _, err := tx.Exec(ctx, `
+		requested, err := tx.Exec(ctx, `
 			INSERT INTO devices (clinic_id, device_code, secret_hash, label, requested_at) VALUES ($1, $2, $3, $4, $5)
 			ON CONFLICT (device_code) DO UPDATE SET clinic_id = $1, label = $4, requested_at = $5, status = 'pending'
 			WHERE devices.secret_hash = $3 AND devices.status IN ('rejected', 'revoked')`,
-			clinicID, body.DeviceCode, secretHash, strings.TrimSpace(body.Label), h.Now()); err != nil {
+			clinicID, body.DeviceCode, secretHash, strings.TrimSpace(body.Label), h.Now())
+		if err != nil {
 			return api.DeviceRegistration{}, err
 		}
-		return postgres.QueryOne[api.DeviceRegistration](ctx, tx, selectRegistration+` AND d.secret_hash = $2`, body.DeviceCode, secretHash)
+		registration, err := postgres.QueryOne[api.DeviceRegistration](ctx, tx, selectRegistration+` AND d.secret_hash = $2`, body.DeviceCode, secretHash)
+		if err != nil || requested.RowsAffected() == 0 {
+			return registration, err
+		}
+		return registration, h.Mail.EnqueueForAdministrators(ctx, tx, clinicID, mail.BuildDeviceRequestContent(registration.ClinicName))
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
 		return nil, errDeviceCodeTaken
@@ -47,9 +58,16 @@ func (h *Handler) RequestDeviceRegistration(ctx context.Context, request api.Req
 	return api.RequestDeviceRegistration200JSONResponse(registration), err
 }
 
-// GetDeviceRegistration returns the status that the device gate polls.
+// GetDeviceRegistration returns the status that the device gate polls. Only unknown codes count against the limit.
 func (h *Handler) GetDeviceRegistration(ctx context.Context, request api.GetDeviceRegistrationRequestObject) (api.GetDeviceRegistrationResponseObject, error) {
+	address := ratelimit.GetClientAddress(ctx)
+	if err := h.RateLimits.unknownCodesByAddress.ConsumeAttempt(address); err != nil {
+		return nil, err
+	}
 	registration, err := postgres.QueryOne[api.DeviceRegistration](ctx, h.Pool, selectRegistration, request.Code)
+	if err == nil {
+		h.RateLimits.unknownCodesByAddress.RefundAttempt(address)
+	}
 	return api.GetDeviceRegistration200JSONResponse(registration), err
 }
 

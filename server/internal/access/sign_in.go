@@ -3,9 +3,7 @@ package access
 import (
 	"context"
 	"errors"
-	"fmt"
 	"net/http"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -30,12 +28,9 @@ func (h *Handler) SignIn(ctx context.Context, request api.SignInRequestObject) (
 	if err != nil {
 		return nil, err
 	}
-	account, err := h.Groupware.Authenticate(ctx, strings.TrimSpace(body.GroupwareStaffID), body.Password)
-	if errors.Is(err, groupware.ErrInvalidCredentials) {
-		return nil, errInvalidCredentials
-	}
+	account, err := h.authenticateAccount(ctx, device.ID, body.GroupwareStaffID, body.Password)
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", errGroupwareUnavailable, err)
+		return nil, err
 	}
 
 	principal, err := postgres.TransactValue(ctx, h.Pool, postgres.NewAppActor(uuid.Nil, device.ID), func(tx pgx.Tx) (auth.Principal, error) {

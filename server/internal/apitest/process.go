@@ -8,6 +8,7 @@ import (
 	"net/http/httptest"
 	"os/exec"
 	"path/filepath"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -40,6 +41,7 @@ func BuildBinary(t testing.TB, databaseURL string) *Binary {
 
 	groupwareServer := httptest.NewServer(http.HandlerFunc(serveFakeGroupware))
 	t.Cleanup(groupwareServer.Close)
+	smtpConfig := StartSMTPServer(t).Config
 	return &Binary{Path: path, t: t, Env: []string{
 		"DATABASE_URL=" + databaseURL,
 		"TOKEN_SECRET=" + strings.Repeat("s", 32),
@@ -47,6 +49,9 @@ func BuildBinary(t testing.TB, databaseURL string) *Binary {
 		"LISTEN_ADDRESS=127.0.0.1:0",
 		"GROUPWARE_URL=" + groupwareServer.URL,
 		"GROUPWARE_API_KEY=test",
+		"SMTP_HOST=" + smtpConfig.Host,
+		"SMTP_PORT=" + strconv.Itoa(smtpConfig.Port),
+		"MAIL_FROM=" + smtpConfig.From,
 	}}
 }
 

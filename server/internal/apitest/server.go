@@ -46,10 +46,11 @@ func StartServer(t testing.TB, options ...Option) *Server {
 	}
 	server.Clock.Set(StartTime)
 	dependencies := app.Dependencies{
-		Listener:  listener,
-		Groupware: server.Groupware,
-		Now:       server.Clock.Now,
-		Logger:    slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Listener:   listener,
+		Groupware:  server.Groupware,
+		MailSender: fakes.LoggingMailSender{Logger: slog.New(slog.DiscardHandler)},
+		Now:        server.Clock.Now,
+		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 	}
 	for _, option := range options {
 		option(&server.Config, &dependencies)

@@ -7,6 +7,7 @@ import (
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
+	"dayward/internal/mail"
 	"dayward/internal/visits"
 )
 
@@ -14,11 +15,15 @@ const maxConcurrentJobs = 4
 
 func (s *services) newJobClient() (*river.Client[pgx.Tx], error) {
 	workers := river.NewWorkers()
+	river.AddWorker(workers, &mail.Worker{Sender: s.MailSender})
 	river.AddWorker(workers, &visits.NoShowWorker{Pool: s.pool, Now: s.Now})
 
 	return river.NewClient(riverpgxv5.New(s.pool), &river.Config{
-		Logger:  s.Logger,
-		Queues:  map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		Logger: s.Logger,
+		Queues: map[string]river.QueueConfig{
+			river.QueueDefault: {MaxWorkers: maxConcurrentJobs},
+			mail.QueueName:     {MaxWorkers: maxConcurrentJobs},
+		},
 		Workers: workers,
 		PeriodicJobs: []*river.PeriodicJob{
 			newPeriodicJob(time.Minute, visits.NoShowArgs{}),

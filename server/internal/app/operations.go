@@ -4,10 +4,12 @@ import (
 	"dayward/internal/access"
 	"dayward/internal/api"
 	"dayward/internal/appointments"
+	"dayward/internal/audit"
 	"dayward/internal/calendar"
 	"dayward/internal/clinics"
 	"dayward/internal/consents"
 	"dayward/internal/customers"
+	"dayward/internal/mail"
 	"dayward/internal/schedule"
 	"dayward/internal/stream"
 )
@@ -15,6 +17,7 @@ import (
 // The aliases give the embedded fields of operations distinct names.
 type (
 	accessHandler       = access.Handler
+	auditHandler        = audit.Handler
 	appointmentsHandler = appointments.Handler
 	calendarHandler     = calendar.Handler
 	clinicsHandler      = clinics.Handler
@@ -26,6 +29,7 @@ type (
 // operations implements the generated server interface with one handler per feature package.
 type operations struct {
 	*accessHandler
+	*auditHandler
 	*appointmentsHandler
 	*calendarHandler
 	*clinicsHandler
@@ -35,13 +39,16 @@ type operations struct {
 }
 
 func (s *services) newOperations() api.StrictServerInterface {
+	mailQueue := mail.Queue{Jobs: s.jobs}
 	return operations{
 		accessHandler: &access.Handler{
 			Pool: s.pool, Now: s.Now, Tokens: s.tokens, Groupware: s.Groupware, DefaultClinicCode: s.config.DefaultClinicCode,
+			Mail: mailQueue, RateLimits: access.NewRateLimits(s.Now),
 		},
+		auditHandler:        &audit.Handler{Pool: s.pool},
 		appointmentsHandler: &appointments.Handler{Pool: s.pool, Now: s.Now},
 		calendarHandler:     &calendar.Handler{Pool: s.pool},
-		clinicsHandler:      &clinics.Handler{Pool: s.pool},
+		clinicsHandler:      &clinics.Handler{Pool: s.pool, Now: s.Now, Mail: mailQueue},
 		consentsHandler:     &consents.Handler{Pool: s.pool, Objects: s.objects, Now: s.Now},
 		customersHandler:    &customers.Handler{Pool: s.pool, Now: s.Now},
 		scheduleHandler:     &schedule.Handler{Pool: s.pool, Now: s.Now},

@@ -18,6 +18,7 @@ import (
 
 	"dayward/internal/auth"
 	"dayward/internal/groupware"
+	"dayward/internal/mail"
 	"dayward/internal/objectstore"
 	"dayward/internal/postgres"
 	"dayward/internal/stream"
@@ -32,10 +33,11 @@ const (
 
 // Dependencies are the parts that differ between production, development and tests.
 type Dependencies struct {
-	Listener  net.Listener
-	Groupware groupware.Client
-	Now       func() time.Time
-	Logger    *slog.Logger
+	Listener   net.Listener
+	Groupware  groupware.Client
+	MailSender mail.Sender
+	Now        func() time.Time
+	Logger     *slog.Logger
 }
 
 // services are the shared resources that handlers and workers are built from.

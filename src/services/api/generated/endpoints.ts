@@ -4,6 +4,7 @@ export const addTagTypes = [
   'customer',
   'visit',
   'schedule_event',
+  'audit_entry',
   'opening_hours',
   'clinic',
   'membership',
@@ -12,6 +13,8 @@ export const addTagTypes = [
   'consent_template',
   'consent_document',
   'customer_duplicate',
+  'device',
+  'access_request',
   'registration',
   'session',
   'stream',
@@ -103,6 +106,21 @@ const injectedRtkApi = api
         }),
         providesTags: ['appointment', 'schedule_event'],
       }),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/audit-log`,
+          params: {
+            customer_id: queryArg.customerId,
+            staff_id: queryArg.staffId,
+            date: queryArg.date,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['audit_entry'],
+      }),
       checkAvailability: build.query<
         CheckAvailabilityApiResponse,
         CheckAvailabilityApiArg
@@ -169,6 +187,14 @@ const injectedRtkApi = api
         query: () => ({ url: `/rooms` }),
         providesTags: ['room'],
       }),
+      createRoom: build.mutation<CreateRoomApiResponse, CreateRoomApiArg>({
+        query: queryArg => ({
+          url: `/rooms`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['room'],
+      }),
       listProcedureTypes: build.query<
         ListProcedureTypesApiResponse,
         ListProcedureTypesApiArg
@@ -176,12 +202,34 @@ const injectedRtkApi = api
         query: () => ({ url: `/procedure-types` }),
         providesTags: ['procedure_type'],
       }),
+      createProcedureType: build.mutation<
+        CreateProcedureTypeApiResponse,
+        CreateProcedureTypeApiArg
+      >({
+        query: queryArg => ({
+          url: `/procedure-types`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['procedure_type'],
+      }),
       listOpeningHours: build.query<
         ListOpeningHoursApiResponse,
         ListOpeningHoursApiArg
       >({
         query: () => ({ url: `/opening-hours` }),
         providesTags: ['opening_hours'],
+      }),
+      setOpeningHours: build.mutation<
+        SetOpeningHoursApiResponse,
+        SetOpeningHoursApiArg
+      >({
+        query: queryArg => ({
+          url: `/opening-hours`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['opening_hours'],
       }),
       listConsentTemplates: build.query<
         ListConsentTemplatesApiResponse,
@@ -363,6 +411,129 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['customer_duplicate'],
       }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: () => ({ url: `/devices` }),
+        providesTags: ['device'],
+      }),
+      renameDevice: build.mutation<RenameDeviceApiResponse, RenameDeviceApiArg>(
+        {
+          query: queryArg => ({
+            url: `/devices/${encodeURIComponent(String(queryArg.id))}/label`,
+            method: 'PUT',
+            body: queryArg.body,
+            headers: {
+              'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+            },
+          }),
+          invalidatesTags: ['device'],
+        },
+      ),
+      setDeviceStatus: build.mutation<
+        SetDeviceStatusApiResponse,
+        SetDeviceStatusApiArg
+      >({
+        query: queryArg => ({
+          url: `/devices/${encodeURIComponent(String(queryArg.id))}/status`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['device'],
+      }),
+      listAccessRequests: build.query<
+        ListAccessRequestsApiResponse,
+        ListAccessRequestsApiArg
+      >({
+        query: () => ({ url: `/access-requests` }),
+        providesTags: ['access_request', 'membership'],
+      }),
+      createAccessRequest: build.mutation<
+        CreateAccessRequestApiResponse,
+        CreateAccessRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/access-requests`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['access_request'],
+      }),
+      getCurrentAccessRequest: build.query<
+        GetCurrentAccessRequestApiResponse,
+        GetCurrentAccessRequestApiArg
+      >({
+        query: () => ({ url: `/access-requests/current` }),
+        providesTags: ['access_request'],
+      }),
+      approveAccessRequest: build.mutation<
+        ApproveAccessRequestApiResponse,
+        ApproveAccessRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/access-requests/${encodeURIComponent(String(queryArg.id))}/approval`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['access_request', 'membership'],
+      }),
+      rejectAccessRequest: build.mutation<
+        RejectAccessRequestApiResponse,
+        RejectAccessRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/access-requests/${encodeURIComponent(String(queryArg.id))}/rejection`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['access_request'],
+      }),
+      listMemberships: build.query<
+        ListMembershipsApiResponse,
+        ListMembershipsApiArg
+      >({
+        query: () => ({ url: `/memberships` }),
+        providesTags: ['membership', 'clinic'],
+      }),
+      setMembershipRole: build.mutation<
+        SetMembershipRoleApiResponse,
+        SetMembershipRoleApiArg
+      >({
+        query: queryArg => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}/role`,
+          method: 'PUT',
+          body: queryArg.body,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['membership'],
+      }),
+      revokeMembership: build.mutation<
+        RevokeMembershipApiResponse,
+        RevokeMembershipApiArg
+      >({
+        query: queryArg => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}/revocation`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['membership', 'clinic'],
+      }),
+      resetMembershipPin: build.mutation<
+        ResetMembershipPinApiResponse,
+        ResetMembershipPinApiArg
+      >({
+        query: queryArg => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}/pin-reset`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['membership'],
+      }),
+      setDirector: build.mutation<SetDirectorApiResponse, SetDirectorApiArg>({
+        query: queryArg => ({
+          url: `/director`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['clinic'],
+      }),
       listScheduleEvents: build.query<
         ListScheduleEventsApiResponse,
         ListScheduleEventsApiArg
@@ -470,6 +641,65 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/profile` }),
         providesTags: ['membership', 'clinic'],
       }),
+      getAdminSummary: build.query<
+        GetAdminSummaryApiResponse,
+        GetAdminSummaryApiArg
+      >({
+        query: () => ({ url: `/admin-summary` }),
+        providesTags: [
+          'access_request',
+          'membership',
+          'device',
+          'room',
+          'opening_hours',
+          'consent_template',
+        ],
+      }),
+      updateRoom: build.mutation<UpdateRoomApiResponse, UpdateRoomApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.body,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['room'],
+      }),
+      setRoomOrder: build.mutation<SetRoomOrderApiResponse, SetRoomOrderApiArg>(
+        {
+          query: queryArg => ({
+            url: `/room-order`,
+            method: 'PUT',
+            body: queryArg.body,
+          }),
+          invalidatesTags: ['room'],
+        },
+      ),
+      updateProcedureType: build.mutation<
+        UpdateProcedureTypeApiResponse,
+        UpdateProcedureTypeApiArg
+      >({
+        query: queryArg => ({
+          url: `/procedure-types/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.body,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['procedure_type'],
+      }),
+      deleteProcedureType: build.mutation<
+        DeleteProcedureTypeApiResponse,
+        DeleteProcedureTypeApiArg
+      >({
+        query: queryArg => ({
+          url: `/procedure-types/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['procedure_type'],
+      }),
       streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
         query: () => ({ url: `/visits/stream` }),
         providesTags: ['stream'],
@@ -527,6 +757,14 @@ export type ListAffectedAppointmentsApiResponse =
 export type ListAffectedAppointmentsApiArg = {
   id: string;
 };
+export type ListAuditEntriesApiResponse = /** status 200 One page. */ AuditPage;
+export type ListAuditEntriesApiArg = {
+  customerId?: string;
+  staffId?: string;
+  date?: DateParameter;
+  /** The previous page's `next_cursor`. Absent for the first page. */
+  cursor?: string;
+};
 export type CheckAvailabilityApiResponse =
   /** status 200 The conflicts and warnings. */ Availability;
 export type CheckAvailabilityApiArg = {
@@ -566,12 +804,36 @@ export type ListStaffApiResponse =
 export type ListStaffApiArg = void;
 export type ListRoomsApiResponse = /** status 200 The rooms. */ Room[];
 export type ListRoomsApiArg = void;
+export type CreateRoomApiResponse = /** status 201 The stored room. */ Room;
+export type CreateRoomApiArg = {
+  body: {
+    id: string;
+    name: string;
+    kind: RoomKind;
+  };
+};
 export type ListProcedureTypesApiResponse =
   /** status 200 The procedure types. */ ProcedureType[];
 export type ListProcedureTypesApiArg = void;
+export type CreateProcedureTypeApiResponse =
+  /** status 201 The stored procedure type. */ ProcedureType;
+export type CreateProcedureTypeApiArg = {
+  body: {
+    id: string;
+    name: string;
+    default_duration_min: number;
+  };
+};
 export type ListOpeningHoursApiResponse =
   /** status 200 The intervals. */ OpeningInterval[];
 export type ListOpeningHoursApiArg = void;
+export type SetOpeningHoursApiResponse = unknown;
+export type SetOpeningHoursApiArg = {
+  body: {
+    intervals: OpeningInterval[];
+    previous_intervals: OpeningInterval[];
+  };
+};
 export type ListConsentTemplatesApiResponse =
   /** status 200 The templates. */ ConsentTemplate[];
 export type ListConsentTemplatesApiArg = void;
@@ -675,6 +937,79 @@ export type FindDuplicateCustomersApiResponse =
 export type FindDuplicateCustomersApiArg = {
   newCustomer: NewCustomer;
 };
+export type ListDevicesApiResponse = /** status 200 The devices. */ Device[];
+export type ListDevicesApiArg = void;
+export type RenameDeviceApiResponse =
+  /** status 200 The stored device. */ Device;
+export type RenameDeviceApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  body: {
+    label: string;
+  };
+};
+export type SetDeviceStatusApiResponse = unknown;
+export type SetDeviceStatusApiArg = {
+  id: string;
+  body: {
+    status: 'approved' | 'rejected' | 'revoked';
+  };
+};
+export type ListAccessRequestsApiResponse =
+  /** status 200 The requests. */ AccessRequest[];
+export type ListAccessRequestsApiArg = void;
+export type CreateAccessRequestApiResponse =
+  /** status 201 The stored request. */ AccessRequest;
+export type CreateAccessRequestApiArg = {
+  body: {
+    id: string;
+    role: Role;
+    note: string;
+  };
+};
+export type GetCurrentAccessRequestApiResponse =
+  /** status 200 Null without a request, or if the membership that it granted was revoked. */ {
+    access_request: AccessRequest | null;
+  };
+export type GetCurrentAccessRequestApiArg = void;
+export type ApproveAccessRequestApiResponse = unknown;
+export type ApproveAccessRequestApiArg = {
+  id: string;
+  body: {
+    role: Role;
+  };
+};
+export type RejectAccessRequestApiResponse = unknown;
+export type RejectAccessRequestApiArg = {
+  id: string;
+};
+export type ListMembershipsApiResponse =
+  /** status 200 The memberships. */ Membership[];
+export type ListMembershipsApiArg = void;
+export type SetMembershipRoleApiResponse = unknown;
+export type SetMembershipRoleApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  body: {
+    role: Role;
+  };
+};
+export type RevokeMembershipApiResponse = unknown;
+export type RevokeMembershipApiArg = {
+  id: string;
+};
+export type ResetMembershipPinApiResponse = unknown;
+export type ResetMembershipPinApiArg = {
+  id: string;
+};
+export type SetDirectorApiResponse = unknown;
+export type SetDirectorApiArg = {
+  body: {
+    staff_id: string;
+  };
+};
 export type ListScheduleEventsApiResponse =
   /** status 200 The events, by start time. */ ScheduleEvent[];
 export type ListScheduleEventsApiArg = {
@@ -744,6 +1079,41 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type GetProfileApiResponse = /** status 200 The profile. */ Profile;
 export type GetProfileApiArg = void;
+export type GetAdminSummaryApiResponse =
+  /** status 200 The summary. */ AdminSummary;
+export type GetAdminSummaryApiArg = void;
+export type UpdateRoomApiResponse = /** status 200 The stored room. */ Room;
+export type UpdateRoomApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  body: {
+    name: string;
+    kind: RoomKind;
+    archived: boolean;
+  };
+};
+export type SetRoomOrderApiResponse = unknown;
+export type SetRoomOrderApiArg = {
+  body: {
+    room_ids: string[];
+  };
+};
+export type UpdateProcedureTypeApiResponse =
+  /** status 200 The stored procedure type. */ ProcedureType;
+export type UpdateProcedureTypeApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  body: {
+    name: string;
+    default_duration_min: number;
+  };
+};
+export type DeleteProcedureTypeApiResponse = unknown;
+export type DeleteProcedureTypeApiArg = {
+  id: string;
+};
 export type StreamEventsApiResponse = unknown;
 export type StreamEventsApiArg = void;
 export type CustomerSummary = {
@@ -826,6 +1196,23 @@ export type AppointmentDetails = {
 };
 export type NewAppointment = AppointmentDetails & {
   id: string;
+};
+export type AuditEntry = {
+  id: number;
+  occurred_at: string;
+  source: 'app' | 'job' | 'cli' | 'desktop';
+  action: 'insert' | 'update' | 'delete' | 'read' | 'export';
+  entity: string;
+  /** The current name of a staff member, device, room, procedure type or template. */
+  entity_name: string | null;
+  changed_columns: string[];
+  staff_name: string | null;
+  device_label: string | null;
+  customer_name: string | null;
+};
+export type AuditPage = {
+  items: AuditEntry[];
+  next_cursor: string | null;
 };
 export type Availability = {
   conflicts: ScheduleEvent[];
@@ -1003,6 +1390,38 @@ export type CustomerDetails = {
 export type NewCustomer = CustomerDetails & {
   id: string;
 };
+export type DeviceStatus = 'pending' | 'approved' | 'rejected' | 'revoked';
+export type Device = {
+  id: string;
+  device_code: string;
+  label: string;
+  status: DeviceStatus;
+  requested_at: string;
+  /** The latest sign-in or token refresh, which an open app makes every 15 minutes. */
+  last_seen_at: string | null;
+  is_current: boolean;
+  updated_at: string;
+};
+export type AccessRequest = {
+  id: string;
+  groupware_staff_id: string;
+  display_name: string;
+  role: Role;
+  note: string;
+  status: 'pending' | 'approved' | 'rejected';
+  requested_at: string;
+};
+export type Membership = {
+  /** The staff ID. */
+  id: string;
+  groupware_staff_id: string;
+  display_name: string;
+  role: Role;
+  is_active: boolean;
+  is_director: boolean;
+  has_pin: boolean;
+  updated_at: string;
+};
 export type ScheduleEventDetails = {
   kind: ScheduleEventKind;
   title: string;
@@ -1015,7 +1434,6 @@ export type ScheduleEventDetails = {
 export type NewScheduleEvent = ScheduleEventDetails & {
   id: string;
 };
-export type DeviceStatus = 'pending' | 'approved' | 'rejected' | 'revoked';
 export type DeviceRegistration = {
   status: DeviceStatus;
   clinic_name: string;
@@ -1052,6 +1470,14 @@ export type SignInResult = {
   membership: 'active' | 'none';
   profile: Profile;
 };
+export type AdminSummary = {
+  clinic_code: string;
+  pending_access_request_count: number;
+  pending_device_count: number;
+  has_rooms: boolean;
+  has_opening_hours: boolean;
+  has_consent_template: boolean;
+};
 export type StreamEvent = {
   type: 'resync' | 'heartbeat' | 'entity.changed';
   /** The changed row's entity name, which is also the tag of the operations that read it. */
@@ -1070,6 +1496,8 @@ export const {
   useLazyListCustomerAppointmentsQuery,
   useListAffectedAppointmentsQuery,
   useLazyListAffectedAppointmentsQuery,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
   useCheckAvailabilityQuery,
   useLazyCheckAvailabilityQuery,
   useListAvailableSlotsQuery,
@@ -1082,10 +1510,13 @@ export const {
   useLazyListStaffQuery,
   useListRoomsQuery,
   useLazyListRoomsQuery,
+  useCreateRoomMutation,
   useListProcedureTypesQuery,
   useLazyListProcedureTypesQuery,
+  useCreateProcedureTypeMutation,
   useListOpeningHoursQuery,
   useLazyListOpeningHoursQuery,
+  useSetOpeningHoursMutation,
   useListConsentTemplatesQuery,
   useLazyListConsentTemplatesQuery,
   useCreateConsentTemplateMutation,
@@ -1111,6 +1542,23 @@ export const {
   useListCustomerSummariesQuery,
   useLazyListCustomerSummariesQuery,
   useFindDuplicateCustomersMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useRenameDeviceMutation,
+  useSetDeviceStatusMutation,
+  useListAccessRequestsQuery,
+  useLazyListAccessRequestsQuery,
+  useCreateAccessRequestMutation,
+  useGetCurrentAccessRequestQuery,
+  useLazyGetCurrentAccessRequestQuery,
+  useApproveAccessRequestMutation,
+  useRejectAccessRequestMutation,
+  useListMembershipsQuery,
+  useLazyListMembershipsQuery,
+  useSetMembershipRoleMutation,
+  useRevokeMembershipMutation,
+  useResetMembershipPinMutation,
+  useSetDirectorMutation,
   useListScheduleEventsQuery,
   useLazyListScheduleEventsQuery,
   useCreateScheduleEventMutation,
@@ -1126,6 +1574,12 @@ export const {
   useSignOutMutation,
   useGetProfileQuery,
   useLazyGetProfileQuery,
+  useGetAdminSummaryQuery,
+  useLazyGetAdminSummaryQuery,
+  useUpdateRoomMutation,
+  useSetRoomOrderMutation,
+  useUpdateProcedureTypeMutation,
+  useDeleteProcedureTypeMutation,
   useStreamEventsQuery,
   useLazyStreamEventsQuery,
 } = injectedRtkApi;
