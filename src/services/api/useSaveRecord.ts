@@ -13,7 +13,8 @@ interface SaveRecordOptions<Row, Values> {
   /** The row that the form opens with, or undefined for a new one. Later values are ignored. */
   record: Row | undefined;
   toFormValues(record: Row): Values;
-  createRecord(id: string, values: Values): Promise<Row>;
+  /** Omit it in a form that always has a `record`. */
+  createRecord?(id: string, values: Values): Promise<Row>;
   /** `updatedAt` is the value of If-Unmodified-Since. */
   updateRecord(id: string, updatedAt: string, values: Values): Promise<Row>;
   /** Must bypass the cache, as a lazy query's trigger does. */
@@ -63,6 +64,9 @@ export function useSaveRecord<Row extends StoredRecord, Values extends object>({
   const [error, setError] = useState<ApiError>();
 
   async function sendCreate(values: Values): Promise<Row> {
+    if (!createRecord) {
+      throw new Error('useSaveRecord requires record or createRecord');
+    }
     try {
       return await createRecord(id, values);
     } catch (caught) {

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '../../components/Field';
+import { InputBox } from '../../components/InputBox';
+import { Pill, PillRow } from '../../components/Pill';
+
+const PRESET_MINUTES = ['15', '30', '45', '60', '90'];
+
+interface DurationFieldProps {
+  /** Minutes, as typed. */
+  value: string;
+  error: string | undefined;
+  onChangeText(value: string): void;
+}
+
+export function DurationField({
+  value,
+  error,
+  onChangeText,
+}: DurationFieldProps) {
+  const { t } = useTranslation();
+  const [isTyping, setIsTyping] = useState(false);
+  const isCustom = isTyping || !PRESET_MINUTES.includes(value);
+  return (
+    <Field label={t('appointments.duration')} error={error}>
+      <PillRow role="radiogroup" aria-label={t('appointments.duration')}>
+        {PRESET_MINUTES.map(minutes => {
+          const isSelected = !isCustom && minutes === value;
+          return (
+            <Pill
+              key={minutes}
+              label={
+                isSelected
+                  ? t('common.minutes', { count: Number(minutes) })
+                  : minutes
+              }
+              selected={isSelected}
+              onPress={() => {
+                setIsTyping(false);
+                onChangeText(minutes);
+              }}
+            />
+          );
+        })}
+        <Pill
+          label={t('appointments.otherDuration')}
+          selected={isCustom}
+          onPress={() => setIsTyping(true)}
+        />
+      </PillRow>
+      {isCustom && (
+        <InputBox
+          label={t('appointments.durationInMinutes')}
+          placeholder={t('appointments.durationInMinutes')}
+          icon="timer-outline"
+          keyboardType="number-pad"
+          autoFocus={isTyping}
+          selectTextOnFocus
+          value={value}
+          isInvalid={Boolean(error)}
+          onFocus={() => setIsTyping(true)}
+          onChangeText={onChangeText}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,140 @@
+import type { FormikErrors } from 'formik';
+
+import { i18n } from '../../i18n';
+import {
+  type Appointment,
+  type CustomerSummary,
+  schemas,
+} from '../../services/api';
+import {
+  type ClockTime,
+  toClinicDate,
+  toClinicTime,
+  toInstant,
+} from '../../utils/clinicTime';
+import type { IsoDate } from '../../utils/dates';
+import { parseTimeInput } from '../../utils/parseTimeInput';
+import { validateTimeInput } from '../../utils/validateTimeInput';
+import { validateWithSchema } from '../../utils/validation';
+
+const DEFAULT_DURATION_MIN = 30;
+
+const bodySchema = schemas.UpdateAppointmentBody;
+const textSchema = bodySchema.pick({ procedure_type: true, memo: true });
+
+/** What a new appointment starts with. */
+export interface AppointmentPrefill {
+  customer?: CustomerSummary;
+  date?: IsoDate;
+  time?: ClockTime;
+  staffId?: string | null;
+  procedureType?: string;
+  durationMin?: number;
+  memo?: string;
+}
+
+export interface AppointmentValues {
+  customer: CustomerSummary | null;
+  procedure_type: string;
+  /** Empty until chosen. */
+  staff_id: string;
+  date: IsoDate;
+  /** As typed. */
+  time: string;
+  /** As typed, in minutes. */
+  duration: string;
+  memo: string;
+}
+
+export function buildInitialValues(
+  prefill: AppointmentPrefill,
+  today: IsoDate,
+): AppointmentValues {
+  return {
+    customer: prefill.customer ?? null,
+    procedure_type: prefill.procedureType ?? '',
+    staff_id: prefill.staffId ?? '',
+    date: prefill.date ?? today,
+    time: prefill.time ?? '',
+    duration: String(prefill.durationMin ?? DEFAULT_DURATION_MIN),
+    memo: prefill.memo ?? '',
+  };
+}
+
+/** Copies everything but the date and time. */
+export function buildRebookingPrefill(
+  appointment: Appointment,
+): AppointmentPrefill {
+  return {
+    customer: appointment.customer,
+    staffId: appointment.staff_id,
+    procedureType: appointment.procedure_type,
+    durationMin: appointment.duration_min,
+    memo: appointment.memo,
+  };
+}
+
+export function toAppointmentValues(
+  appointment: Appointment,
+  timezone: string,
+): AppointmentValues {
+  return buildInitialValues(
+    {
+      ...buildRebookingPrefill(appointment),
+      time: toClinicTime(appointment.start_at, timezone),
+    },
+    toClinicDate(appointment.start_at, timezone),
+  );
+}
+
+/** Returns the typed duration in minutes, or null if the API would refuse it. */
+export function parseDuration(input: string): number | null {
+  const digits = /^\s*(\d+)\s*(?:m|mins?|minutes)?\s*$/i.exec(
+    input.normalize('NFKC'),
+  )?.[1];
+  return bodySchema.shape.duration_min.safeParse(Number(digits)).data ?? null;
+}
+
+/**
+ * Returns the instant of the form's date and time, or null if there is none. It prefers a matching
+ * entry of `knownInstants`, which may have seconds or lie in the hour that daylight saving repeats.
+ */
+export function resolveStartAt(
+  { date, time: input }: AppointmentValues,
+  timezone: string,
+  knownInstants: (string | undefined)[],
+): string | null {
+  const time = parseTimeInput(input);
+  if (time === null) {
+    return null;
+  }
+  const isMatch = (instant: string | undefined) =>
+    instant !== undefined &&
+    toClinicDate(instant, timezone) === date &&
+    toClinicTime(instant, timezone) === time;
+  return knownInstants.find(isMatch) ?? toInstant(date, time, timezone);
+}
+
+export function validateAppointment(
+  values: AppointmentValues,
+  timezone: string,
+): FormikErrors<AppointmentValues> {
+  const errors: FormikErrors<AppointmentValues> = validateWithSchema(
+    textSchema,
+    values,
+  );
+  const timeError = validateTimeInput(values.date, values.time, timezone);
+  if (timeError) {
+    errors.time = timeError;
+  }
+  if (values.procedure_type.trim() === '') {
+    errors.procedure_type = i18n.t('appointments.validation.procedure');
+  }
+  if (values.staff_id === '') {
+    errors.staff_id = i18n.t('appointments.validation.staff');
+  }
+  if (parseDuration(values.duration) === null) {
+    errors.duration = i18n.t('appointments.validation.duration');
+  }
+  return errors;
+}
