@@ -18,6 +18,7 @@ CREATE TABLE sessions (
   device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
   staff_id uuid NOT NULL REFERENCES staff,
   refreshed_at timestamptz NOT NULL,
+  pin_failure_count int NOT NULL DEFAULT 0,
   ended boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON sessions (device_id, staff_id);
