@@ -1,42 +1,60 @@
-import { configureStore } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import { type Persistor, persistStore } from 'redux-persist';
 
-import { rootReducer } from './rootReducer';
+import { createPersistedReducer, discardExpiredData, loadSession, saveSessionOnChange } from './persistence';
+import { cacheDiscarded, sessionContacted, type SessionState } from './sessionSlice';
 import type { RootState } from './types';
 import { api } from '../services/api';
 import type { AppServices } from '../services/AppServices';
+import { streamEventReceived } from '../services/stream/eventStream';
 
-/** The only slices that are written to the device. */
-const PERSISTED_SLICES: (keyof RootState)[] = ['session'];
+/** An open stream keeps the data current without any request, so its events count as contact. */
+function createStreamContactMiddleware() {
+  const listeners = createListenerMiddleware<RootState>();
+  listeners.startListening({
+    actionCreator: streamEventReceived,
+    effect(_action, { dispatch, getState }) {
+      const staffId = getState().session.activeStaffId;
+      if (staffId !== null) {
+        dispatch(sessionContacted({ staffId, deviceTime: Date.now() }));
+      }
+    },
+  });
+  return listeners.middleware;
+}
 
-function configureAppStore(services: AppServices) {
+function configureAppStore(services: AppServices, session: SessionState | undefined) {
   return configureStore({
-    // A timeout would start the app with empty state, which would then overwrite the stored state.
-    reducer: persistReducer(
-      {
-        key: 'root',
-        storage: services.encryptedStorage,
-        whitelist: PERSISTED_SLICES,
-        timeout: 0,
-      },
-      rootReducer,
-    ),
+    reducer: createPersistedReducer(services.cache),
+    preloadedState: { session },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // Both development checks walk the whole API cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(api.middleware, createStreamContactMiddleware()),
   });
 }
 
 export type AppStore = ReturnType<typeof configureAppStore>;
 
-/** Resolves once the persisted slices are restored. */
-export function createStore(services: AppServices): Promise<AppStore> {
-  const store = configureAppStore(services);
-  return new Promise(resolve =>
-    persistStore(store, null, () => resolve(store)),
+/** Resolves once the session and the unexpired cache are restored. */
+export async function createStore(services: AppServices): Promise<AppStore> {
+  const store = configureAppStore(services, await loadSession(services.encryptedStorage));
+  saveSessionOnChange(store, services.encryptedStorage);
+  const persistor = await new Promise<Persistor>(resolve => {
+    const restoringPersistor = persistStore(store, null, () => resolve(restoringPersistor));
+  });
+  // The app may have stopped between discarding the cache and the throttled write.
+  if (store.getState().session.lastContactAt === null) {
+    store.dispatch(cacheDiscarded());
+  }
+  await store.dispatch(discardExpiredData());
+
+  AppState.addEventListener('change', status =>
+    status === 'active' ? store.dispatch(discardExpiredData()) : persistor.flush(),
   );
+  return store;
 }

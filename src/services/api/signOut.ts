@@ -1,15 +1,14 @@
 import { sendRequest } from './sendRequest';
-import { sessionEnded } from '../../store/sessionSlice';
+import { endSession } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
 
 /** Signs out on the device at once. If the server is unreachable, its session expires unused. */
-export function signOut(staffId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { apiClient, tokenStore }) => {
-    dispatch(sessionEnded({ staffId, reason: null }));
-    const headers = await apiClient.getAuthHeaders(staffId);
-    await tokenStore.deleteTokens(staffId);
-    await dispatch(
-      sendRequest({ method: 'POST', url: '/auth/logout', headers }, null),
-    );
+export function signOut(staffId: string, reason: string | null = null): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    const headers = await apiClient.getAuthHeaders(staffId).catch(() => null);
+    await dispatch(endSession(staffId, reason));
+    if (headers) {
+      await dispatch(sendRequest({ method: 'POST', url: '/auth/logout', headers }, null));
+    }
   };
 }

@@ -1,0 +1,16 @@
+import { SignedInApp } from './SignedInApp';
+import { PinSetupScreen } from '../screens/Lock';
+import type { Profile } from '../services/api';
+import { ProfileContext } from '../store/hooks';
+
+function selectScreen(profile: Profile) {
+  if (!profile.has_pin) {
+    return <PinSetupScreen />;
+  }
+  return <SignedInApp profile={profile} />;
+}
+
+/** What one signed-in staff member sees behind the lock. */
+export function SessionScreens({ profile }: { profile: Profile }) {
+  return <ProfileContext value={profile}>{selectScreen(profile)}</ProfileContext>;
+}

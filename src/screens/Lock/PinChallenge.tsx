@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { CredentialPrompt } from './CredentialPrompt';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { useProfile } from '../../store/hooks';
+
+interface PinChallengeProps {
+  title: string;
+  onSuccess(): void;
+  onCancel(): void;
+}
+
+/** Checks the active staff member's PIN, then their password. It never ends their session. */
+export function PinChallenge({ title, onSuccess, onCancel }: PinChallengeProps) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  return (
+    <Dialog
+      title={title}
+      onClose={onCancel}
+      actions={<Button variant="outlined" label={t('common.cancel')} onPress={onCancel} />}
+    >
+      <CredentialPrompt
+        profile={profile}
+        message={t('lock.pin.ownerOnly', { name: profile.display_name })}
+        keepsSession
+        onSuccess={onSuccess}
+      />
+    </Dialog>
+  );
+}

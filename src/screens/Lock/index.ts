@@ -1,0 +1,3 @@
+export { LockGuard } from './LockGuard';
+export { PinChallenge } from './PinChallenge';
+export { PinSetupScreen } from './PinSetupScreen';

@@ -1,0 +1,76 @@
+import type { Reducer, Store } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import { z } from 'zod';
+
+import { rootReducer } from './rootReducer';
+import { cacheDiscarded, deviceRevoked, type SessionState } from './sessionSlice';
+import type { AppThunk, RootState } from './types';
+import { api } from '../services/api';
+import type { StringStorage } from '../services/device/DeviceServices';
+import { type Cache, isPastOfflineLifetime } from '../services/storage/cache';
+
+/** The slices that stay readable offline after a restart. All users of the device share them. */
+const CACHED_SLICES: (keyof RootState)[] = [];
+const CACHE_WRITE_INTERVAL_MS = 1_000;
+const SESSION_KEY = 'session';
+
+/** A slice that is absent from the state restarts from its initial state. */
+const resettingReducer: Reducer<RootState> = (state, action) => {
+  if (state && deviceRevoked.match(action)) {
+    return rootReducer({ api: state.api, clock: state.clock }, action);
+  }
+  if (state && cacheDiscarded.match(action)) {
+    const retainedState: Partial<RootState> = { ...state };
+    CACHED_SLICES.forEach(name => delete retainedState[name]);
+    return rootReducer(retainedState, action);
+  }
+  return rootReducer(state, action);
+};
+
+export function createPersistedReducer(cache: Cache) {
+  return persistReducer(
+    {
+      key: 'slices',
+      keyPrefix: '',
+      whitelist: CACHED_SLICES,
+      throttle: CACHE_WRITE_INTERVAL_MS,
+      // A timeout would start the app with empty state, which would then overwrite the stored state.
+      timeout: 0,
+      storage: {
+        getItem: async (key: string) => (await cache.readEntry(key, z.string()))?.value,
+        setItem: cache.writeEntry,
+        removeItem: cache.removeEntry,
+      },
+    },
+    resettingReducer,
+  );
+}
+
+/** Discards data that is older than the offline lifetime, in memory and on the device. */
+export function discardExpiredData(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { cache }) => {
+    const { lastContactAt } = getState().session;
+    if (lastContactAt !== null && isPastOfflineLifetime(lastContactAt)) {
+      dispatch(cacheDiscarded());
+      dispatch(api.util.resetApiState());
+    }
+    await cache.removeExpiredEntries();
+  };
+}
+
+export async function loadSession(storage: StringStorage): Promise<SessionState | undefined> {
+  const json = await storage.getItem(SESSION_KEY);
+  return json === null ? undefined : JSON.parse(json);
+}
+
+/** Unlike the cache, the session slice neither expires nor waits for a throttle. */
+export function saveSessionOnChange(store: Store<RootState>, storage: StringStorage): void {
+  let savedSession = store.getState().session;
+  store.subscribe(() => {
+    const { session } = store.getState();
+    if (session !== savedSession) {
+      savedSession = session;
+      storage.setItem(SESSION_KEY, JSON.stringify(session));
+    }
+  });
+}
