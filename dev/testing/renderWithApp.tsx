@@ -12,7 +12,11 @@ import { ToastHost } from '../../src/components/ToastHost';
 import type { Profile } from '../../src/services/api';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
 import { ProfileContext } from '../../src/store/hooks';
-import { deviceApproved, startSession } from '../../src/store/sessionSlice';
+import {
+  deviceApproved,
+  sessionUnlocked,
+  startSession,
+} from '../../src/store/sessionSlice';
 
 const Stack = createNativeStackNavigator();
 
@@ -37,6 +41,7 @@ export async function createTestRuntime({
   backend.setResponse('GET /auth/profile', profile);
   runtime.store.dispatch(deviceApproved(profile.clinic.name));
   await runtime.store.dispatch(startSession(buildSignInResult(profile)));
+  runtime.store.dispatch(sessionUnlocked(profile.staff_id));
   return { ...runtime, backend, profile };
 }
 

@@ -1,7 +1,14 @@
-import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+  use,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, spacing, typography } from '../styles';
+import { ActivityContext } from './ActivityContext';
 import { Icon, type IconName } from './Icon';
 import { inputStyles } from './inputStyles';
 
@@ -23,9 +30,11 @@ export function InputBox({
   isInvalid,
   onFocus,
   onBlur,
+  onChangeText,
   ...props
 }: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const recordActivity = use(ActivityContext);
   return (
     <View
       style={[
@@ -40,6 +49,10 @@ export function InputBox({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         {...props}
+        onChangeText={text => {
+          recordActivity();
+          onChangeText?.(text);
+        }}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

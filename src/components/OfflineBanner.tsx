@@ -4,7 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useAppSelector, useClinicTimezone, useClinicToday } from '../store/hooks';
+import {
+  useAppSelector,
+  useClinicTimezone,
+  useClinicToday,
+} from '../store/hooks';
 import { spacing, tones, useLayout } from '../styles';
 import { toClinicDate, toClinicTime } from '../utils/clinicTime';
 import { formatIsoDate } from '../utils/dates';
@@ -17,7 +21,9 @@ export function OfflineBanner() {
   const timezone = useClinicTimezone();
   const today = useClinicToday();
   const contactTime = useAppSelector(({ session, clock }) =>
-    session.lastContactAt === null ? null : session.lastContactAt + clock.offsetMs,
+    session.lastContactAt === null
+      ? null
+      : session.lastContactAt + clock.offsetMs,
   );
 
   function describeAge(serverTime: number) {
@@ -34,7 +40,11 @@ export function OfflineBanner() {
   return (
     <View role="status" aria-live="polite" style={[styles.banner, padding]}>
       <Icon name="cloud-off-outline" color={tones.warning.foreground} />
-      <Text variant="captionStrong" color={tones.warning.foreground} style={styles.message}>
+      <Text
+        variant="captionStrong"
+        color={tones.warning.foreground}
+        style={styles.message}
+      >
         {contactTime === null
           ? t('lock.offline.withoutData')
           : t('lock.offline.withData', { time: describeAge(contactTime) })}

@@ -9,7 +9,8 @@ import {
 } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
-import { ProfileContext } from '../store/hooks';
+import { ProfileContext, useAppSelector } from '../store/hooks';
+import { selectIsLocked } from '../store/lockSlice';
 
 interface OverlayProps {
   /** Called for the backdrop and for Android's back button. */
@@ -24,11 +25,13 @@ export function Overlay({ onClose, style, children }: OverlayProps) {
   const { t } = useTranslation();
   // A portal renders at its host, which may be above this context's provider.
   const profile = use(ProfileContext);
+  // An overlay that opens under the lock has the latest back button listener.
+  const isLocked = useAppSelector(selectIsLocked);
   return (
     <Portal>
       <Modal
         visible
-        onDismiss={onClose}
+        onDismiss={isLocked ? undefined : onClose}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.wrapper}
         contentContainerStyle={styles.content}

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OfflineBanner } from './OfflineBanner';
+import { useIsOffline } from '../store/hooks';
 import { colors, useLayout } from '../styles';
 
 const BAND_HEIGHT = 124;
@@ -13,27 +15,34 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The page of a tab or of the chart: safe areas, page padding and the status bar. */
+/** The page of a tab or of the chart: safe areas, page padding, the status bar and the offline banner. */
 export function Screen({ hasBand = false, children }: ScreenProps) {
   const { isWide, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const topInset = isOffline ? 0 : insets.top;
   // The rail takes the left inset, and the bottom tabs take the bottom one.
   const padding = {
-    paddingTop: insets.top,
+    paddingTop: topInset,
     paddingRight: insets.right + pagePadding,
     paddingBottom: isWide ? insets.bottom : 0,
     paddingLeft: (isWide ? 0 : insets.left) + pagePadding,
   };
   return (
-    <View style={[styles.screen, padding]}>
-      {isFocused && (
-        <StatusBar barStyle={hasBand ? 'light-content' : 'dark-content'} />
-      )}
-      {hasBand && (
-        <View style={[styles.band, { height: insets.top + BAND_HEIGHT }]} />
-      )}
-      {children}
+    <View style={styles.screen}>
+      {isOffline && isFocused && <OfflineBanner />}
+      <View style={[styles.screen, padding]}>
+        {isFocused && (
+          <StatusBar
+            barStyle={hasBand && !isOffline ? 'light-content' : 'dark-content'}
+          />
+        )}
+        {hasBand && (
+          <View style={[styles.band, { height: topInset + BAND_HEIGHT }]} />
+        )}
+        {children}
+      </View>
     </View>
   );
 }

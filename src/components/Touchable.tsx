@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -5,6 +6,8 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+
+import { ActivityContext } from './ActivityContext';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -14,12 +17,18 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   role = 'button',
   style,
+  onPress,
   ...props
 }: TouchableProps) {
+  const recordActivity = use(ActivityContext);
   return (
     <Pressable
       {...props}
       role={role}
+      onPress={event => {
+        recordActivity();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -1,26 +1,32 @@
 import { useEffect } from 'react';
 
-import { SignedInApp } from './SignedInApp';
-import { DeviceGateScreen, SignInScreen } from '../screens/Access';
+import { SessionScreens } from './SessionScreens';
+import { useDeviceStatusCheck } from './useDeviceStatusCheck';
+import { DeviceGateScreen } from '../screens/Access';
+import { LockGuard } from '../screens/Lock';
 import { startClock } from '../store/clockSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectActiveProfile } from '../store/sessionSlice';
 
-/** Chooses between the device gate, sign-in and the app. */
+/** Chooses between the device gate and the app behind its lock, which also offers sign-in. */
 export function AppRoutes() {
   const dispatch = useAppDispatch();
   const isDeviceApproved = useAppSelector(
     state => state.session.approvedClinicName !== null,
   );
-  const profile = useAppSelector(selectActiveProfile);
+  const profile = useAppSelector(state =>
+    state.lock.mountedStaffId === null ? undefined : selectActiveProfile(state),
+  );
 
   useEffect(() => dispatch(startClock()), [dispatch]);
+  useDeviceStatusCheck(isDeviceApproved && !profile);
 
   if (!isDeviceApproved) {
     return <DeviceGateScreen />;
   }
-  if (!profile) {
-    return <SignInScreen />;
-  }
-  return <SignedInApp key={profile.staff_id} profile={profile} />;
+  return (
+    <LockGuard>
+      {profile && <SessionScreens key={profile.staff_id} profile={profile} />}
+    </LockGuard>
+  );
 }

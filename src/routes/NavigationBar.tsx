@@ -11,7 +11,8 @@ import type { IconName } from '../components/Icon';
 import { Logo } from '../components/Logo';
 import { Touchable } from '../components/Touchable';
 import { AccountDialog } from '../screens/Access';
-import { usePermission, useProfile } from '../store/hooks';
+import { useAppDispatch, usePermission, useProfile } from '../store/hooks';
+import { appLocked } from '../store/lockSlice';
 import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
 import { getInitials } from '../utils/names';
 
@@ -32,6 +33,7 @@ export function NavigationBar({
   activeTab: string | undefined;
 }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
@@ -72,6 +74,13 @@ export function NavigationBar({
           />
         ))}
       </View>
+      <View style={isWide ? styles.railLock : styles.bottomLock}>
+        <NavigationItem
+          label={t('lock.lockNow')}
+          icon="lock-outline"
+          onPress={() => dispatch(appLocked('manual'))}
+        />
+      </View>
       <Touchable
         aria-label={t('access.account.label', {
           name,
@@ -109,6 +118,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   bottomTabs: { flex: 1, flexDirection: 'row' },
+  railLock: { alignSelf: 'stretch', marginBottom: spacing.sm },
+  bottomLock: { borderLeftWidth: 1, borderColor: colors.divider },
   account: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

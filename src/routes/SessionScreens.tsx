@@ -12,5 +12,7 @@ function selectScreen(profile: Profile) {
 
 /** What one signed-in staff member sees behind the lock. */
 export function SessionScreens({ profile }: { profile: Profile }) {
-  return <ProfileContext value={profile}>{selectScreen(profile)}</ProfileContext>;
+  return (
+    <ProfileContext value={profile}>{selectScreen(profile)}</ProfileContext>
+  );
 }

@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 import { ToastHost } from '../components/ToastHost';
 import { api, type Profile, useGetProfileQuery } from '../services/api';
 import { startEventStream } from '../services/stream/eventStream';
-import { ProfileContext, useAppDispatch } from '../store/hooks';
+import { useAppDispatch } from '../store/hooks';
 import { profileReceived } from '../store/sessionSlice';
 import { navigationTheme } from '../styles';
 import { MainStack } from './MainStack';
@@ -30,13 +30,11 @@ export function SignedInApp({ profile }: { profile: Profile }) {
   }, [dispatch, profile.staff_id]);
 
   return (
-    <ProfileContext value={profile}>
-      <NavigationContainer theme={navigationTheme}>
-        <Portal.Host>
-          <MainStack />
-        </Portal.Host>
-        <ToastHost />
-      </NavigationContainer>
-    </ProfileContext>
+    <NavigationContainer theme={navigationTheme}>
+      <Portal.Host>
+        <MainStack />
+      </Portal.Host>
+      <ToastHost />
+    </NavigationContainer>
   );
 }

@@ -10,8 +10,13 @@ const POLL_INTERVAL_MS = 30_000;
 
 function checkDeviceStatus(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { identity }) => {
-    const { data } = await dispatch(sendRequest({ url: `/devices/${identity.code}` }, null));
-    if (schemas.GetDeviceRegistrationResponse.safeParse(data).data?.status === 'revoked') {
+    const { data } = await dispatch(
+      sendRequest({ url: `/devices/${identity.code}` }, null),
+    );
+    if (
+      schemas.GetDeviceRegistrationResponse.safeParse(data).data?.status ===
+      'revoked'
+    ) {
       await dispatch(eraseRevokedDevice());
     }
   };
@@ -25,7 +30,10 @@ export function useDeviceStatusCheck(isEnabled: boolean): void {
       return;
     }
     dispatch(checkDeviceStatus());
-    const timer = setInterval(() => dispatch(checkDeviceStatus()), POLL_INTERVAL_MS);
+    const timer = setInterval(
+      () => dispatch(checkDeviceStatus()),
+      POLL_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [dispatch, isEnabled]);
 }

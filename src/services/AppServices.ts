@@ -10,6 +10,10 @@ import type { DeviceServices, StringStorage } from './device/DeviceServices';
 import { type Cache, createCache } from './storage/cache';
 import { type Cipher, loadCipher } from './storage/cipher';
 import { createEncryptedStorage } from './storage/encryptedStorage';
+import {
+  createDeviceEraser,
+  eraseOrphanedData,
+} from './storage/eraseDeviceData';
 
 /** The services that the app builds on DeviceServices. Thunks receive them as the third argument. */
 export interface AppServices {
@@ -20,6 +24,7 @@ export interface AppServices {
   cipher: Cipher;
   encryptedStorage: StringStorage;
   cache: Cache;
+  eraseDeviceData(): Promise<void>;
 }
 
 export async function loadAppServices(
@@ -27,6 +32,7 @@ export async function loadAppServices(
 ): Promise<AppServices> {
   const identity = await loadDeviceIdentity(device);
   const cipher = await loadCipher(device.keychain);
+  await eraseOrphanedData(device, cipher);
   const tokenStore = createTokenStore(device.keychain);
   return {
     device,
@@ -36,6 +42,7 @@ export async function loadAppServices(
     cipher,
     encryptedStorage: createEncryptedStorage(device.keyValueStorage, cipher),
     cache: createCache(device.keyValueStorage, cipher),
+    eraseDeviceData: createDeviceEraser(device, cipher),
   };
 }
 

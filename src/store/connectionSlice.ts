@@ -4,23 +4,19 @@ interface ConnectionState {
   /** Derived from our own requests: a LAN without internet may still reach the server. */
   isOffline: boolean;
   isStreamLive: boolean;
-  /** Epoch milliseconds on the device's clock. */
-  lastContactAt: number | null;
 }
 
 const initialState: ConnectionState = {
   isOffline: false,
   isStreamLive: false,
-  lastContactAt: null,
 };
 
 export const connectionSlice = createSlice({
   name: 'connection',
   initialState,
   reducers: {
-    serverReached(state, { payload: deviceTime }: PayloadAction<number>) {
+    serverReached(state) {
       state.isOffline = false;
-      state.lastContactAt = deviceTime;
     },
     serverUnreachable(state) {
       state.isOffline = true;

@@ -2,8 +2,17 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { type Persistor, persistStore } from 'redux-persist';
 
-import { createPersistedReducer, discardExpiredData, loadSession, saveSessionOnChange } from './persistence';
-import { cacheDiscarded, sessionContacted, type SessionState } from './sessionSlice';
+import { clockUpdated } from './clockSlice';
+import {
+  createPersistedReducer,
+  discardExpiredData,
+  persistSessions,
+} from './persistence';
+import {
+  cacheDiscarded,
+  selectHasSessions,
+  sessionContacted,
+} from './sessionSlice';
 import type { RootState } from './types';
 import { api } from '../services/api';
 import type { AppServices } from '../services/AppServices';
@@ -24,10 +33,9 @@ function createStreamContactMiddleware() {
   return listeners.middleware;
 }
 
-function configureAppStore(services: AppServices, session: SessionState | undefined) {
+function configureAppStore(services: AppServices) {
   return configureStore({
     reducer: createPersistedReducer(services.cache),
-    preloadedState: { session },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
@@ -42,19 +50,28 @@ export type AppStore = ReturnType<typeof configureAppStore>;
 
 /** Resolves once the session and the unexpired cache are restored. */
 export async function createStore(services: AppServices): Promise<AppStore> {
-  const store = configureAppStore(services, await loadSession(services.encryptedStorage));
-  saveSessionOnChange(store, services.encryptedStorage);
+  const store = configureAppStore(services);
+  await persistSessions(store, services.encryptedStorage);
+  if (!selectHasSessions(store.getState())) {
+    await services.cache.eraseEntries();
+  }
   const persistor = await new Promise<Persistor>(resolve => {
-    const restoringPersistor = persistStore(store, null, () => resolve(restoringPersistor));
+    const restoringPersistor = persistStore(store, null, () =>
+      resolve(restoringPersistor),
+    );
   });
   // The app may have stopped between discarding the cache and the throttled write.
   if (store.getState().session.lastContactAt === null) {
     store.dispatch(cacheDiscarded());
   }
   await store.dispatch(discardExpiredData());
+  const { offsetMs } = store.getState().clock;
+  store.dispatch(clockUpdated({ deviceTime: Date.now(), offsetMs }));
 
   AppState.addEventListener('change', status =>
-    status === 'active' ? store.dispatch(discardExpiredData()) : persistor.flush(),
+    status === 'active'
+      ? store.dispatch(discardExpiredData())
+      : persistor.flush(),
   );
   return store;
 }

@@ -14,7 +14,11 @@ interface LockState {
   isRestricted: boolean;
 }
 
-const initialState: LockState = { reason: 'start', mountedStaffId: null, isRestricted: false };
+const initialState: LockState = {
+  reason: 'start',
+  mountedStaffId: null,
+  isRestricted: false,
+};
 
 /** Never persisted, so a cold start is locked. */
 export const lockSlice = createSlice({
@@ -49,4 +53,5 @@ export const lockSlice = createSlice({
 export const { appLocked, lockRestrictionChanged } = lockSlice.actions;
 
 export const selectIsLocked = (state: RootState) => state.lock.reason !== null;
-export const selectIsLockRestricted = (state: RootState) => state.lock.isRestricted;
+export const selectIsLockRestricted = (state: RootState) =>
+  state.lock.isRestricted;

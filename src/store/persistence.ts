@@ -1,21 +1,28 @@
-import type { Reducer, Store } from '@reduxjs/toolkit';
+import type { Store, UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { z } from 'zod';
 
 import { rootReducer } from './rootReducer';
-import { cacheDiscarded, deviceRevoked, type SessionState } from './sessionSlice';
+import {
+  cacheDiscarded,
+  deviceRevoked,
+  sessionsRestored,
+} from './sessionSlice';
 import type { AppThunk, RootState } from './types';
 import { api } from '../services/api';
 import type { StringStorage } from '../services/device/DeviceServices';
 import { type Cache, isPastOfflineLifetime } from '../services/storage/cache';
 
 /** The slices that stay readable offline after a restart. All users of the device share them. */
-const CACHED_SLICES: (keyof RootState)[] = [];
+const CACHED_SLICES: (keyof RootState)[] = ['clock'];
 const CACHE_WRITE_INTERVAL_MS = 1_000;
 const SESSION_KEY = 'session';
 
 /** A slice that is absent from the state restarts from its initial state. */
-const resettingReducer: Reducer<RootState> = (state, action) => {
+function reduceWithResets(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
   if (state && deviceRevoked.match(action)) {
     return rootReducer({ api: state.api, clock: state.clock }, action);
   }
@@ -25,7 +32,7 @@ const resettingReducer: Reducer<RootState> = (state, action) => {
     return rootReducer(retainedState, action);
   }
   return rootReducer(state, action);
-};
+}
 
 export function createPersistedReducer(cache: Cache) {
   return persistReducer(
@@ -37,12 +44,13 @@ export function createPersistedReducer(cache: Cache) {
       // A timeout would start the app with empty state, which would then overwrite the stored state.
       timeout: 0,
       storage: {
-        getItem: async (key: string) => (await cache.readEntry(key, z.string()))?.value,
+        getItem: async (key: string) =>
+          (await cache.readEntry(key, z.string()))?.value,
         setItem: cache.writeEntry,
         removeItem: cache.removeEntry,
       },
     },
-    resettingReducer,
+    reduceWithResets,
   );
 }
 
@@ -58,13 +66,15 @@ export function discardExpiredData(): AppThunk<Promise<void>> {
   };
 }
 
-export async function loadSession(storage: StringStorage): Promise<SessionState | undefined> {
+/** Restores the session slice and saves each change. Unlike the cache, it has no expiry or throttle. */
+export async function persistSessions(
+  store: Store<RootState>,
+  storage: StringStorage,
+): Promise<void> {
   const json = await storage.getItem(SESSION_KEY);
-  return json === null ? undefined : JSON.parse(json);
-}
-
-/** Unlike the cache, the session slice neither expires nor waits for a throttle. */
-export function saveSessionOnChange(store: Store<RootState>, storage: StringStorage): void {
+  if (json !== null) {
+    store.dispatch(sessionsRestored(JSON.parse(json)));
+  }
   let savedSession = store.getState().session;
   store.subscribe(() => {
     const { session } = store.getState();

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
+import { lockSlice } from './lockSlice';
 import { recentCustomersSlice } from './recentCustomersSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   clockSlice,
   connectionSlice,
   recentCustomersSlice,
+  lockSlice,
   sessionSlice,
   toastSlice,
 );

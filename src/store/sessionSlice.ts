@@ -2,8 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { AppThunk, RootState } from './types';
-import type { Profile, SignInResult } from '../services/api/generated/endpoints';
-import { eraseDeviceData } from '../services/storage/eraseDeviceData';
+import type {
+  Profile,
+  SignInResult,
+} from '../services/api/generated/endpoints';
 import { deletePinRecord } from '../services/storage/pinRecords';
 
 /** Times are epoch milliseconds on the device's clock. */
@@ -19,6 +21,7 @@ export interface SessionState {
   activeStaffId: string | null;
   /** The error code that ended the last session, if the user did not sign out. */
   endReason: string | null;
+  endedStaffName: string | null;
 }
 
 const initialState: SessionState = {
@@ -28,14 +31,18 @@ const initialState: SessionState = {
   lastContactAt: null,
   activeStaffId: null,
   endReason: null,
+  endedStaffName: null,
 };
 
-const toEpochMinute = (epochMs: number) => Math.floor(epochMs / millisecondsInMinute);
+const toEpochMinute = (epochMs: number) =>
+  Math.floor(epochMs / millisecondsInMinute);
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    sessionsRestored: (_state, { payload }: PayloadAction<SessionState>) =>
+      payload,
     deviceApproved(state, { payload: clinicName }: PayloadAction<string>) {
       state.approvedClinicName = clinicName;
     },
@@ -53,11 +60,18 @@ export const sessionSlice = createSlice({
     },
     sessionContacted(
       state,
-      { payload: { staffId, deviceTime } }: PayloadAction<{ staffId: string; deviceTime: number }>,
+      {
+        payload: { staffId, deviceTime },
+      }: PayloadAction<{ staffId: string; deviceTime: number }>,
     ) {
       // One change a minute, because each change of this slice is written to the device.
-      const previousMinute = toEpochMinute(state.contactTimesByStaffId[staffId] ?? 0);
-      if (staffId in state.profilesByStaffId && toEpochMinute(deviceTime) !== previousMinute) {
+      const previousMinute = toEpochMinute(
+        state.contactTimesByStaffId[staffId] ?? 0,
+      );
+      if (
+        staffId in state.profilesByStaffId &&
+        toEpochMinute(deviceTime) !== previousMinute
+      ) {
         state.contactTimesByStaffId[staffId] = deviceTime;
         state.lastContactAt = deviceTime;
       }
@@ -71,8 +85,10 @@ export const sessionSlice = createSlice({
       state,
       { payload }: PayloadAction<{ staffId: string; reason: string | null }>,
     ) {
-      if (payload.staffId in state.profilesByStaffId) {
+      const profile = state.profilesByStaffId[payload.staffId];
+      if (profile) {
         state.endReason = payload.reason;
+        state.endedStaffName = profile.display_name;
       }
       delete state.profilesByStaffId[payload.staffId];
       delete state.contactTimesByStaffId[payload.staffId];
@@ -88,6 +104,7 @@ export const sessionSlice = createSlice({
 });
 
 export const {
+  sessionsRestored,
   deviceApproved,
   deviceApprovalLost,
   deviceRevoked,
@@ -99,8 +116,12 @@ export const {
   cacheDiscarded,
 } = sessionSlice.actions;
 
-export function selectActiveProfile({ session }: RootState): Profile | undefined {
-  return session.activeStaffId === null ? undefined : session.profilesByStaffId[session.activeStaffId];
+export function selectActiveProfile({
+  session,
+}: RootState): Profile | undefined {
+  return session.activeStaffId === null
+    ? undefined
+    : session.profilesByStaffId[session.activeStaffId];
 }
 
 export function selectHasSessions({ session }: RootState): boolean {
@@ -121,10 +142,16 @@ export function startSession(result: SignInResult): AppThunk<Promise<void>> {
 }
 
 /** Ends a session on the device. The last one takes the cache with it. */
-export function endSession(staffId: string, reason: string | null): AppThunk<Promise<void>> {
+export function endSession(
+  staffId: string,
+  reason: string | null,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { cache, device, tokenStore }) => {
     dispatch(sessionEnded({ staffId, reason }));
-    const removals = [tokenStore.deleteTokens(staffId), deletePinRecord(device.keychain, staffId)];
+    const removals = [
+      tokenStore.deleteTokens(staffId),
+      deletePinRecord(device.keychain, staffId),
+    ];
     if (!selectHasSessions(getState())) {
       dispatch(cacheDiscarded());
       removals.push(cache.eraseEntries());
@@ -137,16 +164,18 @@ export function endSession(staffId: string, reason: string | null): AppThunk<Pro
 export function returnToDeviceGate(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const staffIds = Object.keys(getState().session.profilesByStaffId);
-    const removals = staffIds.map(staffId => dispatch(endSession(staffId, null)));
+    const removals = staffIds.map(staffId =>
+      dispatch(endSession(staffId, null)),
+    );
     dispatch(deviceApprovalLost());
     await Promise.all(removals);
   };
 }
 
 export function eraseRevokedDevice(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { cipher, device }) => {
+  return async (dispatch, _getState, { eraseDeviceData }) => {
     const sessionRemoval = dispatch(returnToDeviceGate());
     dispatch(deviceRevoked());
-    await Promise.all([sessionRemoval, eraseDeviceData(device, cipher)]);
+    await Promise.all([sessionRemoval, eraseDeviceData()]);
   };
 }

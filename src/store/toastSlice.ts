@@ -1,6 +1,6 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionEnded, sessionStarted } from './sessionSlice';
+import { sessionEnded, sessionStarted, sessionUnlocked } from './sessionSlice';
 
 export interface Toast {
   message: string;
@@ -28,6 +28,7 @@ export const toastSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(sessionStarted, () => initialState)
+      .addCase(sessionUnlocked, () => initialState)
       .addCase(sessionEnded, () => initialState),
 });
 

@@ -10,6 +10,7 @@ import (
 	"dayward/internal/consents"
 	"dayward/internal/customers"
 	"dayward/internal/mail"
+	"dayward/internal/pins"
 	"dayward/internal/schedule"
 	"dayward/internal/stream"
 )
@@ -23,6 +24,7 @@ type (
 	clinicsHandler      = clinics.Handler
 	consentsHandler     = consents.Handler
 	customersHandler    = customers.Handler
+	pinsHandler         = pins.Handler
 	scheduleHandler     = schedule.Handler
 )
 
@@ -35,6 +37,7 @@ type operations struct {
 	*clinicsHandler
 	*consentsHandler
 	*customersHandler
+	*pinsHandler
 	*scheduleHandler
 }
 
@@ -51,6 +54,7 @@ func (s *services) newOperations() api.StrictServerInterface {
 		clinicsHandler:      &clinics.Handler{Pool: s.pool, Now: s.Now, Mail: mailQueue},
 		consentsHandler:     &consents.Handler{Pool: s.pool, Objects: s.objects, Now: s.Now},
 		customersHandler:    &customers.Handler{Pool: s.pool, Now: s.Now},
+		pinsHandler:         pins.NewHandler(s.pool, s.Groupware, s.Now),
 		scheduleHandler:     &schedule.Handler{Pool: s.pool, Now: s.Now},
 	}
 }

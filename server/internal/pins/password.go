@@ -13,7 +13,7 @@ import (
 )
 
 var (
-	errWrongPassword = apierror.New(http.StatusForbidden, "wrong_password", "password is absent or wrong")
+	errWrongPassword        = apierror.New(http.StatusForbidden, "wrong_password", "password is absent or wrong")
 	errGroupwareUnavailable = apierror.New(http.StatusBadGateway, "groupware_unavailable", "the groupware did not answer")
 )
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionsDialog } from '../../components/OptionsDialog';
 import { signOut } from '../../services/api/signOut';
 import { useAppDispatch, useProfile } from '../../store/hooks';
+import { appLocked } from '../../store/lockSlice';
 
 export function AccountDialog({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
@@ -19,12 +20,21 @@ export function AccountDialog({ onClose }: { onClose(): void }) {
         .join(' · ')}
       options={[
         {
+          value: 'switchUser',
+          label: t('lock.switchUser'),
+          icon: 'account-switch-outline',
+        },
+        {
           value: 'signOut',
           label: t('access.account.signOut'),
           icon: 'logout',
         },
       ]}
-      onSelect={() => dispatch(signOut(profile.staff_id))}
+      onSelect={value =>
+        value === 'signOut'
+          ? dispatch(signOut(profile.staff_id))
+          : dispatch(appLocked('manual'))
+      }
       onClose={onClose}
     />
   );

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { toApiError, useGetDeviceRegistrationQuery } from '../../services/api';
 import { useAppServices } from '../../services/AppServices';
 import { useAppDispatch } from '../../store/hooks';
-import { deviceApproved } from '../../store/sessionSlice';
+import { deviceApproved, eraseRevokedDevice } from '../../store/sessionSlice';
 import { colors, spacing } from '../../styles';
 
 const POLL_INTERVAL_MS = 5_000;
@@ -41,6 +41,12 @@ export function DeviceGateScreen() {
       dispatch(deviceApproved(approvedClinicName));
     }
   }, [dispatch, approvedClinicName]);
+
+  useEffect(() => {
+    if (status === 'revoked') {
+      dispatch(eraseRevokedDevice());
+    }
+  }, [dispatch, status]);
 
   const shownStatus = status === 'approved' ? undefined : status;
   const textKey = `access.gate.${shownStatus ?? 'checking'}` as const;

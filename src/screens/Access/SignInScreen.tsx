@@ -14,7 +14,7 @@ import { translateErrorCode } from '../../i18n';
 import { api, schemas, toApiError } from '../../services/api';
 import { useAppServices } from '../../services/AppServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { deviceRevoked, startSession } from '../../store/sessionSlice';
+import { returnToDeviceGate, startSession } from '../../store/sessionSlice';
 import { colors } from '../../styles';
 import { validateWithSchema } from '../../utils/validation';
 
@@ -23,7 +23,12 @@ const formSchema = schemas.SignInBody.pick({
   password: true,
 });
 
-export function SignInScreen() {
+interface SignInScreenProps {
+  /** Given when others are signed in. Called after a sign-in, and by the Back button. */
+  onClose?(): void;
+}
+
+export function SignInScreen({ onClose }: SignInScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { identity } = useAppServices();
@@ -48,10 +53,11 @@ export function SignInScreen() {
           api.endpoints.signIn.initiate({ body }, { track: false }),
         ).unwrap();
         await dispatch(startSession(result));
+        onClose?.();
       } catch (caught) {
         setError(caught);
         if (toApiError(caught).code === 'device_not_approved') {
-          dispatch(deviceRevoked());
+          await dispatch(returnToDeviceGate());
         }
       }
     },
@@ -75,7 +81,7 @@ export function SignInScreen() {
       title={t('access.signIn.title')}
       message={t('access.signIn.message')}
     >
-      {endReason !== null && (
+      {endReason !== null && !onClose && (
         <Notice tone="warning" message={translateErrorCode(endReason)} />
       )}
       <TextField
@@ -108,6 +114,9 @@ export function SignInScreen() {
         loading={form.isSubmitting}
         onPress={form.submitForm}
       />
+      {onClose && (
+        <Button variant="outlined" label={t('common.back')} onPress={onClose} />
+      )}
       <Text variant="caption" color={colors.textSecondary}>
         {t('access.signIn.newStaff')}
       </Text>

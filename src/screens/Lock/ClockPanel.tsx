@@ -9,10 +9,18 @@ import { formatIsoDate } from '../../utils/dates';
 
 export function ClockPanel({ clinic }: { clinic: Clinic }) {
   const currentMinute = useAppSelector(state => state.clock.currentMinute);
-  const date = formatIsoDate(toClinicDate(currentMinute, clinic.timezone), 'long');
+  const date = formatIsoDate(
+    toClinicDate(currentMinute, clinic.timezone),
+    'long',
+  );
   return (
     <View>
-      <Text variant="display" color={colors.onPrimary} maxFontSizeMultiplier={1.3} style={styles.time}>
+      <Text
+        variant="display"
+        color={colors.onPrimary}
+        maxFontSizeMultiplier={1.3}
+        style={styles.time}
+      >
         {toClinicTime(currentMinute, clinic.timezone)}
       </Text>
       <Text variant="consent" color={colors.onDarkSecondary}>

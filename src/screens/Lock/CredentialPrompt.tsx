@@ -38,7 +38,9 @@ export function CredentialPrompt({
   const dispatch = useAppDispatch();
   const staffId = profile.staff_id;
   const [step, setStep] = useState<Step>(
-    profile.role !== null && profile.has_pin ? { name: 'pin' } : { name: 'password', cause: 'withoutPin' },
+    profile.role !== null && profile.has_pin
+      ? { name: 'pin' }
+      : { name: 'password', cause: 'withoutPin' },
   );
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -59,7 +61,9 @@ export function CredentialPrompt({
   async function submitPin(pin: string) {
     setErrorMessage(undefined);
     try {
-      const { isCorrect, remainingAttemptCount } = await dispatch(checkPin(staffId, pin, keepsSession));
+      const { isCorrect, remainingAttemptCount } = await dispatch(
+        checkPin(staffId, pin, keepsSession),
+      );
       if (isCorrect) {
         reportSuccess();
       } else if (remainingAttemptCount > 0) {
@@ -73,13 +77,21 @@ export function CredentialPrompt({
   }
 
   const backButton = (
-    <Button variant="text" label={t('lock.password.usePin')} onPress={() => setStep({ name: 'pin' })} />
+    <Button
+      variant="text"
+      label={t('lock.password.usePin')}
+      onPress={() => setStep({ name: 'pin' })}
+    />
   );
 
   if (step.name === 'newPin') {
     return (
       <>
-        <NewPinForm staffId={staffId} password={step.password} onSaved={reportSuccess} />
+        <NewPinForm
+          staffId={staffId}
+          password={step.password}
+          onSaved={reportSuccess}
+        />
         {backButton}
       </>
     );
@@ -90,11 +102,18 @@ export function CredentialPrompt({
       <>
         <PromptHeading
           title={hasTitle ? t('lock.password.title') : undefined}
-          message={t(`lock.password.${replacesPin ? 'replacePin' : step.cause}`, { name: profile.display_name })}
+          message={t(
+            `lock.password.${replacesPin ? 'replacePin' : step.cause}`,
+            { name: profile.display_name },
+          )}
         />
         <PasswordForm
           staffId={staffId}
-          onVerified={password => (replacesPin ? setStep({ name: 'newPin', password }) : reportSuccess())}
+          onVerified={password =>
+            replacesPin
+              ? setStep({ name: 'newPin', password })
+              : reportSuccess()
+          }
         />
         {step.cause === 'forgotten' && backButton}
       </>
@@ -102,7 +121,10 @@ export function CredentialPrompt({
   }
   return (
     <>
-      <PromptHeading title={hasTitle ? t('lock.pin.title') : undefined} message={message} />
+      <PromptHeading
+        title={hasTitle ? t('lock.pin.title') : undefined}
+        message={message}
+      />
       {errorMessage !== undefined && <Notice message={errorMessage} />}
       <PinPad onComplete={submitPin} />
       <Button

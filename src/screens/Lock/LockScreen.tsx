@@ -26,7 +26,8 @@ const selectSortedProfiles = createSelector(
   (profilesByStaffId, activeStaffId) =>
     Object.values(profilesByStaffId).sort(
       (a, b) =>
-        Number(b.staff_id === activeStaffId) - Number(a.staff_id === activeStaffId) ||
+        Number(b.staff_id === activeStaffId) -
+          Number(a.staff_id === activeStaffId) ||
         a.display_name.localeCompare(b.display_name),
     ),
 );
@@ -52,20 +53,26 @@ export function LockScreen({ reason }: { reason: LockReason }) {
   const profiles = useAppSelector(selectSortedProfiles);
   const isRestricted = useAppSelector(selectIsLockRestricted);
   const endReason = useAppSelector(state => state.session.endReason);
+  const endedStaffName = useAppSelector(state => state.session.endedStaffName);
   const [chosenStaffId, setChosenStaffId] = useState<string>();
   const [isSigningIn, setIsSigningIn] = useState(false);
 
   useEffect(() => {
     Keyboard.dismiss();
     // The latest listener runs first, so the navigator under the lock never sees the press.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsSigningIn(false);
-      return true;
-    });
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        setIsSigningIn(false);
+        return true;
+      },
+    );
     return () => subscription.remove();
   }, []);
 
-  const profile = profiles.find(candidate => candidate.staff_id === chosenStaffId) ?? profiles[0];
+  const profile =
+    profiles.find(candidate => candidate.staff_id === chosenStaffId) ??
+    profiles[0];
   if (!profile) {
     return <SignInScreen />;
   }
@@ -92,12 +99,24 @@ export function LockScreen({ reason }: { reason: LockReason }) {
   );
   return (
     <TwoPanelLayout panel={panel}>
-      {endReason !== null && <Notice tone="warning" message={translateErrorCode(endReason)} />}
+      {endReason !== null && !isRestricted && (
+        <Notice
+          tone="warning"
+          message={t('lock.sessionEnded', {
+            name: endedStaffName,
+            reason: translateErrorCode(endReason),
+          })}
+        />
+      )}
       <CredentialPrompt
         key={profile.staff_id}
         profile={profile}
         hasTitle
-        message={isRestricted ? t('lock.pin.ownerOnly', { name: profile.display_name }) : t(`lock.reasons.${reason}`)}
+        message={
+          isRestricted
+            ? t('lock.pin.ownerOnly', { name: profile.display_name })
+            : t(`lock.reasons.${reason}`)
+        }
         keepsSession={isRestricted}
         onSuccess={() => dispatch(unlockSession(profile.staff_id))}
       />

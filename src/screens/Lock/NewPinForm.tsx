@@ -39,7 +39,10 @@ export function NewPinForm({ staffId, password, onSaved }: NewPinFormProps) {
   const step = firstEntry === undefined ? 'choose' : 'confirm';
   return (
     <>
-      <PromptHeading title={t(`lock.newPin.${step}.title`)} message={t(`lock.newPin.${step}.message`)} />
+      <PromptHeading
+        title={t(`lock.newPin.${step}.title`)}
+        message={t(`lock.newPin.${step}.message`)}
+      />
       {errorMessage !== undefined && <Notice message={errorMessage} />}
       <PinPad onComplete={handleEntry} />
     </>

@@ -25,7 +25,10 @@ export function PasswordForm({ staffId, onVerified }: PasswordFormProps) {
     validate: values => validateWithSchema(schemas.VerifyPasswordBody, values),
     async onSubmit({ password }) {
       setError(undefined);
-      await dispatch(checkPassword(staffId, password)).then(() => onVerified(password), setError);
+      await dispatch(checkPassword(staffId, password)).then(
+        () => onVerified(password),
+        setError,
+      );
     },
   });
   return (
@@ -42,7 +45,11 @@ export function PasswordForm({ staffId, onVerified }: PasswordFormProps) {
         onSubmitEditing={() => form.submitForm()}
       />
       <ErrorNotice error={error} onRetry={form.submitForm} />
-      <Button label={t('lock.password.submit')} loading={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        label={t('lock.password.submit')}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
     </>
   );
 }

@@ -12,14 +12,24 @@ interface PinChallengeProps {
 }
 
 /** Checks the active staff member's PIN, then their password. It never ends their session. */
-export function PinChallenge({ title, onSuccess, onCancel }: PinChallengeProps) {
+export function PinChallenge({
+  title,
+  onSuccess,
+  onCancel,
+}: PinChallengeProps) {
   const { t } = useTranslation();
   const profile = useProfile();
   return (
     <Dialog
       title={title}
       onClose={onCancel}
-      actions={<Button variant="outlined" label={t('common.cancel')} onPress={onCancel} />}
+      actions={
+        <Button
+          variant="outlined"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      }
     >
       <CredentialPrompt
         profile={profile}

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -25,7 +30,9 @@ export function PinPad({ onComplete }: PinPadProps) {
   const { width, height } = useWindowDimensions();
   const [digits, setDigits] = useState('');
   const isBusy = digits.length === PIN_LENGTH;
-  const keySize = { height: Math.min(width, height) < FULL_SIZE_MIN_WINDOW_SIDE ? 58 : 76 };
+  const keySize = {
+    height: Math.min(width, height) < FULL_SIZE_MIN_WINDOW_SIDE ? 58 : 76,
+  };
 
   async function appendDigit(digit: string) {
     const pin = digits + digit;
@@ -55,11 +62,17 @@ export function PinPad({ onComplete }: PinPadProps) {
         accessible
         role="img"
         aria-live="polite"
-        aria-label={t('lock.pad.progress', { count: digits.length, total: PIN_LENGTH })}
+        aria-label={t('lock.pad.progress', {
+          count: digits.length,
+          total: PIN_LENGTH,
+        })}
         style={styles.dots}
       >
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
-          <View key={index} style={[styles.dot, index < digits.length && styles.filledDot]} />
+          <View
+            key={index}
+            style={[styles.dot, index < digits.length && styles.filledDot]}
+          />
         ))}
       </View>
       {DIGIT_ROWS.map(row => (
@@ -69,7 +82,12 @@ export function PinPad({ onComplete }: PinPadProps) {
       ))}
       <View style={styles.row}>
         <View style={styles.key}>
-          {isBusy && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}
+          {isBusy && (
+            <ActivityIndicator
+              color={colors.primary}
+              aria-label={t('common.loading')}
+            />
+          )}
         </View>
         {renderDigitKey('0')}
         <Touchable
@@ -94,10 +112,20 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  dot: { width: 16, height: 16, borderRadius: radius.pill, borderWidth: 2, borderColor: colors.outline },
+  dot: {
+    width: 16,
+    height: 16,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
   filledDot: { borderColor: colors.primary, backgroundColor: colors.primary },
   row: { flexDirection: 'row', gap: spacing.md },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  digitKey: { ...shadows.card, borderRadius: spacing.lg, backgroundColor: colors.surface },
+  digitKey: {
+    ...shadows.card,
+    borderRadius: spacing.lg,
+    backgroundColor: colors.surface,
+  },
   digit: { fontFamily: fontFamilies.semiBold },
 });

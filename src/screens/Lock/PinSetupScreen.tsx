@@ -16,7 +16,10 @@ export function PinSetupScreen() {
   const { staff_id: staffId, display_name: name } = useProfile();
   const panel = (
     <View>
-      <Text variant={isCompact ? 'section' : 'display'} color={colors.onPrimary}>
+      <Text
+        variant={isCompact ? 'section' : 'display'}
+        color={colors.onPrimary}
+      >
         {t('lock.setup.greeting', { name })}
       </Text>
       <Text color={colors.onDarkSecondary}>{t('lock.setup.explanation')}</Text>
@@ -25,7 +28,11 @@ export function PinSetupScreen() {
   return (
     <TwoPanelLayout panel={panel}>
       <NewPinForm staffId={staffId} />
-      <Button variant="text" label={t('access.account.signOut')} onPress={() => dispatch(signOut(staffId))} />
+      <Button
+        variant="text"
+        label={t('access.account.signOut')}
+        onPress={() => dispatch(signOut(staffId))}
+      />
     </TwoPanelLayout>
   );
 }

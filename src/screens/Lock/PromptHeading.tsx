@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors } from '../../styles';
 
-export function PromptHeading({ title, message }: { title?: string; message: string }) {
+export function PromptHeading({
+  title,
+  message,
+}: {
+  title?: string;
+  message: string;
+}) {
   return (
     <View>
       {title !== undefined && (

@@ -6,7 +6,13 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Profile } from '../../services/api';
-import { colors, MIN_TOUCH_SIZE, radius, spacing, useLayout } from '../../styles';
+import {
+  colors,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  useLayout,
+} from '../../styles';
 
 const MAX_LIST_HEIGHT = 320;
 
@@ -18,12 +24,21 @@ interface StaffSwitcherProps {
 }
 
 /** Everyone who is signed in: a column beside the PIN pad, or a row above it in a narrow window. */
-export function StaffSwitcher({ profiles, selectedStaffId, onSelect, onAdd }: StaffSwitcherProps) {
+export function StaffSwitcher({
+  profiles,
+  selectedStaffId,
+  onSelect,
+  onAdd,
+}: StaffSwitcherProps) {
   const { t } = useTranslation();
   const { isWide, isCompact } = useLayout();
   const title = t(isCompact ? 'lock.staff.titleOnPhone' : 'lock.staff.title');
 
-  function renderProfile({ staff_id: staffId, display_name: name, role }: Profile) {
+  function renderProfile({
+    staff_id: staffId,
+    display_name: name,
+    role,
+  }: Profile) {
     const isSelected = staffId === selectedStaffId;
     return (
       <Touchable
@@ -31,14 +46,21 @@ export function StaffSwitcher({ profiles, selectedStaffId, onSelect, onAdd }: St
         role="radio"
         aria-checked={isSelected}
         onPress={() => onSelect(staffId)}
-        style={[styles.option, !isWide && styles.rowOption, isSelected && styles.selected]}
+        style={[
+          styles.option,
+          !isWide && styles.rowOption,
+          isSelected && styles.selected,
+        ]}
       >
         <Avatar name={name} />
         <View style={styles.labels}>
           <Text variant="cardTitle" color={colors.onPrimary} numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color={isSelected ? colors.onPrimary : colors.onDarkSecondary}>
+          <Text
+            variant="caption"
+            color={isSelected ? colors.onPrimary : colors.onDarkSecondary}
+          >
             {role ? t(`common.roles.${role}`) : t('lock.staff.withoutRole')}
           </Text>
         </View>

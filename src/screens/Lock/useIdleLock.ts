@@ -20,7 +20,10 @@ export function useIdleLock(): () => void {
 
   const lockIfIdle = useCallback(() => {
     // The absolute value also locks when the device's clock is set back.
-    if (lastActivityAt.current !== null && Math.abs(Date.now() - lastActivityAt.current) >= IDLE_TIMEOUT_MS) {
+    if (
+      lastActivityAt.current !== null &&
+      Math.abs(Date.now() - lastActivityAt.current) >= IDLE_TIMEOUT_MS
+    ) {
       dispatch(appLocked('idle'));
     }
   }, [dispatch]);

@@ -100,10 +100,20 @@ export function createApiClient(
       try {
         return await sendWithTokens(tokens);
       } catch (error) {
-        if (toApiError(error).code !== 'invalid_token') {
-          throw error;
+        const { code } = toApiError(error);
+        if (code === 'invalid_token') {
+          return sendWithTokens(await shareRefresh(staffId, tokens));
         }
-        return sendWithTokens(await shareRefresh(staffId, tokens));
+        // Signing in again ends the previous session, which must not sign out the new one.
+        const latestTokens = await tokenStore.getTokens(staffId);
+        if (
+          code === 'session_ended' &&
+          latestTokens &&
+          latestTokens.refreshToken !== tokens.refreshToken
+        ) {
+          return sendWithTokens(latestTokens);
+        }
+        throw error;
       }
     },
     getAuthHeaders: async staffId =>

@@ -3,7 +3,11 @@ import type { AxiosRequestConfig } from 'axios';
 import { type ApiError, toApiError } from './ApiError';
 import { measureClockOffset } from '../../store/clockSlice';
 import { serverReached, serverUnreachable } from '../../store/connectionSlice';
-import { deviceRevoked, endSession } from '../../store/sessionSlice';
+import {
+  endSession,
+  eraseRevokedDevice,
+  sessionContacted,
+} from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
 
 export type RequestResult =
@@ -23,20 +27,25 @@ export function sendRequest(
       staffId === undefined ? getState().session.activeStaffId : staffId;
     try {
       const response = await apiClient.sendRequest(config, sessionStaffId);
-      dispatch(serverReached(Date.now()));
+      dispatch(serverReached());
       dispatch(measureClockOffset(response.headers.date));
+      // Only reads refresh the data. A refused PIN, which also succeeds as a request, extends nothing.
+      if (sessionStaffId !== null && response.config.method === 'get') {
+        dispatch(
+          sessionContacted({ staffId: sessionStaffId, deviceTime: Date.now() }),
+        );
+      }
       return { data: response.status === 204 ? undefined : response.data };
     } catch (caught) {
       const error = toApiError(caught);
       if (error.status !== undefined) {
-        dispatch(serverReached(Date.now()));
+        dispatch(serverReached());
       } else if (error.code === 'offline' && !config.signal?.aborted) {
         dispatch(serverUnreachable());
       }
       if (error.revoked_scope === 'device') {
-        dispatch(deviceRevoked());
-      }
-      if (
+        await dispatch(eraseRevokedDevice());
+      } else if (
         sessionStaffId !== null &&
         (error.code === 'revoked' || error.code === 'session_ended')
       ) {

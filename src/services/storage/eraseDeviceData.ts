@@ -6,10 +6,15 @@ import type { DeviceServices, StringStorage } from '../device/DeviceServices';
 /** A stored value that decrypts only while the storage and the keychain belong together. */
 const KEY_CHECK_KEY = 'key-check';
 
-async function removeItems(storage: StringStorage, retainedKeys: string[] = []) {
+async function removeItems(
+  storage: StringStorage,
+  retainedKeys: string[] = [],
+) {
   const keys = await storage.getAllKeys();
   await Promise.all(
-    keys.filter(key => !retainedKeys.includes(key)).map(key => storage.removeItem(key)),
+    keys
+      .filter(key => !retainedKeys.includes(key))
+      .map(key => storage.removeItem(key)),
   );
 }
 
@@ -17,15 +22,35 @@ async function removeItems(storage: StringStorage, retainedKeys: string[] = []) 
  * Erases everything except the device secret. The data key is replaced first and the key check
  * written last, so an interrupted run leaves no readable data and repeats at the next start.
  */
-export async function eraseDeviceData(
-  { keychain, keyValueStorage, files }: DeviceServices,
+async function eraseDeviceData(
+  { keychain, keyValueStorage, files, images }: DeviceServices,
   cipher: Cipher,
 ): Promise<void> {
   await cipher.replaceKey();
   await removeItems(keychain, [DEVICE_SECRET_KEY, DATA_KEY_NAME]);
   await removeItems(keyValueStorage);
-  await Promise.all((await files.listFiles()).map(name => files.deleteFile(name)));
-  await keyValueStorage.setItem(KEY_CHECK_KEY, encryptText(cipher, '', KEY_CHECK_KEY));
+  await Promise.all(
+    (await files.listFiles()).map(name => files.deleteFile(name)),
+  );
+  await images.deleteAllTemporaryImages();
+  await keyValueStorage.setItem(
+    KEY_CHECK_KEY,
+    encryptText(cipher, '', KEY_CHECK_KEY),
+  );
+}
+
+/** Concurrent calls share one run, because overlapping runs could disagree on the new key. */
+export function createDeviceEraser(
+  device: DeviceServices,
+  cipher: Cipher,
+): () => Promise<void> {
+  let pendingRun: Promise<void> | undefined;
+  return () => {
+    pendingRun ??= eraseDeviceData(device, cipher).finally(() => {
+      pendingRun = undefined;
+    });
+    return pendingRun;
+  };
 }
 
 function isKeyCheckValid(cipher: Cipher, keyCheck: string): boolean {
@@ -41,7 +66,10 @@ function isKeyCheckValid(cipher: Cipher, keyCheck: string): boolean {
  * A restored backup has storage without its keychain, and an iOS reinstall has a keychain without
  * its storage. Both start as a fresh install. A read failure rejects and erases nothing.
  */
-export async function eraseOrphanedData(device: DeviceServices, cipher: Cipher): Promise<void> {
+export async function eraseOrphanedData(
+  device: DeviceServices,
+  cipher: Cipher,
+): Promise<void> {
   const keyCheck = await device.keyValueStorage.getItem(KEY_CHECK_KEY);
   if (keyCheck === null || !isKeyCheckValid(cipher, keyCheck)) {
     await eraseDeviceData(device, cipher);

@@ -34,19 +34,34 @@ export function createVerifier(pin: string): PinVerifier {
   return { salt: hex.encode(salt), hash: hex.encode(hashPin(pin, salt)) };
 }
 
-export function matchesVerifier(pin: string, { salt, hash }: PinVerifier): boolean {
+export function matchesVerifier(
+  pin: string,
+  { salt, hash }: PinVerifier,
+): boolean {
   return equalBytes(hashPin(pin, hex.decode(salt)), hex.decode(hash));
 }
 
-export async function loadPinRecord(keychain: StringStorage, staffId: string): Promise<PinRecord> {
+export async function loadPinRecord(
+  keychain: StringStorage,
+  staffId: string,
+): Promise<PinRecord> {
   const json = await keychain.getItem(buildKey(staffId));
-  return json === null ? { verifier: null, failureCount: 0 } : recordSchema.parse(JSON.parse(json));
+  return json === null
+    ? { verifier: null, failureCount: 0 }
+    : recordSchema.parse(JSON.parse(json));
 }
 
-export function savePinRecord(keychain: StringStorage, staffId: string, record: PinRecord): Promise<void> {
+export function savePinRecord(
+  keychain: StringStorage,
+  staffId: string,
+  record: PinRecord,
+): Promise<void> {
   return keychain.setItem(buildKey(staffId), JSON.stringify(record));
 }
 
-export function deletePinRecord(keychain: StringStorage, staffId: string): Promise<void> {
+export function deletePinRecord(
+  keychain: StringStorage,
+  staffId: string,
+): Promise<void> {
   return keychain.removeItem(buildKey(staffId));
 }
