@@ -116,7 +116,7 @@ test('a locked device learns of its revocation at start', async ({
   openDevice,
 }) => {
   const page = await openDevice(clinic, 'leo');
-  await page.goto('/api/health/live');
+  await page.goto('about:blank');
   await clinic.query(
     `UPDATE devices SET status = 'revoked' WHERE clinic_id = $1`,
     [clinic.id],

@@ -34,10 +34,10 @@ tags:
     x-displayName: device
   - name: access_request
     x-displayName: access_request
-  - name: registration
-    x-displayName: registration
   - name: session
     x-displayName: session
+  - name: registration
+    x-displayName: registration
   - name: stream
     x-displayName: stream
 paths:
@@ -1404,6 +1404,109 @@ paths:
       responses:
         '204':
           description: The director is stored.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /auth/pin:
+    servers: []
+    put:
+      operationId: setPin
+      tags:
+        - session
+      summary: Set the signed-in staff member's PIN.
+      description: Replacing a PIN requires `password` (403 `wrong_password`, 429 `rate_limited`, 502 `groupware_unavailable`), and ends the staff member's other sessions.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - pin
+              properties:
+                pin:
+                  $ref: '#/components/schemas/Pin'
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+      responses:
+        '204':
+          description: The PIN is set.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /auth/pin/verify:
+    servers: []
+    post:
+      operationId: verifyPin
+      tags:
+        - session
+      summary: Check the signed-in staff member's PIN.
+      description: The fifth wrong PIN in a row ends the session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - pin
+              properties:
+                pin:
+                  $ref: '#/components/schemas/Pin'
+                keep_session:
+                  type: boolean
+                  description: For signing mode. The session stays, but accepts no PIN until `verifyPassword` succeeds.
+      responses:
+        '200':
+          description: The outcome.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - is_correct
+                  - remaining_attempt_count
+                properties:
+                  is_correct:
+                    type: boolean
+                  remaining_attempt_count:
+                    type: integer
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /auth/password/verify:
+    servers: []
+    post:
+      operationId: verifyPassword
+      tags:
+        - session
+      summary: Check the signed-in staff member's password, and restore the session's PIN attempts.
+      description: 403 `wrong_password`, 429 `rate_limited`, 502 `groupware_unavailable`.
+      x-membership-optional: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - password
+              properties:
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+      responses:
+        '204':
+          description: The password is correct.
         default:
           $ref: '#/components/responses/Failure'
       security:
@@ -2955,6 +3058,9 @@ components:
         updated_at:
           type: string
           format: date-time
+    Pin:
+      type: string
+      pattern: ^[0-9]{6}$
     ScheduleEventDetails:
       type: object
       required:

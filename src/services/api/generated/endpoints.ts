@@ -15,8 +15,8 @@ export const addTagTypes = [
   'customer_duplicate',
   'device',
   'access_request',
-  'registration',
   'session',
+  'registration',
   'stream',
 ] as const;
 const injectedRtkApi = api
@@ -534,6 +534,33 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['clinic'],
       }),
+      setPin: build.mutation<SetPinApiResponse, SetPinApiArg>({
+        query: queryArg => ({
+          url: `/auth/pin`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      verifyPin: build.mutation<VerifyPinApiResponse, VerifyPinApiArg>({
+        query: queryArg => ({
+          url: `/auth/pin/verify`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      verifyPassword: build.mutation<
+        VerifyPasswordApiResponse,
+        VerifyPasswordApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/password/verify`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['session'],
+      }),
       listScheduleEvents: build.query<
         ListScheduleEventsApiResponse,
         ListScheduleEventsApiArg
@@ -1010,6 +1037,30 @@ export type SetDirectorApiArg = {
     staff_id: string;
   };
 };
+export type SetPinApiResponse = unknown;
+export type SetPinApiArg = {
+  body: {
+    pin: Pin;
+    password?: string;
+  };
+};
+export type VerifyPinApiResponse = /** status 200 The outcome. */ {
+  is_correct: boolean;
+  remaining_attempt_count: number;
+};
+export type VerifyPinApiArg = {
+  body: {
+    pin: Pin;
+    /** For signing mode. The session stays, but accepts no PIN until `verifyPassword` succeeds. */
+    keep_session?: boolean;
+  };
+};
+export type VerifyPasswordApiResponse = unknown;
+export type VerifyPasswordApiArg = {
+  body: {
+    password: string;
+  };
+};
 export type ListScheduleEventsApiResponse =
   /** status 200 The events, by start time. */ ScheduleEvent[];
 export type ListScheduleEventsApiArg = {
@@ -1422,6 +1473,7 @@ export type Membership = {
   has_pin: boolean;
   updated_at: string;
 };
+export type Pin = string;
 export type ScheduleEventDetails = {
   kind: ScheduleEventKind;
   title: string;
@@ -1559,6 +1611,9 @@ export const {
   useRevokeMembershipMutation,
   useResetMembershipPinMutation,
   useSetDirectorMutation,
+  useSetPinMutation,
+  useVerifyPinMutation,
+  useVerifyPasswordMutation,
   useListScheduleEventsQuery,
   useLazyListScheduleEventsQuery,
   useCreateScheduleEventMutation,
