@@ -1973,7 +1973,7 @@ paths:
       tags:
         - stream
       summary: Open a WebSocket that pushes the clinic's changes.
-      description: The first event is `resync`, which tells the client to refetch; it repeats whenever events may have been missed. A `heartbeat` follows every 20 s. The server closes the socket with code 1008 when the access token expires or the session ends.
+      description: The first event is `resync`, which tells the client to refetch; it repeats whenever events may have been missed. A `heartbeat` follows every 20 s. The server closes the socket with code 1008 when the access token expires or the session ends. `visit.updated` carries the visit, also when its appointment or customer changed; `visit.removed` and `entity.changed` carry an ID.
       responses:
         '101':
           description: Each text message is one event.
@@ -1981,6 +1981,134 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/StreamEvent'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /board:
+    servers: []
+    get:
+      operationId: getBoard
+      tags:
+        - room
+        - schedule_event
+        - membership
+        - clinic
+      summary: Read everything that the board shows for a date.
+      parameters:
+        - name: date
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/DateParameter'
+      responses:
+        '200':
+          description: The board.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /visits:
+    servers: []
+    post:
+      operationId: createWalkIn
+      tags:
+        - visit
+      summary: Check in a customer who has no appointment.
+      description: Fails with 422 `room_archived` or `staff_inactive`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWalkIn'
+      responses:
+        '201':
+          description: The waiting visit.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /visits/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getVisit
+      tags:
+        - visit
+      summary: Read a visit.
+      responses:
+        '200':
+          description: The visit.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    put:
+      operationId: updateVisit
+      tags:
+        - visit
+      summary: Move a visit forward, or change its room, staff member or procedure.
+      description: Fails with 422 `status_moves_forward`, `check_in_required`, `check_in_wrong_date`, `room_archived` or `staff_inactive`.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitDetails'
+      responses:
+        '200':
+          description: The stored visit.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /visits/{id}/undo:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: undoVisitStep
+      tags:
+        - visit
+      summary: Return a visit to its previous status and room.
+      description: Requires `undo_visit_step`. Undoing the check-in of a walk-in or of a cancelled appointment deletes the visit. Fails with 422 `nothing_to_undo`, `undo_wrong_date` or `visit_has_records`.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      responses:
+        '200':
+          description: The result has no `visit` if the visit was deleted.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  visit:
+                    $ref: '#/components/schemas/Visit'
         default:
           $ref: '#/components/responses/Failure'
       security:
@@ -3221,9 +3349,193 @@ components:
             - resync
             - heartbeat
             - entity.changed
+            - visit.updated
+            - visit.removed
         entity:
           type: string
           description: The changed row's entity name, which is also the tag of the operations that read it.
         id:
           type: string
           format: uuid
+        visit:
+          $ref: '#/components/schemas/Visit'
+    VisitStatus:
+      type: string
+      enum:
+        - expected
+        - waiting
+        - in_progress
+        - discharged
+    Visit:
+      description: A visit with what its card shows of the customer and the appointment.
+      type: object
+      required:
+        - id
+        - version
+        - updated_at
+        - date
+        - status
+        - room_id
+        - staff_id
+        - staff_name
+        - procedure_type
+        - customer_id
+        - customer_name
+        - birth_date
+        - alerts
+        - appointment_id
+        - is_appointment_cancelled
+        - start_at
+        - checked_in_at
+        - started_at
+        - discharged_at
+        - previous_status
+        - previous_room_id
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          format: int64
+          description: The greatest `updated_at` of the visit, appointment and customer, in epoch microseconds.
+        updated_at:
+          type: string
+          format: date-time
+        date:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/VisitStatus'
+        room_id:
+          type: string
+          format: uuid
+          nullable: true
+        staff_id:
+          type: string
+          format: uuid
+          nullable: true
+        staff_name:
+          type: string
+          nullable: true
+        procedure_type:
+          type: string
+        customer_id:
+          type: string
+          format: uuid
+        customer_name:
+          type: string
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        alerts:
+          type: array
+          items:
+            type: string
+        appointment_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_appointment_cancelled:
+          type: boolean
+        start_at:
+          type: string
+          format: date-time
+          nullable: true
+        checked_in_at:
+          type: string
+          format: date-time
+          nullable: true
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        discharged_at:
+          type: string
+          format: date-time
+          nullable: true
+        previous_status:
+          description: The status that an undo restores. For an expected visit it is expected.
+          allOf:
+            - $ref: '#/components/schemas/VisitStatus'
+        previous_room_id:
+          type: string
+          format: uuid
+          nullable: true
+    Board:
+      type: object
+      required:
+        - today
+        - visits
+        - rooms
+        - events
+      properties:
+        today:
+          type: string
+          format: date
+          description: The clinic's current date.
+        visits:
+          description: The date's visits. For today, also those from earlier dates that are still in the building.
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/Room'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleEvent'
+    VisitDetails:
+      type: object
+      required:
+        - status
+        - room_id
+        - staff_id
+      properties:
+        status:
+          $ref: '#/components/schemas/VisitStatus'
+        room_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Ignored unless status is waiting or in_progress.
+        staff_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null means the appointment's staff member, or any clinician for a walk-in.
+        procedure_type:
+          type: string
+          pattern: \S
+          maxLength: 200
+          description: Unchanged if omitted.
+    NewWalkIn:
+      type: object
+      required:
+        - id
+        - customer_id
+        - staff_id
+        - room_id
+        - procedure_type
+      properties:
+        id:
+          type: string
+          format: uuid
+        customer_id:
+          type: string
+          format: uuid
+        staff_id:
+          type: string
+          format: uuid
+          nullable: true
+        room_id:
+          type: string
+          format: uuid
+          nullable: true
+        procedure_type:
+          type: string
+          pattern: \S
+          maxLength: 200

@@ -13,6 +13,7 @@ import (
 	"dayward/internal/pins"
 	"dayward/internal/schedule"
 	"dayward/internal/stream"
+	"dayward/internal/visits"
 )
 
 // The aliases give the embedded fields of operations distinct names.
@@ -26,6 +27,7 @@ type (
 	customersHandler    = customers.Handler
 	pinsHandler         = pins.Handler
 	scheduleHandler     = schedule.Handler
+	visitsHandler       = visits.Handler
 )
 
 // operations implements the generated server interface with one handler per feature package.
@@ -39,6 +41,7 @@ type operations struct {
 	*customersHandler
 	*pinsHandler
 	*scheduleHandler
+	*visitsHandler
 }
 
 func (s *services) newOperations() api.StrictServerInterface {
@@ -56,6 +59,7 @@ func (s *services) newOperations() api.StrictServerInterface {
 		customersHandler:    &customers.Handler{Pool: s.pool, Now: s.Now},
 		pinsHandler:         pins.NewHandler(s.pool, s.Groupware, s.Now),
 		scheduleHandler:     &schedule.Handler{Pool: s.pool, Now: s.Now},
+		visitsHandler:       &visits.Handler{Pool: s.pool, Now: s.Now},
 	}
 }
 

@@ -66,6 +66,20 @@ func (h *Hub) publishEvent(clinicID uuid.UUID, event api.StreamEvent) {
 	}
 }
 
+func (h *Hub) hasSubscribers(clinicID uuid.UUID) bool {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	return len(h.subscribers[clinicID]) > 0
+}
+
+func (h *Hub) resyncClinic(clinicID uuid.UUID) {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	for sub := range h.subscribers[clinicID] {
+		sub.requestResync()
+	}
+}
+
 func (h *Hub) resyncSession(clinicID, sessionID uuid.UUID) {
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,8 +13,6 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgxlisten"
-
-	"dayward/internal/api"
 )
 
 const reconnectDelay = 500 * time.Millisecond
@@ -30,10 +29,17 @@ type Listener struct {
 	Pool   *pgxpool.Pool
 	Hub    *Hub
 	Logger *slog.Logger
+
+	changes chan change
 }
 
 // Listen relays notifications until ctx ends, and reconnects after connection loss.
 func (l *Listener) Listen(ctx context.Context) {
+	l.changes = make(chan change, maxBatchSize)
+	var relay sync.WaitGroup
+	defer relay.Wait()
+	relay.Go(func() { l.relayChanges(ctx) })
+
 	listener := pgxlisten.Listener{
 		Connect: func(ctx context.Context) (*pgx.Conn, error) {
 			return pgx.ConnectConfig(ctx, l.Pool.Config().ConnConfig)
@@ -50,7 +56,7 @@ func (l *Listener) Listen(ctx context.Context) {
 }
 
 // HandleNotification implements pgxlisten.Handler.
-func (l *Listener) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
+func (l *Listener) HandleNotification(ctx context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
 	var payload change
 	if err := json.Unmarshal([]byte(notification.Payload), &payload); err != nil {
 		return fmt.Errorf("decode notification payload: %w", err)
@@ -59,9 +65,10 @@ func (l *Listener) HandleNotification(_ context.Context, notification *pgconn.No
 		l.Hub.resyncSession(payload.ClinicID, payload.ID)
 		return nil
 	}
-	l.Hub.publishEvent(payload.ClinicID, api.StreamEvent{
-		Type: api.StreamEventTypeEntityChanged, Entity: &payload.Entity, ID: &payload.ID,
-	})
+	select {
+	case l.changes <- payload:
+	case <-ctx.Done():
+	}
 	return nil
 }
 

@@ -1,4 +1,3 @@
-// Package visits runs the live board.
 package visits
 
 import (

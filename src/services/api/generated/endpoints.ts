@@ -731,6 +731,55 @@ const injectedRtkApi = api
         query: () => ({ url: `/visits/stream` }),
         providesTags: ['stream'],
       }),
+      getBoard: build.query<GetBoardApiResponse, GetBoardApiArg>({
+        query: queryArg => ({
+          url: `/board`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['room', 'schedule_event', 'membership', 'clinic'],
+      }),
+      createWalkIn: build.mutation<CreateWalkInApiResponse, CreateWalkInApiArg>(
+        {
+          query: queryArg => ({
+            url: `/visits`,
+            method: 'POST',
+            body: queryArg.newWalkIn,
+          }),
+          invalidatesTags: ['visit'],
+        },
+      ),
+      getVisit: build.query<GetVisitApiResponse, GetVisitApiArg>({
+        query: queryArg => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['visit'],
+      }),
+      updateVisit: build.mutation<UpdateVisitApiResponse, UpdateVisitApiArg>({
+        query: queryArg => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.visitDetails,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['visit'],
+      }),
+      undoVisitStep: build.mutation<
+        UndoVisitStepApiResponse,
+        UndoVisitStepApiArg
+      >({
+        query: queryArg => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/undo`,
+          method: 'POST',
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['visit'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1167,6 +1216,35 @@ export type DeleteProcedureTypeApiArg = {
 };
 export type StreamEventsApiResponse = unknown;
 export type StreamEventsApiArg = void;
+export type GetBoardApiResponse = /** status 200 The board. */ Board;
+export type GetBoardApiArg = {
+  date: DateParameter;
+};
+export type CreateWalkInApiResponse =
+  /** status 201 The waiting visit. */ Visit;
+export type CreateWalkInApiArg = {
+  newWalkIn: NewWalkIn;
+};
+export type GetVisitApiResponse = /** status 200 The visit. */ Visit;
+export type GetVisitApiArg = {
+  id: string;
+};
+export type UpdateVisitApiResponse = /** status 200 The stored visit. */ Visit;
+export type UpdateVisitApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  visitDetails: VisitDetails;
+};
+export type UndoVisitStepApiResponse =
+  /** status 200 The result has no `visit` if the visit was deleted. */ {
+    visit?: Visit;
+  };
+export type UndoVisitStepApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+};
 export type CustomerSummary = {
   id: string;
   chart_no: string;
@@ -1530,11 +1608,67 @@ export type AdminSummary = {
   has_opening_hours: boolean;
   has_consent_template: boolean;
 };
+export type VisitStatus = 'expected' | 'waiting' | 'in_progress' | 'discharged';
+export type Visit = {
+  id: string;
+  /** The greatest `updated_at` of the visit, appointment and customer, in epoch microseconds. */
+  version: number;
+  updated_at: string;
+  date: string;
+  status: VisitStatus;
+  room_id: string | null;
+  staff_id: string | null;
+  staff_name: string | null;
+  procedure_type: string;
+  customer_id: string;
+  customer_name: string;
+  birth_date: string | null;
+  alerts: string[];
+  appointment_id: string | null;
+  is_appointment_cancelled: boolean;
+  start_at: string | null;
+  checked_in_at: string | null;
+  started_at: string | null;
+  discharged_at: string | null;
+  /** The status that an undo restores. For an expected visit it is expected. */
+  previous_status: VisitStatus;
+  previous_room_id: string | null;
+};
 export type StreamEvent = {
-  type: 'resync' | 'heartbeat' | 'entity.changed';
+  type:
+    | 'resync'
+    | 'heartbeat'
+    | 'entity.changed'
+    | 'visit.updated'
+    | 'visit.removed';
   /** The changed row's entity name, which is also the tag of the operations that read it. */
   entity?: string;
   id?: string;
+  visit?: Visit;
+};
+export type Board = {
+  /** The clinic's current date. */
+  today: string;
+  /** The date's visits. For today, also those from earlier dates that are still in the building. */
+  visits: Visit[];
+  rooms: Room[];
+  events: ScheduleEvent[];
+};
+export type NewWalkIn = {
+  id: string;
+  customer_id: string;
+  staff_id: string | null;
+  room_id: string | null;
+  procedure_type: string;
+};
+export type VisitDetails = {
+  status: VisitStatus;
+  /** Ignored unless status is waiting or in_progress. */
+  room_id: string | null;
+  /** Null means the appointment's staff member, or any clinician for a walk-in. */
+  staff_id: string | null;
+  /** Unchanged if omitted. */
+  procedure_type?: string;
 };
 export const {
   useListAppointmentsQuery,
@@ -1637,4 +1771,11 @@ export const {
   useDeleteProcedureTypeMutation,
   useStreamEventsQuery,
   useLazyStreamEventsQuery,
+  useGetBoardQuery,
+  useLazyGetBoardQuery,
+  useCreateWalkInMutation,
+  useGetVisitQuery,
+  useLazyGetVisitQuery,
+  useUpdateVisitMutation,
+  useUndoVisitStepMutation,
 } = injectedRtkApi;

@@ -1,0 +1,106 @@
+package stream_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"dayward/internal/api"
+	"dayward/internal/apitest"
+)
+
+const startAt = "2027-01-12T11:00:00-05:00"
+
+func hasType(eventType api.StreamEventType) func(api.StreamEvent) bool {
+	return func(event api.StreamEvent) bool { return event.Type == eventType }
+}
+
+func waitForVisit(stream *apitest.Stream, matches func(api.Visit) bool) api.Visit {
+	return *stream.WaitForEvent(func(event api.StreamEvent) bool { return event.Visit != nil && matches(*event.Visit) }).Visit
+}
+
+func TestStreamSendsVisitOfInsertedAppointment(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	stream := clinic.SignIn(apitest.Nurse).OpenStream()
+
+	clinic.InsertAppointment(clinic.InsertCustomer("Mira Holt"), startAt)
+
+	visit := stream.WaitForEvent(hasType(api.StreamEventTypeVisitUpdated)).Visit
+	assert.Equal(t, "Mira Holt", visit.CustomerName)
+	assert.Equal(t, api.VisitStatusExpected, visit.Status)
+}
+
+func TestStreamSendsNewerVisitWhenRelatedRowChanges(t *testing.T) {
+	t.Parallel()
+	for entity, sql := range map[string]string{
+		"appointment": `UPDATE appointments SET procedure_type = 'Changed'`,
+		"customer":    `UPDATE customers SET name = 'Changed'`,
+	} {
+		t.Run(entity, func(t *testing.T) {
+			t.Parallel()
+			clinic := apitest.StartClinic(t)
+			stream := clinic.SignIn(apitest.Nurse).OpenStream()
+			clinic.InsertAppointment(clinic.InsertCustomer("Mira Holt"), startAt)
+			original := stream.WaitForEvent(hasType(api.StreamEventTypeVisitUpdated)).Visit
+
+			clinic.Exec(sql)
+
+			changed := waitForVisit(stream, func(visit api.Visit) bool {
+				return visit.ProcedureType == "Changed" || visit.CustomerName == "Changed"
+			})
+			assert.Greater(t, changed.Version, original.Version)
+		})
+	}
+}
+
+func TestStreamSendsRemovalWhenAppointmentIsCancelled(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	clinic.InsertAppointment(clinic.InsertCustomer("Mira Holt"), startAt)
+	visitID := apitest.QueryValue[uuid.UUID](clinic.Server, `SELECT id FROM visits`)
+	stream := clinic.SignIn(apitest.Nurse).OpenStream()
+
+	clinic.Exec(`UPDATE appointments SET status = 'cancelled'`)
+
+	assert.Equal(t, visitID, *stream.WaitForEvent(hasType(api.StreamEventTypeVisitRemoved)).ID)
+}
+
+func TestStreamOmitsAnotherClinicsChanges(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	otherClinic := clinic.CreateClinic()
+	otherStream := otherClinic.SignIn(apitest.Nurse).OpenStream()
+	stream := clinic.SignIn(apitest.Nurse).OpenStream()
+
+	customerID := otherClinic.InsertCustomer("Mira Holt")
+	appointmentID := otherClinic.InsertAppointment(customerID, startAt)
+	visitID := *otherStream.WaitForEvent(hasType(api.StreamEventTypeVisitUpdated)).ID
+	clinic.InsertRoom("Treatment 1")
+
+	stream.WaitForEvent(func(event api.StreamEvent) bool {
+		assert.NotContains(t, []*uuid.UUID{&customerID, &appointmentID, &visitID}, event.ID)
+		return isRoomChange(event)
+	})
+}
+
+func TestStreamDeliversWhileAnotherSubscriberStopsReading(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	// 600 events of 25 kB exceed the stalled subscriber's socket buffers and its event queue.
+	const eventCount = 600
+	clinic.InsertAppointment(clinic.InsertCustomer("Mira Holt"), startAt)
+	clinic.Exec(`UPDATE customers SET alerts = ARRAY[$1]`, strings.Repeat("x", 25_000))
+	clinic.SignIn(apitest.Coordinator).OpenStream()
+	stream := clinic.SignIn(apitest.Nurse).OpenStream()
+
+	var latestVersion int64
+	for range eventCount {
+		clinic.Exec(`UPDATE visits SET procedure_type = gen_random_uuid()`)
+		latestVersion = waitForVisit(stream, func(visit api.Visit) bool { return visit.Version > latestVersion }).Version
+	}
+
+	assert.Equal(t, apitest.QueryValue[int64](clinic.Server, `SELECT (extract(epoch FROM updated_at) * 1e6)::bigint FROM visits`), latestVersion)
+}

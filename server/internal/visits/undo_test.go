@@ -1,0 +1,122 @@
+package visits_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"dayward/internal/api"
+	"dayward/internal/apitest"
+)
+
+func TestUndoOfCheckInRestoresBooked(t *testing.T) {
+	f := newFixture(t)
+	visit := f.moveVisit(f.bookVisit(today), api.VisitStatusWaiting, new(f.InsertRoom("Lounge")))
+
+	restored := f.undoStep(visit)
+
+	assert.Equal(t, api.VisitStatusExpected, restored.Status)
+	assert.Nil(t, restored.RoomID)
+	assert.Nil(t, restored.CheckedInAt)
+	assert.Equal(t, "booked", f.getAppointmentStatus(visit))
+}
+
+func TestUndoRestoresRoomOfEachStep(t *testing.T) {
+	f := newFixture(t)
+	loungeID, treatmentRoomID := f.InsertRoom("Lounge"), f.InsertRoom("Treatment 1")
+	visit := f.moveVisit(f.bookVisit(today), api.VisitStatusWaiting, &loungeID)
+	visit = f.moveVisit(visit, api.VisitStatusInProgress, &treatmentRoomID)
+	visit = f.moveVisit(visit, api.VisitStatusDischarged, nil)
+
+	inProgress := f.undoStep(visit)
+	waiting := f.undoStep(*inProgress)
+
+	assert.Equal(t, []any{api.VisitStatusInProgress, &treatmentRoomID}, []any{inProgress.Status, inProgress.RoomID})
+	assert.Equal(t, []any{api.VisitStatusWaiting, &loungeID}, []any{waiting.Status, waiting.RoomID})
+}
+
+func TestUndoOfDischargeFromWaitingRestoresWaiting(t *testing.T) {
+	f := newFixture(t)
+	waiting := f.checkInVisit()
+
+	restored := f.undoStep(f.moveVisit(waiting, api.VisitStatusDischarged, nil))
+
+	assert.Equal(t, api.VisitStatusWaiting, restored.Status)
+	assert.Equal(t, waiting.CheckedInAt, restored.CheckedInAt)
+}
+
+func TestUndoOfDesktopStepsRestoresInProgress(t *testing.T) {
+	f := newFixture(t)
+	visit := f.checkInVisit()
+	f.Exec(`UPDATE visits SET status = 'in_progress'`)
+	f.Exec(`UPDATE visits SET status = 'discharged'`)
+
+	assert.Equal(t, api.VisitStatusInProgress, f.undoStep(f.getVisit(visit.ID)).Status)
+}
+
+func TestUndoOfCheckInFollowsRescheduledAppointment(t *testing.T) {
+	f := newFixture(t)
+	visit := f.checkInVisit()
+	f.Exec(`UPDATE appointments SET status = 'booked', start_at = start_at + interval '1 day'`)
+
+	f.undoStep(visit)
+
+	assert.Equal(t, []api.VisitStatus{"expected"}, f.listStatuses(tomorrow))
+}
+
+func TestUndoOfCheckInRemovesVisitOfCancelledAppointment(t *testing.T) {
+	f := newFixture(t)
+	visit := f.checkInVisit()
+	f.setAppointmentStatus(visit, "cancelled")
+
+	assert.Nil(t, f.undoStep(visit))
+	assert.Equal(t, "cancelled", f.getAppointmentStatus(visit))
+}
+
+func TestUndoOfCheckInDeletesWalkIn(t *testing.T) {
+	f := newFixture(t)
+
+	f.undoStep(f.createWalkIn(f.buildWalkIn()))
+
+	assert.Empty(t, f.getBoard(today).Visits)
+}
+
+func TestUndoKeepsWalkInWithRecords(t *testing.T) {
+	f := newFixture(t)
+	visit := f.createWalkIn(f.buildWalkIn())
+	f.Exec(`INSERT INTO procedure_records (customer_id, visit_id, name, performed_by) VALUES ($1, $2, 'Skin check', $3)`,
+		visit.CustomerID, visit.ID, f.GetStaffID(apitest.Nurse))
+
+	apitest.RequireError(t, f.sendUndo(visit), http.StatusUnprocessableEntity, "visit_has_records")
+}
+
+func TestUndoIsRefusedForExpectedVisit(t *testing.T) {
+	f := newFixture(t)
+
+	apitest.RequireError(t, f.sendUndo(f.bookVisit(today)), http.StatusUnprocessableEntity, "nothing_to_undo")
+}
+
+func TestUndoIsRefusedOnLaterDate(t *testing.T) {
+	f := newFixture(t)
+	visit := f.checkInVisit()
+	f.setClock("2027-01-13T00:01:00-05:00")
+
+	apitest.RequireError(t, f.sendUndo(visit), http.StatusUnprocessableEntity, "undo_wrong_date")
+}
+
+func TestUndoIsForbiddenForNurse(t *testing.T) {
+	f := newFixture(t)
+	visit := f.checkInVisit()
+	f.user = f.SignIn(apitest.Nurse)
+
+	apitest.RequireError(t, f.sendUndo(visit), http.StatusForbidden, "forbidden")
+}
+
+func TestRepeatedUndoIsStale(t *testing.T) {
+	f := newFixture(t)
+	visit := f.moveVisit(f.checkInVisit(), api.VisitStatusInProgress, nil)
+	f.undoStep(visit)
+
+	apitest.RequireError(t, f.sendUndo(visit), http.StatusConflict, "stale")
+}
