@@ -10,11 +10,9 @@ import {
   type ClockTime,
   toClinicDate,
   toClinicTime,
-  toInstant,
 } from '../../utils/clinicTime';
 import type { IsoDate } from '../../utils/dates';
-import { parseTimeInput } from '../../utils/parseTimeInput';
-import { validateTimeInput } from '../../utils/validateTimeInput';
+import { validateTimeInput } from '../../utils/timeInput';
 import { validateWithSchema } from '../../utils/validation';
 
 const DEFAULT_DURATION_MIN = 30;
@@ -93,26 +91,6 @@ export function parseDuration(input: string): number | null {
     input.normalize('NFKC'),
   )?.[1];
   return bodySchema.shape.duration_min.safeParse(Number(digits)).data ?? null;
-}
-
-/**
- * Returns the instant of the form's date and time, or null if there is none. It prefers a matching
- * entry of `knownInstants`, which may have seconds or lie in the hour that daylight saving repeats.
- */
-export function resolveStartAt(
-  { date, time: input }: AppointmentValues,
-  timezone: string,
-  knownInstants: (string | undefined)[],
-): string | null {
-  const time = parseTimeInput(input);
-  if (time === null) {
-    return null;
-  }
-  const isMatch = (instant: string | undefined) =>
-    instant !== undefined &&
-    toClinicDate(instant, timezone) === date &&
-    toClinicTime(instant, timezone) === time;
-  return knownInstants.find(isMatch) ?? toInstant(date, time, timezone);
 }
 
 export function validateAppointment(

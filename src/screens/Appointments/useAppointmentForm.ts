@@ -8,7 +8,6 @@ import {
   type AppointmentValues,
   buildInitialValues,
   parseDuration,
-  resolveStartAt,
   toAppointmentValues,
   validateAppointment,
 } from './formValues';
@@ -31,6 +30,7 @@ import {
 import { showToast } from '../../store/toastSlice';
 import { toClinicDate, toClinicTime } from '../../utils/clinicTime';
 import { formatIsoDate } from '../../utils/dates';
+import { resolveTimeInput } from '../../utils/timeInput';
 
 type AppointmentRecord = Appointment & { overlaps?: Overlap[] };
 
@@ -75,7 +75,7 @@ export function useAppointmentForm({
   const overriddenPeriod = useRef<AppointmentPeriod | null>(null);
 
   function getPeriod(values: AppointmentValues): AppointmentPeriod | null {
-    const start_at = resolveStartAt(values, timezone, [
+    const start_at = resolveTimeInput(values.date, values.time, timezone, [
       selectedSlot,
       appointment?.start_at,
     ]);
