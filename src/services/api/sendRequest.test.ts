@@ -1,5 +1,10 @@
 import { sendRequest } from './sendRequest';
+import {
+  buildProfile,
+  buildSignInResult,
+} from '../../../dev/testing/fixtures/session';
 import { createTestRuntime } from '../../../dev/testing/renderWithApp';
+import { startSession } from '../../store/sessionSlice';
 
 async function createRuntimeWithExpiredToken() {
   const runtime = await createTestRuntime();
@@ -48,4 +53,44 @@ test('an unreachable server makes the app offline', async () => {
   await store.dispatch(sendRequest({ url: '/rooms' }));
 
   expect(store.getState().connection.isOffline).toBe(true);
+});
+
+test('a request in flight keeps its session across a user switch', async () => {
+  const { store, backend } = await createRuntimeWithExpiredToken();
+  backend.setResponder('POST /auth/refresh', async () => {
+    await store.dispatch(
+      startSession({
+        ...buildSignInResult(buildProfile({ staff_id: 'colleague' })),
+        access_token: 'colleague-access',
+      }),
+    );
+    return { body: { access_token: 'access-2' } };
+  });
+
+  await store.dispatch(sendRequest({ url: '/rooms' }));
+
+  expect(backend.getRequests('GET /rooms').at(-1)?.headers.Authorization).toBe(
+    'Bearer access-2',
+  );
+});
+
+test('the end of a replaced session does not sign out the new one', async () => {
+  const { store, backend, profile } = await createTestRuntime();
+  backend.setResponder('GET /rooms', async request => {
+    if (request.headers.Authorization === 'Bearer access-2') {
+      return { body: [] };
+    }
+    await store.dispatch(
+      startSession({
+        ...buildSignInResult(),
+        access_token: 'access-2',
+        refresh_token: 'refresh-2',
+      }),
+    );
+    return { status: 401, body: { code: 'session_ended' } };
+  });
+
+  await store.dispatch(sendRequest({ url: '/rooms' }));
+
+  expect(store.getState().session.activeStaffId).toBe(profile.staff_id);
 });
