@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { VIEWPORTS } from './environment';
 import { logins } from '../../dev/logins';
 
 export async function submitSignIn(
@@ -33,8 +34,12 @@ export async function choosePin(page: Page, pin = logins.pin): Promise<void> {
   await waitForApp(page);
 }
 
+/** Locks through the navigation bar's button or, on a phone, the account dialog. */
 export async function lockApp(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Lock', exact: true }).tap();
+  if (page.viewportSize()?.width === VIEWPORTS.phone.width) {
+    await page.getByRole('button', { name: /^Account/ }).tap();
+  }
+  await page.getByRole('button', { name: /^Lock\b/ }).tap();
 }
 
 export async function unlockApp(page: Page): Promise<void> {

@@ -35,7 +35,7 @@ export function NavigationBar({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const insets = useSafeAreaInsets();
   const { display_name: name } = useProfile();
   const canAdminister = usePermission('administer');
@@ -74,13 +74,16 @@ export function NavigationBar({
           />
         ))}
       </View>
-      <View style={isWide ? styles.railLock : styles.bottomLock}>
-        <NavigationItem
-          label={t('lock.lockNow')}
-          icon="lock-outline"
-          onPress={() => dispatch(appLocked('manual'))}
-        />
-      </View>
+      {/* A phone's bar has no room for it, so there the account dialog offers Lock. */}
+      {!isCompact && (
+        <View style={isWide ? styles.railLock : styles.bottomLock}>
+          <NavigationItem
+            label={t('lock.lockNow')}
+            icon="lock-outline"
+            onPress={() => dispatch(appLocked('manual'))}
+          />
+        </View>
+      )}
       <Touchable
         aria-label={t('access.account.label', {
           name,
@@ -119,7 +122,11 @@ const styles = StyleSheet.create({
   },
   bottomTabs: { flex: 1, flexDirection: 'row' },
   railLock: { alignSelf: 'stretch', marginBottom: spacing.sm },
-  bottomLock: { borderLeftWidth: 1, borderColor: colors.divider },
+  bottomLock: {
+    width: RAIL_WIDTH,
+    borderLeftWidth: 1,
+    borderColor: colors.divider,
+  },
   account: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -20,9 +20,10 @@ export function AccountDialog({ onClose }: { onClose(): void }) {
         .join(' · ')}
       options={[
         {
-          value: 'switchUser',
-          label: t('lock.switchUser'),
-          icon: 'account-switch-outline',
+          value: 'lock',
+          label: t('lock.lockNow'),
+          detail: t('lock.lockDetail'),
+          icon: 'lock-outline',
         },
         {
           value: 'signOut',

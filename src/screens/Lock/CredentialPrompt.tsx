@@ -7,7 +7,6 @@ import { PasswordForm } from './PasswordForm';
 import { PinPad } from './PinPad';
 import { PromptHeading } from './PromptHeading';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { getErrorMessage, type Profile } from '../../services/api';
 import { useAppDispatch } from '../../store/hooks';
 
@@ -124,8 +123,8 @@ export function CredentialPrompt({
       <PromptHeading
         title={hasTitle ? t('lock.pin.title') : undefined}
         message={message}
+        errorMessage={errorMessage}
       />
-      {errorMessage !== undefined && <Notice message={errorMessage} />}
       <PinPad onComplete={submitPin} />
       <Button
         variant="text"

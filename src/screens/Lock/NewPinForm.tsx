@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { savePin } from './credentialChecks';
 import { PinPad } from './PinPad';
 import { PromptHeading } from './PromptHeading';
-import { Notice } from '../../components/Notice';
 import { getErrorMessage } from '../../services/api';
 import { useAppDispatch } from '../../store/hooks';
 
@@ -42,8 +41,8 @@ export function NewPinForm({ staffId, password, onSaved }: NewPinFormProps) {
       <PromptHeading
         title={t(`lock.newPin.${step}.title`)}
         message={t(`lock.newPin.${step}.message`)}
+        errorMessage={errorMessage}
       />
-      {errorMessage !== undefined && <Notice message={errorMessage} />}
       <PinPad onComplete={handleEntry} />
     </>
   );

@@ -77,8 +77,8 @@ export function StaffSwitcher({
         aria-label={title}
         horizontal={!isWide}
         nestedScrollEnabled
-        style={styles.scroller}
-        contentContainerStyle={styles.list}
+        style={isWide ? styles.column : styles.row}
+        contentContainerStyle={[styles.list, !isWide && styles.rowContent]}
       >
         {profiles.map(renderProfile)}
       </ScrollView>
@@ -94,7 +94,9 @@ export function StaffSwitcher({
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  scroller: { maxHeight: MAX_LIST_HEIGHT },
+  column: { maxHeight: MAX_LIST_HEIGHT },
+  row: { marginHorizontal: -spacing.xxl },
+  rowContent: { paddingHorizontal: spacing.xxl },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
