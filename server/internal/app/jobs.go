@@ -8,6 +8,7 @@ import (
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"dayward/internal/mail"
+	"dayward/internal/photos"
 	"dayward/internal/visits"
 )
 
@@ -16,6 +17,8 @@ const maxConcurrentJobs = 4
 func (s *services) newJobClient() (*river.Client[pgx.Tx], error) {
 	workers := river.NewWorkers()
 	river.AddWorker(workers, &mail.Worker{Sender: s.MailSender})
+	river.AddWorker(workers, &photos.DeleteObjectsWorker{Pool: s.pool, Objects: s.objects})
+	river.AddWorker(workers, &photos.CleanStagingWorker{Objects: s.objects})
 	river.AddWorker(workers, &visits.NoShowWorker{Pool: s.pool, Now: s.Now})
 
 	return river.NewClient(riverpgxv5.New(s.pool), &river.Config{
@@ -26,6 +29,7 @@ func (s *services) newJobClient() (*river.Client[pgx.Tx], error) {
 		},
 		Workers: workers,
 		PeriodicJobs: []*river.PeriodicJob{
+			newPeriodicJob(10*time.Minute, photos.CleanStagingArgs{}),
 			newPeriodicJob(time.Minute, visits.NoShowArgs{}),
 		},
 	})

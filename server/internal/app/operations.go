@@ -10,6 +10,7 @@ import (
 	"dayward/internal/consents"
 	"dayward/internal/customers"
 	"dayward/internal/mail"
+	"dayward/internal/photos"
 	"dayward/internal/pins"
 	"dayward/internal/schedule"
 	"dayward/internal/stream"
@@ -26,6 +27,7 @@ type (
 	consentsHandler     = consents.Handler
 	customersHandler    = customers.Handler
 	pinsHandler         = pins.Handler
+	photosHandler       = photos.Handler
 	scheduleHandler     = schedule.Handler
 	visitsHandler       = visits.Handler
 )
@@ -40,6 +42,7 @@ type operations struct {
 	*consentsHandler
 	*customersHandler
 	*pinsHandler
+	*photosHandler
 	*scheduleHandler
 	*visitsHandler
 }
@@ -58,6 +61,7 @@ func (s *services) newOperations() api.StrictServerInterface {
 		consentsHandler:     &consents.Handler{Pool: s.pool, Objects: s.objects, Now: s.Now},
 		customersHandler:    &customers.Handler{Pool: s.pool, Now: s.Now},
 		pinsHandler:         pins.NewHandler(s.pool, s.Groupware, s.Now),
+		photosHandler:       &photos.Handler{Pool: s.pool, Objects: s.objects, Jobs: s.jobs, Now: s.Now},
 		scheduleHandler:     &schedule.Handler{Pool: s.pool, Now: s.Now},
 		visitsHandler:       &visits.Handler{Pool: s.pool, Now: s.Now},
 	}

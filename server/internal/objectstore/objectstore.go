@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"os"
 	"path"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -68,6 +69,23 @@ func (s *Store) DeleteObject(key string) error {
 		return err
 	}
 	return nil
+}
+
+// DeleteStagingFiles removes the partly written files that were last modified before cutoff.
+func (s *Store) DeleteStagingFiles(cutoff time.Time) error {
+	return fs.WalkDir(s.root.FS(), stagingDirectory, func(key string, entry fs.DirEntry, err error) error {
+		var info fs.FileInfo
+		if err == nil {
+			info, err = entry.Info()
+		}
+		if errors.Is(err, fs.ErrNotExist) {
+			return nil // Nothing was staged yet, or the write has just finished.
+		}
+		if err != nil || info.IsDir() || !info.ModTime().Before(cutoff) {
+			return err
+		}
+		return s.DeleteObject(key)
+	})
 }
 
 func (s *Store) writeStagingFile(stagingKey string, content io.Reader) error {

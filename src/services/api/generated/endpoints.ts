@@ -15,6 +15,8 @@ export const addTagTypes = [
   'customer_duplicate',
   'device',
   'access_request',
+  'photo',
+  'procedure_record',
   'session',
   'registration',
   'stream',
@@ -534,6 +536,76 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['clinic'],
       }),
+      listPhotos: build.query<ListPhotosApiResponse, ListPhotosApiArg>({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/photos`,
+          params: {
+            kind: queryArg.kind,
+            date: queryArg.date,
+            body_area: queryArg.bodyArea,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['photo'],
+      }),
+      getPhotoFilterOptions: build.query<
+        GetPhotoFilterOptionsApiResponse,
+        GetPhotoFilterOptionsApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/photo-filters`,
+        }),
+        providesTags: ['photo'],
+      }),
+      getProcedureAttachments: build.query<
+        GetProcedureAttachmentsApiResponse,
+        GetProcedureAttachmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/procedure-records/${encodeURIComponent(String(queryArg.id))}/attachments`,
+        }),
+        providesTags: ['photo', 'procedure_record'],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: queryArg => ({
+          url: `/photos`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['photo'],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: queryArg => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['photo'],
+      }),
+      updatePhoto: build.mutation<UpdatePhotoApiResponse, UpdatePhotoApiArg>({
+        query: queryArg => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.photoDetails,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['photo'],
+      }),
+      deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
+        query: queryArg => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['photo'],
+      }),
+      downloadPhoto: build.query<DownloadPhotoApiResponse, DownloadPhotoApiArg>(
+        {
+          query: queryArg => ({
+            url: `/photos/${encodeURIComponent(String(queryArg.id))}/${encodeURIComponent(String(queryArg.variant))}`,
+          }),
+          providesTags: ['photo'],
+        },
+      ),
       setPin: build.mutation<SetPinApiResponse, SetPinApiArg>({
         query: queryArg => ({
           url: `/auth/pin`,
@@ -1086,6 +1158,56 @@ export type SetDirectorApiArg = {
     staff_id: string;
   };
 };
+export type ListPhotosApiResponse = /** status 200 One page. */ PhotoPage;
+export type ListPhotosApiArg = {
+  id: string;
+  kind?: PhotoKind;
+  date?: DateParameter;
+  /** Matches regardless of case and spacing. */
+  bodyArea?: string;
+  /** The previous page's `next_cursor`. Absent for the first page. */
+  cursor?: string;
+};
+export type GetPhotoFilterOptionsApiResponse =
+  /** status 200 Dates newest first, and body areas by name. */ PhotoFilterOptions;
+export type GetPhotoFilterOptionsApiArg = {
+  id: string;
+};
+export type GetProcedureAttachmentsApiResponse =
+  /** status 200 The attachments. */ ProcedureAttachments;
+export type GetProcedureAttachmentsApiArg = {
+  id: string;
+};
+export type UploadPhotoApiResponse = /** status 201 The stored photo. */ Photo;
+export type UploadPhotoApiArg = {
+  body: {
+    details: NewPhoto;
+    /** A JPEG of up to 10 MiB and 4096 px on each edge. */
+    image: Blob;
+    /** A JPEG of up to 1 MiB and 800 px on each edge. */
+    thumbnail: Blob;
+  };
+};
+export type GetPhotoApiResponse = /** status 200 The photo. */ Photo;
+export type GetPhotoApiArg = {
+  id: string;
+};
+export type UpdatePhotoApiResponse = /** status 200 The stored photo. */ Photo;
+export type UpdatePhotoApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  photoDetails: PhotoDetails;
+};
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = {
+  id: string;
+};
+export type DownloadPhotoApiResponse = /** status 200 The object. */ Blob;
+export type DownloadPhotoApiArg = {
+  id: string;
+  variant: PhotoVariant;
+};
 export type SetPinApiResponse = unknown;
 export type SetPinApiArg = {
   body: {
@@ -1551,6 +1673,54 @@ export type Membership = {
   has_pin: boolean;
   updated_at: string;
 };
+export type PhotoKind = 'procedure' | 'progress';
+export type Photo = {
+  id: string;
+  customer_id: string;
+  kind: PhotoKind;
+  body_area: string;
+  note: string;
+  taken_at: string;
+  /** The date of `taken_at` in the clinic's time zone. */
+  taken_on: string;
+  object_key: string;
+  thumb_key: string;
+  /** The photographer. */
+  uploaded_by: string;
+  photographer_name: string;
+  can_delete: boolean;
+  updated_at: string;
+};
+export type PhotoPage = {
+  items: Photo[];
+  next_cursor: string | null;
+};
+export type PhotoFilterOptions = {
+  photo_count: number;
+  dates: string[];
+  body_areas: string[];
+};
+export type ProcedureAttachments = {
+  photos: Photo[];
+  /** Keys without a photo record, which the desktop program attached. */
+  other_keys: string[];
+};
+export type PhotoDetails = {
+  kind: PhotoKind;
+  body_area: string;
+  note: string;
+  /** A future time is stored as the current time. */
+  taken_at: string;
+};
+export type NewPhoto = PhotoDetails & {
+  id: string;
+  customer_id: string;
+  /** A staff member who has had a session on the requesting device. */
+  photographer_id: string;
+  /** Attaches the photo. The photographer needs `write_clinical_records`. */
+  procedure_record_id?: string;
+};
+export type PhotoVariant = 'image' | 'thumbnail';
 export type Pin = string;
 export type ScheduleEventDetails = {
   kind: ScheduleEventKind;
@@ -1745,6 +1915,19 @@ export const {
   useRevokeMembershipMutation,
   useResetMembershipPinMutation,
   useSetDirectorMutation,
+  useListPhotosQuery,
+  useLazyListPhotosQuery,
+  useGetPhotoFilterOptionsQuery,
+  useLazyGetPhotoFilterOptionsQuery,
+  useGetProcedureAttachmentsQuery,
+  useLazyGetProcedureAttachmentsQuery,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
+  useUpdatePhotoMutation,
+  useDeletePhotoMutation,
+  useDownloadPhotoQuery,
+  useLazyDownloadPhotoQuery,
   useSetPinMutation,
   useVerifyPinMutation,
   useVerifyPasswordMutation,
