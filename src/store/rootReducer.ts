@@ -6,10 +6,10 @@ import { lockSlice } from './lockSlice';
 import { recentCustomersSlice } from './recentCustomersSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
-import { baseApi } from '../services/api/baseApi';
+import { api } from '../services/api';
 
 export const rootReducer = combineSlices(
-  baseApi,
+  api,
   clockSlice,
   connectionSlice,
   recentCustomersSlice,
