@@ -65,10 +65,10 @@ CREATE INDEX customers_name_prefix ON customers (clinic_id, remove_spaces(search
 CREATE INDEX customers_same_name ON customers (clinic_id, sort_characters(search_name));
 CREATE INDEX customers_phone_suffix ON customers (clinic_id, reverse(search_phone));
 CREATE INDEX customers_chart_no_prefix ON customers (clinic_id, search_chart_no);
--- Every search would scan a GIN pending list, and customers are written rarely.
-CREATE INDEX customers_name_grams ON customers USING gin (list_name_grams(search_name)) WITH (fastupdate = off);
+-- Every search scans a GIN pending list, so it is kept to 256 kB. Without one, imports are several times slower.
+CREATE INDEX customers_name_grams ON customers USING gin (list_name_grams(search_name)) WITH (gin_pending_list_limit = 256);
 CREATE INDEX customers_number_trigrams ON customers
-  USING gin ((search_phone || ' ' || search_chart_no) gin_trgm_ops) WITH (fastupdate = off);
+  USING gin ((search_phone || ' ' || search_chart_no) gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 CALL track_changes('customers', 'customer', 'search_name', 'search_phone', 'search_chart_no');
 
 CREATE TABLE chart_number_counters (

@@ -79,7 +79,11 @@ paths:
           required: true
           description: Up to 50 UUIDs, separated by commas.
           schema:
-            { type: string, pattern: '^[0-9a-f-]{36}(,[0-9a-f-]{36}){0,49}$' }
+            {
+              type: string,
+              pattern: '^[0-9a-f-]{36}(,[0-9a-f-]{36})*$',
+              maxLength: 1849,
+            }
       responses:
         '200':
           description: The customers, in the order of `ids`.

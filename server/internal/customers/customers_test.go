@@ -3,8 +3,10 @@ package customers_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/stretchr/testify/assert"
 
 	"dayward/internal/api"
@@ -13,6 +15,10 @@ import (
 
 func buildNewCustomer(name string) api.NewCustomer {
 	return api.NewCustomer{ID: uuid.New(), Name: name, Sex: api.SexUnknown}
+}
+
+func parseDate(date string) *pgtype.Date {
+	return &pgtype.Date{Time: apitest.Must(time.Parse(time.DateOnly, date)), Valid: true}
 }
 
 func TestCreateCustomerSkipsChartNumbersInUse(t *testing.T) {
@@ -93,4 +99,39 @@ func TestGetCustomerHidesAnotherClinicsCustomer(t *testing.T) {
 	response := apitest.Must(clinic.SignIn(apitest.Nurse).GetCustomerWithResponse(t.Context(), otherCustomerID))
 
 	apitest.RequireError(t, response, http.StatusNotFound, "not_found")
+}
+
+func TestCreateCustomerRejectsFutureBirthDate(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartClinic(t).SignIn(apitest.Nurse)
+
+	response := apitest.Must(user.CreateCustomerWithResponse(t.Context(), buildCustomerWithIdentity("Mira Holt", "2088-04-02", "")))
+
+	failure := apitest.RequireError(t, response, http.StatusUnprocessableEntity, "invalid_request")
+	assert.Equal(t, map[string]string{"birth_date": "future"}, *failure.FieldErrors)
+}
+
+func TestBirthDateSurvivesTwoPhoneChanges(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartClinic(t).SignIn(apitest.Nurse)
+	customer := apitest.Must(user.CreateCustomerWithResponse(t.Context(), buildCustomerWithIdentity("Mira Holt", "1990-01-01", ""))).JSON201
+
+	for _, phone := range []string{"555-0101", "555-0102"} {
+		customer = apitest.Must(user.UpdateCustomerWithResponse(t.Context(), customer.ID,
+			&api.UpdateCustomerParams{IfUnmodifiedSince: customer.UpdatedAt},
+			api.CustomerDetails{Name: customer.Name, BirthDate: customer.BirthDate, Sex: customer.Sex, Phone: phone})).JSON200
+	}
+
+	assert.Equal(t, parseDate("1990-01-01"), customer.BirthDate)
+}
+
+func TestAlertsDistinguishNoneKnownFromNotAsked(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartClinic(t).SignIn(apitest.Nurse)
+
+	for _, alerts := range []*[]string{nil, {}, {"Allergy: latex"}} {
+		body := buildNewCustomer("Mira Holt")
+		body.Alerts = alerts
+		assert.Equal(t, alerts, apitest.Must(user.CreateCustomerWithResponse(t.Context(), body)).JSON201.Alerts)
+	}
 }

@@ -22,9 +22,6 @@ type searchTier struct {
 	indexOrder string
 }
 
-// containsEveryWord lets digits beside a name, as in "kim 4417", match the phone or chart number.
-const containsEveryWord = `remove_spaces(search_name) || ' ' || search_phone || ' ' || search_chart_no LIKE ALL (@word_patterns)`
-
 var (
 	exactNumberTier = searchTier{condition: `(search_chart_no IN (@compact_text, 'dw' || @compact_text)
 		OR reverse(search_phone) = reverse(@compact_text))`}
@@ -39,7 +36,10 @@ var (
 	namePrefixTier = searchTier{condition: `remove_spaces(search_name) LIKE @compact_text || '%'`, indexOrder: `remove_spaces(search_name)`}
 	wordPrefixTier = searchTier{condition: `list_name_grams(search_name) @> (@prefix_grams::text[] || @grams::text[])
 		AND ' ' || search_name LIKE ALL (@word_prefix_patterns)`}
-	nameSubstringTier = searchTier{condition: `list_name_grams(search_name) @> @grams AND ` + containsEveryWord}
+	nameSubstringTier = searchTier{condition: `list_name_grams(search_name) @> @grams AND contains_every_word(search_name, @text)`}
+	// nameAndNumberTier serves a query such as "kim 4417", which tells namesakes apart.
+	nameAndNumberTier = searchTier{condition: `search_phone || ' ' || search_chart_no LIKE '%' || @digits || '%'
+		AND contains_every_word(search_name, @letters)`}
 )
 
 func (t searchTier) buildSQL() string {
@@ -61,6 +61,7 @@ type searchQuery struct {
 
 // listTiers returns the kinds of match that apply to the query, best first.
 func (q searchQuery) listTiers() []searchTier {
+	_, digits := q.splitLettersAndDigits()
 	switch {
 	case q.isBlank:
 		return []searchTier{namePrefixTier}
@@ -68,27 +69,39 @@ func (q searchQuery) listTiers() []searchTier {
 		return nil
 	case isNumeric(q.text):
 		return []searchTier{exactNumberTier, phoneSuffixTier, chartNoPrefixTier, numberSubstringTier}
+	case len(digits) >= gramLength:
+		return []searchTier{exactNameTier, chartNoPrefixTier, nameSubstringTier, nameAndNumberTier}
 	case strings.ContainsAny(q.text, "0123456789"):
-		return []searchTier{exactNameTier, chartNoPrefixTier, namePrefixTier, nameSubstringTier}
+		return []searchTier{exactNameTier, chartNoPrefixTier, nameSubstringTier}
 	default:
 		return []searchTier{exactNameTier, namePrefixTier, wordPrefixTier, nameSubstringTier}
 	}
 }
 
-func (q searchQuery) buildArgs() pgx.NamedArgs {
-	var grams, prefixGrams, wordPatterns, wordPrefixPatterns []string
-	for word := range strings.SplitSeq(q.text, " ") {
-		wordPatterns = append(wordPatterns, "%"+word+"%")
-		wordPrefixPatterns = append(wordPrefixPatterns, "% "+word+"%")
-		if !isNumeric(word) {
-			wordGrams := listGrams(word)
-			grams = append(grams, wordGrams...)
-			prefixGrams = append(prefixGrams, "^"+wordGrams[0])
+// splitLettersAndDigits returns the words that have a letter, and the other words joined into one number.
+func (q searchQuery) splitLettersAndDigits() (letters, digits string) {
+	for word := range strings.FieldsSeq(q.text) {
+		if isNumeric(word) {
+			digits += word
+		} else {
+			letters += " " + word
 		}
 	}
+	return strings.TrimSpace(letters), digits
+}
+
+func (q searchQuery) buildArgs() pgx.NamedArgs {
+	var grams, prefixGrams, wordPrefixPatterns []string
+	for word := range strings.FieldsSeq(q.text) {
+		wordGrams := listGrams(word)
+		grams = append(grams, wordGrams...)
+		prefixGrams = append(prefixGrams, "^"+wordGrams[0])
+		wordPrefixPatterns = append(wordPrefixPatterns, "% "+word+"%")
+	}
+	letters, digits := q.splitLettersAndDigits()
 	return pgx.NamedArgs{
-		"text": q.text, "compact_text": strings.ReplaceAll(q.text, " ", ""), "digit_count": significantPhoneDigits,
-		"grams": grams, "prefix_grams": prefixGrams, "word_patterns": wordPatterns, "word_prefix_patterns": wordPrefixPatterns,
+		"text": q.text, "compact_text": strings.ReplaceAll(q.text, " ", ""), "letters": letters, "digits": digits,
+		"digit_count": significantPhoneDigits, "grams": grams, "prefix_grams": prefixGrams, "word_prefix_patterns": wordPrefixPatterns,
 	}
 }
 
