@@ -1030,7 +1030,8 @@ paths:
           description: Up to 50 UUIDs, separated by commas.
           schema:
             type: string
-            pattern: ^[0-9a-f-]{36}(,[0-9a-f-]{36}){0,49}$
+            pattern: ^[0-9a-f-]{36}(,[0-9a-f-]{36})*$
+            maxLength: 1849
       responses:
         '200':
           description: The customers, in the order of `ids`.

@@ -25,12 +25,6 @@ RETURN array_to_string(ARRAY(SELECT c FROM string_to_table(remove_spaces(name), 
 CREATE FUNCTION contains_every_word(name text, words text) RETURNS boolean LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN remove_spaces(name) LIKE ALL (string_to_array('%' || replace(words, ' ', '% %') || '%', ' '));
 
--- Whether two normalized names differ only in word order and spacing. It is inlined, so it uses the
--- sort_characters index; the word test excludes anagrams.
-CREATE FUNCTION is_same_name(first_name text, second_name text) RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN sort_characters(first_name) = sort_characters(second_name)
-  AND (contains_every_word(first_name, second_name) OR contains_every_word(second_name, first_name));
-
 -- Returns a normalized name's substrings of 1 to 3 characters, and each word's prefixes of those lengths
 -- marked with ^. pg_trgm cannot serve 1 or 2 characters, which are a whole name in Korean or Chinese.
 -- The high cost stops the planner from evaluating it row by row in place of the index.

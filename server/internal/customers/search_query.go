@@ -22,6 +22,11 @@ type searchTier struct {
 	indexOrder string
 }
 
+// isSameName matches the normalized name @text in any word order and spacing. The first comparison
+// uses the customers_same_name index, and the word tests exclude anagrams.
+const isSameName = `sort_characters(search_name) = sort_characters(@text)
+	AND (contains_every_word(search_name, @text) OR contains_every_word(@text, search_name))`
+
 var (
 	exactNumberTier = searchTier{condition: `(search_chart_no IN (@compact_text, 'dw' || @compact_text)
 		OR reverse(search_phone) = reverse(@compact_text))`}
@@ -32,7 +37,7 @@ var (
 	chartNoPrefixTier   = searchTier{condition: `search_chart_no LIKE @compact_text || '%'`, indexOrder: `search_chart_no`}
 	numberSubstringTier = searchTier{condition: `search_phone || ' ' || search_chart_no LIKE '%' || @compact_text || '%'`}
 
-	exactNameTier  = searchTier{condition: `(is_same_name(search_name, @text) OR search_chart_no = @compact_text)`}
+	exactNameTier  = searchTier{condition: `(` + isSameName + ` OR search_chart_no = @compact_text)`}
 	namePrefixTier = searchTier{condition: `remove_spaces(search_name) LIKE @compact_text || '%'`, indexOrder: `remove_spaces(search_name)`}
 	wordPrefixTier = searchTier{condition: `list_name_grams(search_name) @> (@prefix_grams::text[] || @grams::text[])
 		AND ' ' || search_name LIKE ALL (@word_prefix_patterns)`}
