@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChartScreen } from '../screens/Chart';
+import { ChartMaintenance, ChartScreen } from '../screens/Chart';
 import { useLayout } from '../styles';
 import { MainTabs } from './MainTabs';
 import { NavigationBar } from './NavigationBar';
@@ -27,21 +27,24 @@ function renderChartFrame({ children }: { children: ReactNode }) {
 
 export function MainStack() {
   return (
-    <Stack.Navigator
-      screenOptions={{
-        headerShown: false,
-        animation: 'fade',
-        animationDuration: 150,
-      }}
-    >
-      <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen
-        name="Chart"
-        component={ChartScreen}
-        layout={renderChartFrame}
-        getId={({ params }) => params.customerId}
-      />
-    </Stack.Navigator>
+    <>
+      <ChartMaintenance />
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: 'fade',
+          animationDuration: 150,
+        }}
+      >
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen
+          name="Chart"
+          component={ChartScreen}
+          layout={renderChartFrame}
+          getId={({ params }) => params.customerId}
+        />
+      </Stack.Navigator>
+    </>
   );
 }
 

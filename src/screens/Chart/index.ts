@@ -1,1 +1,2 @@
 export { ChartScreen } from './ChartScreen';
+export { ChartMaintenance } from './offline/ChartMaintenance';

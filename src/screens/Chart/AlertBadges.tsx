@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import type { Customer } from '../../services/api';
+
+const MAX_BADGE_COUNT = 3;
+
+/** The header's summary of the alerts, for a wrapping row. AlertNotice shows their full text. */
+export function AlertBadges({ alerts }: Pick<Customer, 'alerts'>) {
+  const { t } = useTranslation();
+  if (alerts === null) {
+    return (
+      <Badge
+        tone="warning"
+        icon="help-circle-outline"
+        label={t('chart.alerts.notAsked')}
+      />
+    );
+  }
+  if (alerts.length === 0) {
+    return (
+      <Badge
+        tone="neutral"
+        hasEdge={false}
+        label={t('chart.alerts.noneKnown')}
+      />
+    );
+  }
+  return (
+    <>
+      {alerts.slice(0, MAX_BADGE_COUNT).map((alert, index) => (
+        <Badge key={index} tone="error" icon="alert-circle" label={alert} />
+      ))}
+      {alerts.length > MAX_BADGE_COUNT && (
+        <Badge
+          tone="error"
+          label={t('chart.alerts.more', {
+            count: alerts.length - MAX_BADGE_COUNT,
+          })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppointmentsTab } from './AppointmentsTab';
+import { ChartHeader } from './ChartHeader';
+import { scrollStyles } from './ChartList';
+import { type ChartTab, ChartTabStrip } from './ChartTabStrip';
+import { GlanceCard } from './GlanceCard';
+import { InfoTab } from './InfoTab';
+import { NotesTab } from './notes/NotesTab';
+import { queueChartOpening } from './offline/chartOpenings';
+import { ProceduresTab } from './procedures/ProceduresTab';
+import { Card } from '../../components/Card';
+import type { Customer } from '../../services/api';
+import { useAppDispatch, usePermission } from '../../store/hooks';
+import { spacing, useLayout } from '../../styles';
+import { recordChartOpened } from '../Customers';
+
+const SIDEBAR_WIDTH = 308;
+
+interface ChartContentProps {
+  customer: Customer;
+  onRefresh(): PromiseLike<unknown>;
+}
+
+/** A loaded chart. Mounting it is the opening that the audit log records. */
+export function ChartContent({ customer, onRefresh }: ChartContentProps) {
+  const dispatch = useAppDispatch();
+  const { isCompact, isWide } = useLayout();
+  const canWriteNotes = usePermission('write_clinical_records');
+  const [selectedTab, setSelectedTab] = useState<ChartTab>(
+    canWriteNotes ? 'notes' : 'info',
+  );
+
+  useEffect(() => {
+    dispatch(queueChartOpening(customer.id));
+  }, [dispatch, customer.id]);
+
+  useEffect(() => {
+    dispatch(recordChartOpened(customer));
+  }, [dispatch, customer]);
+
+  const sidebarCards = <GlanceCard customerId={customer.id} />;
+  const contentByTab: Record<ChartTab, ReactNode> = {
+    info: (
+      <InfoTab customer={customer} onRefresh={onRefresh}>
+        {!isWide && sidebarCards}
+      </InfoTab>
+    ),
+    notes: <NotesTab customerId={customer.id} />,
+    procedures: <ProceduresTab customer={customer} />,
+    appointments: <AppointmentsTab customer={customer} />,
+  };
+
+  return (
+    <>
+      <Card style={[styles.header, isCompact && styles.compactHeader]}>
+        <ChartHeader customer={customer} />
+        <ChartTabStrip selectedTab={selectedTab} onSelect={setSelectedTab} />
+      </Card>
+      <View style={styles.body}>
+        <View style={styles.tabContent}>{contentByTab[selectedTab]}</View>
+        {isWide && (
+          <ScrollView
+            tabIndex={0}
+            style={[scrollStyles.view, styles.sidebar]}
+            contentContainerStyle={scrollStyles.content}
+          >
+            {sidebarCards}
+          </ScrollView>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: spacing.xl, marginBottom: spacing.md, padding: 0 },
+  compactHeader: { marginTop: spacing.sm },
+  body: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  tabContent: { flex: 1 },
+  sidebar: { flexGrow: 0, width: SIDEBAR_WIDTH },
+});

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AlertBadges } from './AlertBadges';
+import { ChartActions } from './ChartActions';
+import { getAge, joinFacts } from './chartText';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { type Customer, useGetChartSummaryQuery } from '../../services/api';
+import { useClinicToday } from '../../store/hooks';
+import { colors, spacing, useLayout, visitStatusTones } from '../../styles';
+import { formatIsoDate } from '../../utils/dates';
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="text"
+      icon="arrow-left"
+      iconOnly
+      label={t('common.back')}
+      onPress={navigation.goBack}
+    />
+  );
+}
+
+function VisitBadge({ customerId }: { customerId: string }) {
+  const { t } = useTranslation();
+  const today = useClinicToday();
+  const visit = useGetChartSummaryQuery({ id: customerId }).currentData?.visit;
+  // A cached summary can outlast its day.
+  return visit?.date === today ? (
+    <Badge
+      tone={visitStatusTones[visit.status]}
+      label={joinFacts(
+        t(`common.visitStatuses.${visit.status}`),
+        visit.status !== 'discharged' && visit.room_name,
+      )}
+    />
+  ) : null;
+}
+
+/** The customer's identity, today's visit and alerts, which stay in view on every tab. */
+export function ChartHeader({ customer }: { customer: Customer }) {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const today = useClinicToday();
+  const { birth_date: birthDate, sex } = customer;
+  const age = birthDate && String(getAge(birthDate, today));
+  const sexAndAge =
+    sex === 'unknown'
+      ? age && t('chart.age', { age })
+      : [t(`customers.sexes.${sex}`), age].filter(Boolean).join(', ');
+
+  const identifiers = (
+    <Text variant={isCompact ? 'caption' : 'body'} color={colors.textSecondary}>
+      {joinFacts(
+        t('customers.chartNumber', { chartNo: customer.chart_no }),
+        sexAndAge,
+        birthDate && formatIsoDate(birthDate, 'withYear'),
+        customer.phone,
+      )}
+    </Text>
+  );
+  const name = (
+    <Text
+      variant={isCompact ? 'section' : 'title'}
+      role="heading"
+      numberOfLines={2}
+      style={styles.name}
+    >
+      {customer.name}
+    </Text>
+  );
+  const badges = (
+    <>
+      <VisitBadge customerId={customer.id} />
+      <AlertBadges alerts={customer.alerts} />
+    </>
+  );
+
+  return isCompact ? (
+    <View style={styles.compactHeader}>
+      <View style={styles.row}>
+        <BackButton />
+        <View style={styles.fill}>{name}</View>
+        <ChartActions customer={customer} />
+      </View>
+      <View style={styles.compactDetails}>
+        {identifiers}
+        <View style={styles.badges}>{badges}</View>
+      </View>
+    </View>
+  ) : (
+    <View style={[styles.row, styles.header]}>
+      <BackButton />
+      <Avatar name={customer.name} size={56} />
+      <View style={styles.fill}>
+        <View style={styles.badges}>
+          {name}
+          {badges}
+        </View>
+        {identifiers}
+      </View>
+      <ChartActions customer={customer} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  header: {
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xl,
+  },
+  compactHeader: {
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingRight: spacing.md,
+  },
+  compactDetails: {
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+  fill: { flex: 1 },
+  name: { flexShrink: 1 },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

@@ -1,0 +1,92 @@
+import { type ComponentRef, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../styles';
+
+const CHART_TABS = ['info', 'notes', 'procedures', 'appointments'] as const;
+
+/** Keeps part of the previous tab in view when the strip scrolls to the selected one. */
+const SCROLL_MARGIN = 56;
+
+export type ChartTab = (typeof CHART_TABS)[number];
+
+interface ChartTabStripProps {
+  selectedTab: ChartTab;
+  onSelect(tab: ChartTab): void;
+}
+
+export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const offsetsRef = useRef<Partial<Record<ChartTab, number>>>({});
+
+  useEffect(() => {
+    const offset = offsetsRef.current[selectedTab] ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
+  }, [selectedTab]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+    >
+      <View
+        role="tablist"
+        aria-label={t('chart.tabs.label')}
+        style={styles.tabs}
+      >
+        {CHART_TABS.map(tab => (
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-selected={tab === selectedTab}
+            onPress={() => onSelect(tab)}
+            onLayout={({ nativeEvent }) => {
+              offsetsRef.current[tab] = nativeEvent.layout.x;
+            }}
+            style={styles.tab}
+          >
+            <Text
+              variant={tab === selectedTab ? 'button' : 'bodyStrong'}
+              color={colors.onPrimary}
+            >
+              {t(`chart.tabs.${tab}`)}
+            </Text>
+            {tab === selectedTab && <View style={styles.indicator} />}
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexGrow: 0,
+    backgroundColor: colors.primary,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  tab: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  indicator: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: 0,
+    height: 4,
+    backgroundColor: colors.onPrimary,
+  },
+});

@@ -1,0 +1,11 @@
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}

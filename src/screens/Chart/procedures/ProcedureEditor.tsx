@@ -1,0 +1,134 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MaterialFields } from './MaterialFields';
+import { useProcedureForm } from './useProcedureForm';
+import { VisitField } from './VisitField';
+import { DateField } from '../../../components/DateField';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { FieldRow } from '../../../components/FieldRow';
+import { bindTextField, getFieldError } from '../../../components/formFields';
+import { Notice } from '../../../components/Notice';
+import { OfflineNotice } from '../../../components/OfflineNotice';
+import { SelectField } from '../../../components/SelectField';
+import { Sheet } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import { TimeField } from '../../../components/TimeField';
+import { useStaffOptions } from '../../../components/useStaffOptions';
+import type { Customer, ProcedureRecord } from '../../../services/api';
+import { useClinicToday, useIsOffline } from '../../../store/hooks';
+import { spacing } from '../../../styles';
+import type { IsoDate } from '../../../utils/dates';
+import { ProcedureField } from '../../Appointments';
+import { SelectedCustomer } from '../../Customers';
+import { AlertNotice } from '../AlertNotice';
+
+interface ProcedureEditorProps {
+  customer: Customer;
+  record?: ProcedureRecord;
+  onClose(): void;
+}
+
+export function ProcedureEditor({
+  customer,
+  record,
+  onClose,
+}: ProcedureEditorProps) {
+  const { t } = useTranslation();
+  const today = useClinicToday();
+  const isOffline = useIsOffline();
+  const staffOptions = useStaffOptions();
+  const { form, error, reloadProcedure } = useProcedureForm(
+    customer.id,
+    record,
+    onClose,
+  );
+  const { values } = form;
+  // The record's performer may have left the clinic.
+  const performerOptions =
+    record && !staffOptions.some(option => option.value === record.performed_by)
+      ? [
+          ...staffOptions,
+          { value: record.performed_by, label: record.performer_name },
+        ]
+      : staffOptions;
+
+  function changeDate(date: IsoDate) {
+    form.setValues({
+      ...values,
+      date,
+      visit_id: date === values.date ? values.visit_id : null,
+    });
+  }
+
+  return (
+    <Sheet
+      title={t(record ? 'chart.procedures.editTitle' : 'chart.procedures.add')}
+      isDirty={form.dirty}
+      onClose={onClose}
+      action={{
+        label: t('chart.procedures.save'),
+        onPress: form.submitForm,
+        loading: form.isSubmitting,
+        disabled: isOffline,
+      }}
+      notice={
+        <>
+          {form.submitCount > 0 && !form.isValid && (
+            <Notice message={t('chart.procedures.hasErrors')} />
+          )}
+          <ErrorNotice
+            error={error}
+            onRetry={form.submitForm}
+            onReload={reloadProcedure}
+          />
+          <OfflineNotice />
+        </>
+      }
+    >
+      <View style={styles.customer}>
+        <SelectedCustomer customer={customer} />
+        <AlertNotice alerts={customer.alerts} />
+      </View>
+      <ProcedureField
+        value={values.name}
+        error={getFieldError(form, 'name')}
+        onChange={name => form.setFieldValue('name', name)}
+      />
+      <TextField
+        {...bindTextField(form, 'detail')}
+        label={t('chart.procedures.detail')}
+        multiline
+      />
+      <FieldRow>
+        <DateField
+          label={t('chart.procedures.date')}
+          value={values.date}
+          maxDate={today}
+          onChange={changeDate}
+        />
+        <TimeField
+          {...bindTextField(form, 'time')}
+          label={t('chart.procedures.time')}
+        />
+      </FieldRow>
+      <SelectField
+        label={t('chart.procedures.performer')}
+        options={performerOptions}
+        value={values.performed_by}
+        onChange={staffId => form.setFieldValue('performed_by', staffId)}
+      />
+      <VisitField
+        customerId={customer.id}
+        date={values.date}
+        value={values.visit_id}
+        onChange={visitId => form.setFieldValue('visit_id', visitId)}
+      />
+      <MaterialFields form={form} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  customer: { gap: spacing.sm },
+});
