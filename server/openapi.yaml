@@ -18,26 +18,30 @@ tags:
     x-displayName: opening_hours
   - name: clinic
     x-displayName: clinic
-  - name: membership
-    x-displayName: membership
   - name: room
     x-displayName: room
+  - name: procedure_record
+    x-displayName: procedure_record
+  - name: consent_document
+    x-displayName: consent_document
+  - name: chart_opening
+    x-displayName: chart_opening
+  - name: membership
+    x-displayName: membership
   - name: procedure_type
     x-displayName: procedure_type
   - name: consent_template
     x-displayName: consent_template
-  - name: consent_document
-    x-displayName: consent_document
   - name: customer_duplicate
     x-displayName: customer_duplicate
   - name: device
     x-displayName: device
   - name: access_request
     x-displayName: access_request
+  - name: chart_note
+    x-displayName: chart_note
   - name: photo
     x-displayName: photo
-  - name: procedure_record
-    x-displayName: procedure_record
   - name: session
     x-displayName: session
   - name: registration
@@ -431,6 +435,84 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/CalendarDay'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customers/{id}/chart:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getChartSummary
+      tags:
+        - visit
+        - room
+        - appointment
+        - procedure_record
+        - consent_document
+      summary: Read a chart's current visit and latest records.
+      responses:
+        '200':
+          description: The summary.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChartSummary'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customers/{id}/chart-openings:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: recordChartOpening
+      tags:
+        - chart_opening
+      summary: Add an opening of the chart to the audit log.
+      description: The app reports each opening, because a cached chart opens without a request and a live refetch is not an opening. A retry with the same `opened_at` adds nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChartOpening'
+      responses:
+        '204':
+          description: The opening is in the audit log.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customers/{id}/visits:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listCustomerVisits
+      tags:
+        - visit
+      summary: List a customer's checked-in visits on one date.
+      parameters:
+        - name: date
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/DateParameter'
+      responses:
+        '200':
+          description: The visits, by check-in time.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ChartVisit'
         default:
           $ref: '#/components/responses/Failure'
       security:
@@ -1414,6 +1496,123 @@ paths:
       security:
         - accessToken: []
           deviceCode: []
+  /customers/{id}/notes:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listChartNotes
+      tags:
+        - chart_note
+      summary: List a customer's notes, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of notes.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChartNotePage'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    post:
+      operationId: createChartNote
+      tags:
+        - chart_note
+      summary: Add a note or an addendum.
+      description: Requires `write_clinical_records`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewChartNote'
+      responses:
+        '201':
+          description: The stored note.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChartNote'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /notes/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getChartNote
+      tags:
+        - chart_note
+      summary: Read a note.
+      responses:
+        '200':
+          description: The note.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChartNote'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    put:
+      operationId: updateChartNote
+      tags:
+        - chart_note
+      summary: Replace a note's body, keeping the previous one as a version.
+      description: Anyone but the author gets 403 `not_note_author`. From `editable_until` on, the author gets 409 `note_edit_period_ended`.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChartNoteDetails'
+      responses:
+        '200':
+          description: The stored note.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChartNote'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /notes/{id}/versions:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listChartNoteVersions
+      tags:
+        - chart_note
+      summary: List a note's earlier versions, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of versions.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChartNoteVersionPage'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /customers/{id}/photos:
     servers: []
     parameters:
@@ -1721,6 +1920,100 @@ paths:
       responses:
         '204':
           description: The password is correct.
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /customers/{id}/procedures:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listProcedureRecords
+      tags:
+        - procedure_record
+      summary: List a customer's procedure records, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of records.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProcedureRecordPage'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    post:
+      operationId: createProcedureRecord
+      tags:
+        - procedure_record
+      summary: Record a procedure and its materials.
+      description: Requires `write_clinical_records`. A future `performed_at` gives 422 `performed_in_future`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewProcedureRecord'
+      responses:
+        '201':
+          description: The stored record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProcedureRecord'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+  /procedures/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getProcedureRecord
+      tags:
+        - procedure_record
+      summary: Read a procedure record.
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProcedureRecord'
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
+    put:
+      operationId: updateProcedureRecord
+      tags:
+        - procedure_record
+      summary: Replace a procedure record's details and materials.
+      description: Requires `write_clinical_records`. A future `performed_at` gives 422 `performed_in_future`.
+      parameters:
+        - $ref: '#/components/parameters/IfUnmodifiedSince'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProcedureRecordDetails'
+      responses:
+        '200':
+          description: The stored record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProcedureRecord'
         default:
           $ref: '#/components/responses/Failure'
       security:
@@ -2764,6 +3057,85 @@ components:
           type: array
           items:
             type: string
+    ChartOpening:
+      type: object
+      required:
+        - opened_at
+      properties:
+        opened_at:
+          type: string
+          format: date-time
+    ChartVisit:
+      type: object
+      required:
+        - id
+        - date
+        - status
+        - room_name
+        - procedure_type
+        - checked_in_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/VisitStatus'
+        room_name:
+          type: string
+          nullable: true
+        procedure_type:
+          type: string
+          nullable: true
+        checked_in_at:
+          type: string
+          format: date-time
+          nullable: true
+    ChartEvent:
+      description: The name and time of an appointment, procedure or consent.
+      type: object
+      required:
+        - name
+        - occurs_at
+      properties:
+        name:
+          type: string
+        occurs_at:
+          type: string
+          format: date-time
+    ChartSummary:
+      type: object
+      required:
+        - visit
+        - next_appointment
+        - last_procedure
+        - last_consent
+      properties:
+        visit:
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/ChartVisit'
+        next_appointment:
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/ChartEvent'
+        last_procedure:
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/ChartEvent'
+        last_consent:
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/ChartEvent'
+    VisitStatus:
+      type: string
+      enum:
+        - expected
+        - waiting
+        - in_progress
+        - discharged
     StaffMember:
       type: object
       required:
@@ -3400,6 +3772,133 @@ components:
         updated_at:
           type: string
           format: date-time
+    ChartNoteDetails:
+      type: object
+      required:
+        - body
+      properties:
+        body:
+          type: string
+          pattern: \S
+          maxLength: 20000
+    NewChartNote:
+      type: object
+      required:
+        - id
+        - body
+        - addendum_to_id
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          pattern: \S
+          maxLength: 20000
+        addendum_to_id:
+          type: string
+          format: uuid
+          nullable: true
+    ChartNoteReference:
+      type: object
+      required:
+        - id
+        - author_name
+        - created_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+    ChartNote:
+      type: object
+      required:
+        - id
+        - author_id
+        - author_name
+        - body
+        - addendum_to
+        - addendum_count
+        - created_at
+        - edited_at
+        - editable_until
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        body:
+          type: string
+        addendum_to:
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/ChartNoteReference'
+        addendum_count:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        edited_at:
+          type: string
+          format: date-time
+          nullable: true
+        editable_until:
+          type: string
+          format: date-time
+          description: Exclusive. Applies to the author only.
+        updated_at:
+          type: string
+          format: date-time
+    ChartNotePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChartNote'
+        next_cursor:
+          type: string
+          nullable: true
+    ChartNoteVersion:
+      type: object
+      required:
+        - id
+        - body
+        - written_at
+      properties:
+        id:
+          type: integer
+          format: int64
+        body:
+          type: string
+        written_at:
+          type: string
+          format: date-time
+    ChartNoteVersionPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChartNoteVersion'
+        next_cursor:
+          type: string
+          nullable: true
     PhotoKind:
       type: string
       enum:
@@ -3553,6 +4052,155 @@ components:
     Pin:
       type: string
       pattern: ^[0-9]{6}$
+    MaterialDetails:
+      type: object
+      required:
+        - product
+        - lot
+        - expires_on
+        - quantity
+        - unit
+      properties:
+        product:
+          type: string
+          pattern: \S
+          maxLength: 200
+        lot:
+          type: string
+          maxLength: 100
+        expires_on:
+          type: string
+          format: date
+          nullable: true
+        quantity:
+          type: number
+          format: double
+          minimum: 0.0001
+          maximum: 1000000
+        unit:
+          type: string
+          maxLength: 30
+    ProcedureRecordDetails:
+      type: object
+      required:
+        - name
+        - detail
+        - performed_by
+        - performed_at
+        - visit_id
+        - materials
+      properties:
+        name:
+          type: string
+          pattern: \S
+          maxLength: 200
+        detail:
+          type: string
+          maxLength: 20000
+        performed_by:
+          type: string
+          format: uuid
+        performed_at:
+          type: string
+          format: date-time
+        visit_id:
+          type: string
+          format: uuid
+          nullable: true
+        materials:
+          type: array
+          maxItems: 50
+          items:
+            $ref: '#/components/schemas/MaterialDetails'
+    NewProcedureRecord:
+      allOf:
+        - $ref: '#/components/schemas/ProcedureRecordDetails'
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              type: string
+              format: uuid
+    Material:
+      type: object
+      required:
+        - product
+        - lot
+        - expires_on
+        - quantity
+        - unit
+      properties:
+        product:
+          type: string
+        lot:
+          type: string
+        expires_on:
+          type: string
+          format: date
+          nullable: true
+        quantity:
+          type: number
+          format: double
+        unit:
+          type: string
+    ProcedureRecord:
+      type: object
+      required:
+        - id
+        - name
+        - detail
+        - performed_by
+        - performer_name
+        - performed_at
+        - visit_id
+        - visit_date
+        - materials
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        detail:
+          type: string
+        performed_by:
+          type: string
+          format: uuid
+        performer_name:
+          type: string
+        performed_at:
+          type: string
+          format: date-time
+        visit_id:
+          type: string
+          format: uuid
+          nullable: true
+        visit_date:
+          type: string
+          format: date
+          nullable: true
+        materials:
+          type: array
+          items:
+            $ref: '#/components/schemas/Material'
+        updated_at:
+          type: string
+          format: date-time
+    ProcedureRecordPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProcedureRecord'
+        next_cursor:
+          type: string
+          nullable: true
     ScheduleEventDetails:
       type: object
       required:
@@ -3723,13 +4371,6 @@ components:
           format: uuid
         visit:
           $ref: '#/components/schemas/Visit'
-    VisitStatus:
-      type: string
-      enum:
-        - expected
-        - waiting
-        - in_progress
-        - discharged
     Visit:
       description: A visit with what its card shows of the customer and the appointment.
       type: object

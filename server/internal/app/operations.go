@@ -6,6 +6,7 @@ import (
 	"dayward/internal/appointments"
 	"dayward/internal/audit"
 	"dayward/internal/calendar"
+	"dayward/internal/charts"
 	"dayward/internal/clinics"
 	"dayward/internal/consents"
 	"dayward/internal/customers"
@@ -23,6 +24,7 @@ type (
 	auditHandler        = audit.Handler
 	appointmentsHandler = appointments.Handler
 	calendarHandler     = calendar.Handler
+	chartsHandler       = charts.Handler
 	clinicsHandler      = clinics.Handler
 	consentsHandler     = consents.Handler
 	customersHandler    = customers.Handler
@@ -38,6 +40,7 @@ type operations struct {
 	*auditHandler
 	*appointmentsHandler
 	*calendarHandler
+	*chartsHandler
 	*clinicsHandler
 	*consentsHandler
 	*customersHandler
@@ -57,6 +60,7 @@ func (s *services) newOperations() api.StrictServerInterface {
 		auditHandler:        &audit.Handler{Pool: s.pool},
 		appointmentsHandler: &appointments.Handler{Pool: s.pool, Now: s.Now},
 		calendarHandler:     &calendar.Handler{Pool: s.pool},
+		chartsHandler:       &charts.Handler{Pool: s.pool, Now: s.Now},
 		clinicsHandler:      &clinics.Handler{Pool: s.pool, Now: s.Now, Mail: mailQueue},
 		consentsHandler:     &consents.Handler{Pool: s.pool, Objects: s.objects, Now: s.Now},
 		customersHandler:    &customers.Handler{Pool: s.pool, Now: s.Now},

@@ -7,16 +7,18 @@ export const addTagTypes = [
   'audit_entry',
   'opening_hours',
   'clinic',
-  'membership',
   'room',
+  'procedure_record',
+  'consent_document',
+  'chart_opening',
+  'membership',
   'procedure_type',
   'consent_template',
-  'consent_document',
   'customer_duplicate',
   'device',
   'access_request',
+  'chart_note',
   'photo',
-  'procedure_record',
   'session',
   'registration',
   'stream',
@@ -180,6 +182,44 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['appointment', 'schedule_event', 'clinic'],
+      }),
+      getChartSummary: build.query<
+        GetChartSummaryApiResponse,
+        GetChartSummaryApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/chart`,
+        }),
+        providesTags: [
+          'visit',
+          'room',
+          'appointment',
+          'procedure_record',
+          'consent_document',
+        ],
+      }),
+      recordChartOpening: build.mutation<
+        RecordChartOpeningApiResponse,
+        RecordChartOpeningApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/chart-openings`,
+          method: 'POST',
+          body: queryArg.chartOpening,
+        }),
+        invalidatesTags: ['chart_opening'],
+      }),
+      listCustomerVisits: build.query<
+        ListCustomerVisitsApiResponse,
+        ListCustomerVisitsApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/visits`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['visit'],
       }),
       listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
         query: () => ({ url: `/staff` }),
@@ -536,6 +576,61 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['clinic'],
       }),
+      listChartNotes: build.query<
+        ListChartNotesApiResponse,
+        ListChartNotesApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/notes`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['chart_note'],
+      }),
+      createChartNote: build.mutation<
+        CreateChartNoteApiResponse,
+        CreateChartNoteApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/notes`,
+          method: 'POST',
+          body: queryArg.newChartNote,
+        }),
+        invalidatesTags: ['chart_note'],
+      }),
+      getChartNote: build.query<GetChartNoteApiResponse, GetChartNoteApiArg>({
+        query: queryArg => ({
+          url: `/notes/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['chart_note'],
+      }),
+      updateChartNote: build.mutation<
+        UpdateChartNoteApiResponse,
+        UpdateChartNoteApiArg
+      >({
+        query: queryArg => ({
+          url: `/notes/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.chartNoteDetails,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['chart_note'],
+      }),
+      listChartNoteVersions: build.query<
+        ListChartNoteVersionsApiResponse,
+        ListChartNoteVersionsApiArg
+      >({
+        query: queryArg => ({
+          url: `/notes/${encodeURIComponent(String(queryArg.id))}/versions`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['chart_note'],
+      }),
       listPhotos: build.query<ListPhotosApiResponse, ListPhotosApiArg>({
         query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/photos`,
@@ -632,6 +727,52 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ['session'],
+      }),
+      listProcedureRecords: build.query<
+        ListProcedureRecordsApiResponse,
+        ListProcedureRecordsApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/procedures`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['procedure_record'],
+      }),
+      createProcedureRecord: build.mutation<
+        CreateProcedureRecordApiResponse,
+        CreateProcedureRecordApiArg
+      >({
+        query: queryArg => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/procedures`,
+          method: 'POST',
+          body: queryArg.newProcedureRecord,
+        }),
+        invalidatesTags: ['procedure_record'],
+      }),
+      getProcedureRecord: build.query<
+        GetProcedureRecordApiResponse,
+        GetProcedureRecordApiArg
+      >({
+        query: queryArg => ({
+          url: `/procedures/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['procedure_record'],
+      }),
+      updateProcedureRecord: build.mutation<
+        UpdateProcedureRecordApiResponse,
+        UpdateProcedureRecordApiArg
+      >({
+        query: queryArg => ({
+          url: `/procedures/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.procedureRecordDetails,
+          headers: {
+            'If-Unmodified-Since': queryArg['If-Unmodified-Since'],
+          },
+        }),
+        invalidatesTags: ['procedure_record'],
       }),
       listScheduleEvents: build.query<
         ListScheduleEventsApiResponse,
@@ -947,6 +1088,22 @@ export type ListCalendarDaysApiArg = {
   /** Counts only this staff member's appointments. */
   staffId?: string;
 };
+export type GetChartSummaryApiResponse =
+  /** status 200 The summary. */ ChartSummary;
+export type GetChartSummaryApiArg = {
+  id: string;
+};
+export type RecordChartOpeningApiResponse = unknown;
+export type RecordChartOpeningApiArg = {
+  id: string;
+  chartOpening: ChartOpening;
+};
+export type ListCustomerVisitsApiResponse =
+  /** status 200 The visits, by check-in time. */ ChartVisit[];
+export type ListCustomerVisitsApiArg = {
+  id: string;
+  date: DateParameter;
+};
 export type ListStaffApiResponse =
   /** status 200 The staff members. */ StaffMember[];
 export type ListStaffApiArg = void;
@@ -1158,6 +1315,38 @@ export type SetDirectorApiArg = {
     staff_id: string;
   };
 };
+export type ListChartNotesApiResponse =
+  /** status 200 One page of notes. */ ChartNotePage;
+export type ListChartNotesApiArg = {
+  id: string;
+  /** The previous page's `next_cursor`. Absent for the first page. */
+  cursor?: string;
+};
+export type CreateChartNoteApiResponse =
+  /** status 201 The stored note. */ ChartNote;
+export type CreateChartNoteApiArg = {
+  id: string;
+  newChartNote: NewChartNote;
+};
+export type GetChartNoteApiResponse = /** status 200 The note. */ ChartNote;
+export type GetChartNoteApiArg = {
+  id: string;
+};
+export type UpdateChartNoteApiResponse =
+  /** status 200 The stored note. */ ChartNote;
+export type UpdateChartNoteApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  chartNoteDetails: ChartNoteDetails;
+};
+export type ListChartNoteVersionsApiResponse =
+  /** status 200 One page of versions. */ ChartNoteVersionPage;
+export type ListChartNoteVersionsApiArg = {
+  id: string;
+  /** The previous page's `next_cursor`. Absent for the first page. */
+  cursor?: string;
+};
 export type ListPhotosApiResponse = /** status 200 One page. */ PhotoPage;
 export type ListPhotosApiArg = {
   id: string;
@@ -1231,6 +1420,32 @@ export type VerifyPasswordApiArg = {
   body: {
     password: string;
   };
+};
+export type ListProcedureRecordsApiResponse =
+  /** status 200 One page of records. */ ProcedureRecordPage;
+export type ListProcedureRecordsApiArg = {
+  id: string;
+  /** The previous page's `next_cursor`. Absent for the first page. */
+  cursor?: string;
+};
+export type CreateProcedureRecordApiResponse =
+  /** status 201 The stored record. */ ProcedureRecord;
+export type CreateProcedureRecordApiArg = {
+  id: string;
+  newProcedureRecord: NewProcedureRecord;
+};
+export type GetProcedureRecordApiResponse =
+  /** status 200 The record. */ ProcedureRecord;
+export type GetProcedureRecordApiArg = {
+  id: string;
+};
+export type UpdateProcedureRecordApiResponse =
+  /** status 200 The stored record. */ ProcedureRecord;
+export type UpdateProcedureRecordApiArg = {
+  id: string;
+  /** The row's `updated_at`, exactly as read. Unequal gives 409 `stale`; absent gives 428. */
+  'If-Unmodified-Since': string;
+  procedureRecordDetails: ProcedureRecordDetails;
 };
 export type ListScheduleEventsApiResponse =
   /** status 200 The events, by start time. */ ScheduleEvent[];
@@ -1483,6 +1698,28 @@ export type CalendarDay = {
   has_director_absence: boolean;
   clinic_event_titles: string[];
 };
+export type VisitStatus = 'expected' | 'waiting' | 'in_progress' | 'discharged';
+export type ChartVisit = {
+  id: string;
+  date: string;
+  status: VisitStatus;
+  room_name: string | null;
+  procedure_type: string | null;
+  checked_in_at: string | null;
+};
+export type ChartEvent = {
+  name: string;
+  occurs_at: string;
+};
+export type ChartSummary = {
+  visit: ChartVisit | null;
+  next_appointment: ChartEvent | null;
+  last_procedure: ChartEvent | null;
+  last_consent: ChartEvent | null;
+};
+export type ChartOpening = {
+  opened_at: string;
+};
 export type Role = 'admin' | 'clinician' | 'coordinator' | 'nurse';
 export type StaffMember = {
   id: string;
@@ -1673,6 +1910,45 @@ export type Membership = {
   has_pin: boolean;
   updated_at: string;
 };
+export type ChartNoteReference = {
+  id: string;
+  author_name: string;
+  created_at: string;
+};
+export type ChartNote = {
+  id: string;
+  author_id: string;
+  author_name: string;
+  body: string;
+  addendum_to: ChartNoteReference | null;
+  addendum_count: number;
+  created_at: string;
+  edited_at: string | null;
+  /** Exclusive. Applies to the author only. */
+  editable_until: string;
+  updated_at: string;
+};
+export type ChartNotePage = {
+  items: ChartNote[];
+  next_cursor: string | null;
+};
+export type NewChartNote = {
+  id: string;
+  body: string;
+  addendum_to_id: string | null;
+};
+export type ChartNoteDetails = {
+  body: string;
+};
+export type ChartNoteVersion = {
+  id: number;
+  body: string;
+  written_at: string;
+};
+export type ChartNoteVersionPage = {
+  items: ChartNoteVersion[];
+  next_cursor: string | null;
+};
 export type PhotoKind = 'procedure' | 'progress';
 export type Photo = {
   id: string;
@@ -1722,6 +1998,47 @@ export type NewPhoto = PhotoDetails & {
 };
 export type PhotoVariant = 'image' | 'thumbnail';
 export type Pin = string;
+export type Material = {
+  product: string;
+  lot: string;
+  expires_on: string | null;
+  quantity: number;
+  unit: string;
+};
+export type ProcedureRecord = {
+  id: string;
+  name: string;
+  detail: string;
+  performed_by: string;
+  performer_name: string;
+  performed_at: string;
+  visit_id: string | null;
+  visit_date: string | null;
+  materials: Material[];
+  updated_at: string;
+};
+export type ProcedureRecordPage = {
+  items: ProcedureRecord[];
+  next_cursor: string | null;
+};
+export type MaterialDetails = {
+  product: string;
+  lot: string;
+  expires_on: string | null;
+  quantity: number;
+  unit: string;
+};
+export type ProcedureRecordDetails = {
+  name: string;
+  detail: string;
+  performed_by: string;
+  performed_at: string;
+  visit_id: string | null;
+  materials: MaterialDetails[];
+};
+export type NewProcedureRecord = ProcedureRecordDetails & {
+  id: string;
+};
 export type ScheduleEventDetails = {
   kind: ScheduleEventKind;
   title: string;
@@ -1778,7 +2095,6 @@ export type AdminSummary = {
   has_opening_hours: boolean;
   has_consent_template: boolean;
 };
-export type VisitStatus = 'expected' | 'waiting' | 'in_progress' | 'discharged';
 export type Visit = {
   id: string;
   /** The greatest `updated_at` of the visit, appointment and customer, in epoch microseconds. */
@@ -1862,6 +2178,11 @@ export const {
   useLazyListFreeIntervalsQuery,
   useListCalendarDaysQuery,
   useLazyListCalendarDaysQuery,
+  useGetChartSummaryQuery,
+  useLazyGetChartSummaryQuery,
+  useRecordChartOpeningMutation,
+  useListCustomerVisitsQuery,
+  useLazyListCustomerVisitsQuery,
   useListStaffQuery,
   useLazyListStaffQuery,
   useListRoomsQuery,
@@ -1915,6 +2236,14 @@ export const {
   useRevokeMembershipMutation,
   useResetMembershipPinMutation,
   useSetDirectorMutation,
+  useListChartNotesQuery,
+  useLazyListChartNotesQuery,
+  useCreateChartNoteMutation,
+  useGetChartNoteQuery,
+  useLazyGetChartNoteQuery,
+  useUpdateChartNoteMutation,
+  useListChartNoteVersionsQuery,
+  useLazyListChartNoteVersionsQuery,
   useListPhotosQuery,
   useLazyListPhotosQuery,
   useGetPhotoFilterOptionsQuery,
@@ -1931,6 +2260,12 @@ export const {
   useSetPinMutation,
   useVerifyPinMutation,
   useVerifyPasswordMutation,
+  useListProcedureRecordsQuery,
+  useLazyListProcedureRecordsQuery,
+  useCreateProcedureRecordMutation,
+  useGetProcedureRecordQuery,
+  useLazyGetProcedureRecordQuery,
+  useUpdateProcedureRecordMutation,
   useListScheduleEventsQuery,
   useLazyListScheduleEventsQuery,
   useCreateScheduleEventMutation,
