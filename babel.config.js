@@ -5,4 +5,8 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     '@babel/plugin-transform-class-static-block',
   ],
+  env: {
+    // Metro implements import(), and Jest's CommonJS runtime does not.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

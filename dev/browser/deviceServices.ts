@@ -1,6 +1,7 @@
 import { DEVICE_SECRET_KEY } from '../../src/services/device/deviceIdentity';
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
 import { logins, PREVIEW_UNIQUE_ID } from '../logins';
+import { browserDocuments } from './documents';
 import { createBrowserFiles } from './files';
 import { browserImages } from './images';
 import { createBrowserStorage } from './storage';
@@ -23,6 +24,7 @@ export async function createBrowserDeviceServices(
     httpAdapter: 'xhr',
     keychain,
     keyValueStorage: createBrowserStorage(storage, `${deviceName}/storage/`),
+    documents: browserDocuments,
     files: createBrowserFiles(deviceName),
     images: browserImages,
     getDeviceDetails: async () => ({

@@ -1,4 +1,5 @@
 import type { FakeBackend } from './FakeBackend';
+import { createFakeDocuments } from './fakeDocuments';
 import { createMemoryFiles } from './fakeFiles';
 import { FakeImageServices } from './FakeImageServices';
 import type {
@@ -27,6 +28,7 @@ export function createFakeDeviceServices(backend: FakeBackend): DeviceServices {
     httpAdapter: backend.httpAdapter,
     keychain: createMemoryStorage(),
     keyValueStorage: createMemoryStorage(),
+    documents: createFakeDocuments(),
     files: createMemoryFiles(),
     images: new FakeImageServices(),
     getDeviceDetails: async () => ({

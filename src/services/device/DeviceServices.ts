@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { DocumentServices } from './DocumentServices';
 import type { FileStorage } from './FileStorage';
 import type { ImageServices } from './ImageServices';
 
@@ -29,6 +30,7 @@ export interface DeviceServices {
   keychain: StringStorage;
   /** Unencrypted. Store clinic data through EncryptedStorage. */
   keyValueStorage: StringStorage;
+  documents: DocumentServices;
   files: FileStorage;
   images: ImageServices;
   getDeviceDetails(): Promise<DeviceDetails>;

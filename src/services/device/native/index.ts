@@ -5,6 +5,7 @@ import Config from 'react-native-config';
 import { getModel, getUniqueId } from 'react-native-device-info';
 
 import type { DeviceServices } from '../DeviceServices';
+import { documents } from './documents';
 import { files } from './files';
 import { images } from './images';
 import { keychain } from './keychain';
@@ -27,6 +28,7 @@ export const nativeDeviceServices: DeviceServices = {
   httpAdapter: 'xhr',
   keychain,
   keyValueStorage: createAsyncStorage('dayward'),
+  documents,
   files,
   images,
   getDeviceDetails: async () => ({

@@ -1,0 +1,40 @@
+import {
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
+import { useRef } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { MainStack } from './MainStack';
+import { ToastHost } from '../components/ToastHost';
+import { SigningScreen } from '../screens/Consent';
+import { useAppSelector } from '../store/hooks';
+import { navigationTheme } from '../styles';
+
+/** The staff screens, or signing mode instead of them. Leaving signing mode restores the last route. */
+export function SessionNavigator() {
+  const draft = useAppSelector(state => state.signing.draft);
+  const navigationState = useRef<NavigationState>(undefined);
+
+  if (draft) {
+    return (
+      <Portal.Host>
+        <SigningScreen draft={draft} />
+      </Portal.Host>
+    );
+  }
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={navigationState.current}
+      onStateChange={state => {
+        navigationState.current = state;
+      }}
+    >
+      <Portal.Host>
+        <MainStack />
+      </Portal.Host>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

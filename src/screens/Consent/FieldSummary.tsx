@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { colors, radius, spacing, typography } from '../../styles';
+
+interface FieldSummaryProps {
+  fields: { label: string; value: string }[];
+  textScale?: number;
+}
+
+/** Labelled, read-only values on a tinted box. */
+export function FieldSummary({ fields, textScale = 1 }: FieldSummaryProps) {
+  const valueSize = {
+    fontSize: typography.cardTitle.fontSize * textScale,
+    lineHeight: typography.cardTitle.lineHeight * textScale,
+  };
+  return (
+    <View style={styles.box}>
+      {fields.map(({ label, value }) => (
+        <View key={label} style={styles.field}>
+          <Text variant="caption" color={colors.textSecondary}>
+            {label}
+          </Text>
+          <Text variant="cardTitle" style={valueSize}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 36,
+    rowGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
+  field: { maxWidth: '100%' },
+});

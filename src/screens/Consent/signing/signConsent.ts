@@ -1,0 +1,43 @@
+import { base64 } from '@scure/base';
+
+import { buildConsentPdf } from '../../../services/pdf';
+import { getServerTime } from '../../../store/clockSlice';
+import { signingPhaseChanged } from '../../../store/signingSlice';
+import type { AppThunk } from '../../../store/types';
+import { queueConsentUpload } from '../uploads/consentUploads';
+import { savePendingConsent } from '../uploads/pendingConsentStorage';
+
+/** Builds the PDF once, stores it encrypted, and queues its upload. */
+export function signConsent(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { device, encryptedStorage }) => {
+    const { draft, checkedItems, strokes, phase } = getState().signing;
+    if (!draft || phase === 'saving' || phase === 'signed') {
+      return;
+    }
+    const { id, snapshot } = draft;
+    const signature = {
+      signed_at: new Date(getServerTime(getState())).toISOString(),
+      checked_items: checkedItems,
+      strokes,
+    };
+    dispatch(signingPhaseChanged({ draftId: id, phase: 'saving' }));
+    try {
+      const pdf = await buildConsentPdf(device.documents, {
+        id,
+        snapshot,
+        signature,
+      });
+      const consent = {
+        id,
+        customerId: draft.customer_id,
+        title: snapshot.title,
+        signature,
+      };
+      await savePendingConsent(encryptedStorage, consent, base64.encode(pdf));
+      dispatch(queueConsentUpload(consent));
+      dispatch(signingPhaseChanged({ draftId: id, phase: 'signed' }));
+    } catch {
+      dispatch(signingPhaseChanged({ draftId: id, phase: 'failed' }));
+    }
+  };
+}

@@ -1,0 +1,106 @@
+import { type FormikHelpers, useFormik } from 'formik';
+import { useEffect, useRef, useState } from 'react';
+import { v4 as generateUuid } from 'uuid';
+
+import {
+  findRolesToSpell,
+  type NameRole,
+  type StartConsentValues,
+  toConsentDetails,
+  validatePrintedValues,
+  validateStartConsent,
+} from './startConsentValues';
+import { useStartConsentMutation } from '../../../services/api';
+import { useAppServices } from '../../../services/AppServices';
+import {
+  findUnprintableCharacters,
+  listPrintedTexts,
+} from '../../../services/pdf';
+import { useAppDispatch, useProfile } from '../../../store/hooks';
+import { signingStarted } from '../../../store/signingSlice';
+
+interface StartConsentOptions {
+  customerId: string;
+  customerName: string | undefined;
+  procedureName: string;
+}
+
+/** Enters signing mode only once every character of the document is known to be printable. */
+export function useStartConsentForm({
+  customerId,
+  customerName,
+  procedureName,
+}: StartConsentOptions) {
+  const dispatch = useAppDispatch();
+  const profile = useProfile();
+  const { documents } = useAppServices().device;
+  const [startConsent] = useStartConsentMutation();
+  const [rolesToSpell, setRolesToSpell] = useState<NameRole[]>([]);
+  const [unprintableCharacters, setUnprintableCharacters] = useState<string[]>(
+    [],
+  );
+  const [error, setError] = useState<unknown>();
+  // Closing the sheet during the request cancels the start.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  async function startSigning(
+    values: StartConsentValues,
+    { setErrors }: FormikHelpers<StartConsentValues>,
+  ) {
+    const roles = await findRolesToSpell(documents, {
+      customer: customerName,
+      guardian: values.signer === 'guardian' ? values.name : undefined,
+      witness: profile.display_name,
+      clinic: profile.clinic.name,
+    });
+    setRolesToSpell(roles);
+    const fieldErrors = await validatePrintedValues(documents, values, roles);
+    if (Object.keys(fieldErrors).length > 0) {
+      setErrors(fieldErrors);
+      return;
+    }
+    // Drafts are never listed, so each attempt may create its own.
+    const draft = await startConsent({
+      newConsent: {
+        id: generateUuid(),
+        customer_id: customerId,
+        ...toConsentDetails(values, roles),
+      },
+    }).unwrap();
+    const characters = await findUnprintableCharacters(
+      documents,
+      listPrintedTexts(draft.snapshot),
+    );
+    setUnprintableCharacters(characters);
+    if (characters.length === 0 && isMounted.current) {
+      dispatch(signingStarted(draft));
+    }
+  }
+
+  const form = useFormik<StartConsentValues>({
+    initialValues: {
+      template_id: '',
+      procedure_name: procedureName,
+      signer: 'customer',
+      name: '',
+      relationship: '',
+      customer: '',
+      guardian: '',
+      witness: '',
+      clinic: '',
+    },
+    validate: validateStartConsent,
+    onSubmit(values, helpers) {
+      setError(undefined);
+      setUnprintableCharacters([]);
+      return startSigning(values, helpers).catch(setError);
+    },
+  });
+  return { form, rolesToSpell, unprintableCharacters, error };
+}

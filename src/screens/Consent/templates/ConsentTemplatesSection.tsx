@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { TemplateEditor } from './TemplateEditor';
+import { TemplateSheet } from './TemplateSheet';
+import { Badge } from '../../../components/Badge';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { StateView } from '../../../components/StateView';
+import { usePullToRefresh } from '../../../components/usePullToRefresh';
+import { useListConsentTemplatesQuery } from '../../../services/api';
+import { useIsOffline } from '../../../store/hooks';
+
+export function ConsentTemplatesSection() {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const query = useListConsentTemplatesQuery();
+  const refreshProps = usePullToRefresh(query.refetch);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [isEditing, setIsEditing] = useState(false);
+  const templates = query.data;
+  const selectedTemplate = templates?.find(({ id }) => id === selectedId);
+  const createAction = {
+    label: t('consent.templates.create'),
+    icon: 'plus',
+    disabled: isOffline,
+    onPress: () => setIsEditing(true),
+  } as const;
+
+  return (
+    <>
+      <FlatList
+        {...refreshProps}
+        data={templates}
+        keyExtractor={template => template.id}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <SectionHeader
+            title={t('consent.templates.title')}
+            description={t('consent.templates.description')}
+            action={templates?.length ? createAction : undefined}
+          />
+        }
+        ListEmptyComponent={
+          templates ? (
+            <StateView
+              icon="file-sign"
+              title={t('consent.templates.emptyTitle')}
+              message={t('consent.templates.empty')}
+              action={createAction}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.title}
+            detail={t('consent.templates.detail', {
+              version: item.version,
+              count: item.required_checks.length,
+            })}
+            leading={
+              <IconCircle
+                icon="file-sign"
+                tone={item.active ? 'primary' : 'neutral'}
+                size={40}
+              />
+            }
+            badges={
+              !item.active && (
+                <Badge tone="neutral" label={t('consent.templates.inactive')} />
+              )
+            }
+            onPress={() => setSelectedId(item.id)}
+          />
+        )}
+      />
+      {isEditing && (
+        <TemplateEditor
+          template={selectedTemplate}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+      {!isEditing && selectedTemplate && (
+        <TemplateSheet
+          template={selectedTemplate}
+          onEdit={() => setIsEditing(true)}
+          onClose={() => setSelectedId(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
