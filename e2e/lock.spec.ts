@@ -9,6 +9,7 @@ import {
   submitSignIn,
   unlockApp,
 } from './support/signIn';
+import { blockServer } from './support/storedData';
 import { logins } from '../dev/logins';
 
 const OTHER_PIN = '135790';
@@ -116,15 +117,58 @@ test('a locked device learns of its revocation at start', async ({
   openDevice,
 }) => {
   const page = await openDevice(clinic, 'leo');
-  await page.goto('about:blank');
+  const unblockServer = await blockServer(page);
+  await page.reload();
   await clinic.query(
     `UPDATE devices SET status = 'revoked' WHERE clinic_id = $1`,
     [clinic.id],
   );
 
-  await page.goto('/?device=test');
+  await unblockServer();
+  await page.reload();
 
   await expect(
     page.getByText('This device’s access was revoked'),
   ).toBeVisible();
+});
+
+test.describe('after five idle minutes with a form open', () => {
+  async function typeAndIdle(page: Page) {
+    await page.getByRole('tab', { name: 'Customers' }).tap();
+    await page.getByRole('button', { name: 'New customer' }).first().tap();
+    await page.getByLabel('Name', { exact: true }).fill('Mira Ho');
+    await page.clock.setSystemTime(Date.now() + 301_000);
+    await expect(
+      page.getByText('Locked after 5 minutes without activity'),
+    ).toBeVisible();
+  }
+
+  test('the lock covers the form, and the same person gets it back', async ({
+    clinic,
+    openDevice,
+  }) => {
+    const page = await openDevice(clinic, 'leo');
+    await typeAndIdle(page);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+
+    await enterPin(page);
+
+    await expect(
+      page.getByRole('textbox', { name: 'Name', exact: true }),
+    ).toHaveValue('Mira Ho');
+  });
+
+  test('another person does not get the form', async ({
+    clinic,
+    openDevice,
+  }) => {
+    const page = await openDevice(clinic, 'dana');
+    await signInAsSomeoneElse(page, 'leo');
+    await typeAndIdle(page);
+
+    await page.getByRole('radio', { name: 'Dana Okafor' }).tap();
+    await unlockApp(page);
+
+    await expect(page.getByLabel('Name', { exact: true })).toHaveCount(0);
+  });
 });

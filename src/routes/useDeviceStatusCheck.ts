@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { schemas } from '../services/api';
 import { sendRequest } from '../services/api/sendRequest';
+import { useAppServices } from '../services/AppServices';
 import { useAppDispatch } from '../store/hooks';
 import { eraseRevokedDevice } from '../store/sessionSlice';
 import type { AppThunk } from '../store/types';
@@ -25,15 +26,18 @@ function checkDeviceStatus(): AppThunk<Promise<void>> {
 /** Learns of a revocation while no session makes requests, as on a lost tablet that stays locked. */
 export function useDeviceStatusCheck(isEnabled: boolean): void {
   const dispatch = useAppDispatch();
+  const { device } = useAppServices();
   useEffect(() => {
     if (!isEnabled) {
       return;
     }
-    dispatch(checkDeviceStatus());
-    const timer = setInterval(
-      () => dispatch(checkDeviceStatus()),
-      POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [dispatch, isEnabled]);
+    const startCheck = () => dispatch(checkDeviceStatus());
+    startCheck();
+    const timer = setInterval(startCheck, POLL_INTERVAL_MS);
+    const unsubscribe = device.subscribeToReconnect(startCheck);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [device, dispatch, isEnabled]);
 }
