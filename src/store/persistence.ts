@@ -14,7 +14,11 @@ import type { StringStorage } from '../services/device/DeviceServices';
 import { type Cache, isPastOfflineLifetime } from '../services/storage/cache';
 
 /** The slices that stay readable offline after a restart. All users of the device share them. */
-const CACHED_SLICES: (keyof RootState)[] = ['clock', 'recentCustomers'];
+const CACHED_SLICES: (keyof RootState)[] = [
+  'board',
+  'clock',
+  'recentCustomers',
+];
 const CACHE_WRITE_INTERVAL_MS = 1_000;
 const SESSION_KEY = 'session';
 

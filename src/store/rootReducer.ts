@@ -1,9 +1,11 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { boardSlice } from './boardSlice';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
 import { consentUploadsSlice } from './consentUploadsSlice';
 import { lockSlice } from './lockSlice';
+import { pendingVisitsSlice } from './pendingVisitsSlice';
 import { recentCustomersSlice } from './recentCustomersSlice';
 import { sessionSlice } from './sessionSlice';
 import { signingSlice } from './signingSlice';
@@ -12,11 +14,13 @@ import { api } from '../services/api';
 
 export const rootReducer = combineSlices(
   api,
+  boardSlice,
   clockSlice,
   connectionSlice,
   consentUploadsSlice,
   recentCustomersSlice,
   lockSlice,
+  pendingVisitsSlice,
   sessionSlice,
   signingSlice,
   toastSlice,

@@ -1,13 +1,98 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import {
+  BoardActionsContext,
+  type BoardDialog,
+  useBoardActionsValue,
+} from './BoardActions';
+import { BoardContent } from './BoardContent';
+import { BoardDialogHost } from './BoardDialogHost';
+import { BoardHeader } from './BoardHeader';
+import { type BoardView, EMPTY_FILTER } from './boardView';
+import { DragProvider } from './drag/DragProvider';
+import { EventRow, EventSidebar } from './EventSidebar';
+import { FilterBar } from './FilterBar';
+import { StatusSummary } from './StatusSummary';
+import { useBoard } from './useBoard';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import type { VisitStatus } from '../../services/api';
+import { useClinicToday } from '../../store/hooks';
+import { colors, useLayout } from '../../styles';
+import type { IsoDate } from '../../utils/dates';
 
 export function TodayScreen() {
-  const { t } = useTranslation();
+  const { isCompact, isWide, pagePadding } = useLayout();
+  const today = useClinicToday();
+  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
+  const [selectedView, setSelectedView] = useState<BoardView>('status');
+  const [selectedStatus, setSelectedStatus] = useState<VisitStatus>('expected');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [dialog, setDialog] = useState<BoardDialog | null>(null);
+  const actions = useBoardActionsValue(setDialog);
+  const board = useBoard(selectedDate, filter);
+  // Rooms show where customers are now, which has no meaning on another date.
+  const view = board.isToday ? selectedView : 'status';
+
+  function showColumn(status: VisitStatus) {
+    setSelectedStatus(status);
+    setSelectedView('status');
+  }
+
   return (
-    <Screen>
-      <ScreenHeader title={t('common.tabs.Today')} />
-    </Screen>
+    <BoardActionsContext value={actions}>
+      <Screen hasBand>
+        <View
+          style={[
+            styles.header,
+            { marginHorizontal: -pagePadding, paddingHorizontal: pagePadding },
+          ]}
+        >
+          <BoardHeader
+            board={board}
+            view={view}
+            filter={filter}
+            onChangeView={setSelectedView}
+            onChangeFilter={setFilter}
+            onShowToday={() => setSelectedDate(null)}
+          />
+        </View>
+        {!isCompact && !isWide && <EventRow board={board} />}
+        <View style={styles.body}>
+          <View style={styles.board}>
+            <DragProvider>
+              <StatusSummary
+                board={board}
+                selectedStatus={view === 'status' ? selectedStatus : null}
+                onSelect={showColumn}
+              />
+              <FilterBar filter={filter} onChange={setFilter} />
+              <BoardContent
+                board={board}
+                view={view}
+                selectedStatus={selectedStatus}
+                onClearFilter={() => setFilter(EMPTY_FILTER)}
+              />
+            </DragProvider>
+          </View>
+          {isWide && <EventSidebar board={board} />}
+        </View>
+      </Screen>
+      {dialog && (
+        <BoardDialogHost
+          dialog={dialog}
+          board={board}
+          onSelectDate={date => setSelectedDate(date === today ? null : date)}
+          onClose={() => setDialog(null)}
+        />
+      )}
+    </BoardActionsContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends the band when large text or wrapped buttons make the header taller than it.
+  header: { backgroundColor: colors.primary },
+  body: { flex: 1, flexDirection: 'row', gap: 14 },
+  board: { flex: 1 },
+});

@@ -46,6 +46,8 @@ export function startEventStream(staffId: string): AppThunk<() => void> {
         invalidateTags(addTagTypes);
       } else if (event.type === 'entity.changed') {
         invalidateTags(addTagTypes.filter(tag => tag === event.entity));
+      } else if (event.type !== 'heartbeat') {
+        invalidateTags(['visit']);
       }
     }
 

@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+
+import {
+  checkIn,
+  chooseOption,
+  getRegion,
+  startTouchDrag,
+} from './support/board';
+import { captureScreen } from './support/captureScreen';
+import { expect, test } from './support/fixtures';
+
+function isPhone(): boolean {
+  return test.info().project.metadata.size === 'phone';
+}
+
+/** Taps a header control, which on a phone is an item of the board's menu. */
+async function tapHeaderControl(
+  page: Page,
+  name: string,
+  menuItem = name,
+): Promise<void> {
+  if (isPhone()) {
+    await page.getByRole('button', { name: 'Board options' }).tap();
+    await chooseOption(page, menuItem);
+  } else {
+    await page
+      .getByRole('button', { name, exact: true })
+      .or(page.getByRole('tab', { name }))
+      .tap();
+  }
+}
+
+async function showColumn(page: Page, name: string): Promise<void> {
+  if (isPhone()) {
+    await page.getByRole('tab', { name }).tap();
+  }
+}
+
+async function closeDialog(page: Page): Promise<void> {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Close/ })
+    .first()
+    .tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('a day under way', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'dana');
+  await page.getByRole('button', { name: 'Check in: Marcus Webb' }).tap();
+  await captureScreen(page, 'today-check-in');
+  await closeDialog(page);
+
+  await showColumn(page, 'Waiting');
+  await captureScreen(page, 'today-status');
+
+  await page.getByRole('button', { name: 'More actions: Elena Petrova' }).tap();
+  await captureScreen(page, 'today-card-actions');
+  await closeDialog(page);
+
+  await tapHeaderControl(page, 'Rooms', 'Show by room');
+  await expect(getRegion(page, 'Lounge')).toBeVisible();
+  await captureScreen(page, 'today-rooms');
+
+  if (isPhone()) {
+    await page.getByRole('button', { name: 'Board options' }).tap();
+    await captureScreen(page, 'today-menu');
+    await page.getByRole('button', { name: /^Events/ }).tap();
+    await captureScreen(page, 'today-events');
+  }
+});
+
+test('search, another date and a walk-in', async ({
+  demoClinic,
+  openDevice,
+}) => {
+  const page = await openDevice(demoClinic, 'leo');
+  await tapHeaderControl(page, 'Find by name');
+  await page.getByRole('textbox', { name: 'Find by name' }).fill('alvarez');
+  await expect(page.getByText('Marcus Webb')).toBeHidden();
+  await captureScreen(page, 'today-search');
+  await page.getByRole('button', { name: 'Close search' }).tap();
+
+  await tapHeaderControl(page, 'Walk-in');
+  await page.getByLabel('Name, phone or chart number').fill('marcus webb');
+  await page.getByRole('button', { name: /^Marcus Webb, #/ }).tap();
+  await captureScreen(page, 'today-walk-in');
+  await closeDialog(page);
+
+  await page.getByRole('button', { name: /Open another date/ }).tap();
+  await chooseOption(page, '13');
+  await expect(getRegion(page, 'Expected')).toBeVisible();
+  await captureScreen(page, 'today-other-date');
+});
+
+test('empty, long names, dragging and offline', async ({
+  clinic,
+  openDevice,
+}) => {
+  const page = await openDevice(clinic, 'leo');
+  await expect(page.getByText('No one on the board')).toBeVisible();
+  await captureScreen(page, 'today-empty');
+
+  const longName =
+    'Maria Guadalupe Fernández de Córdoba y Montenegro-Villaseñor';
+  for (const name of [longName, 'Mira Holt', 'Mira Holt']) {
+    await clinic.insertAppointment(
+      await clinic.insertCustomer(name),
+      '2027-01-12T09:15:00-05:00',
+    );
+  }
+  await checkIn(page, longName, 'Treatment 1');
+  await showColumn(page, 'Waiting');
+  const drop = await startTouchDrag(
+    getRegion(page, 'Waiting').getByText(longName),
+    isPhone()
+      ? page.getByRole('tab', { name: 'Discharged' })
+      : getRegion(page, 'Discharged'),
+  );
+  await expect(page.getByText('Move to Discharged')).toBeVisible();
+  await page.screenshot({
+    path: `screenshots/${test.info().project.metadata.size}/today-drag.png`,
+  });
+  await drop();
+  await expect(page.getByText(`${longName} discharged`)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await showColumn(page, 'Expected');
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await captureScreen(page, 'today-offline');
+});

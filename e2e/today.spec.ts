@@ -1,0 +1,200 @@
+import type { Page } from '@playwright/test';
+
+import {
+  checkIn,
+  chooseCardAction,
+  chooseOption,
+  getRegion,
+  startTouchDrag,
+} from './support/board';
+import type { Clinic } from './support/Clinic';
+import { expect, test } from './support/fixtures';
+import { restartApp } from './support/signIn';
+
+const NAME = 'Mira Holt';
+const WITHIN_THREE_SECONDS = { timeout: 3_000 };
+
+async function bookAppointment(clinic: Clinic): Promise<string> {
+  return clinic.insertAppointment(
+    await clinic.insertCustomer(NAME),
+    '2027-01-12T15:00:00-05:00',
+  );
+}
+
+async function waitUntilLive(page: Page): Promise<void> {
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+}
+
+test(
+  'a second tablet follows check-in and discharge',
+  { tag: '@acceptance-7' },
+  async ({ clinic, openDevice }) => {
+    await bookAppointment(clinic);
+    const frontDesk = await openDevice(clinic, 'leo');
+    const secondTablet = await openDevice(clinic, 'priya');
+    await waitUntilLive(secondTablet);
+
+    await checkIn(frontDesk, NAME, 'Treatment 1');
+    await expect(getRegion(secondTablet, 'Waiting')).toContainText(
+      /Mira Holt.*Treatment 1/,
+      WITHIN_THREE_SECONDS,
+    );
+
+    await chooseCardAction(frontDesk, NAME, 'Discharge');
+    await expect(getRegion(frontDesk, 'Discharged')).toContainText(NAME);
+    await expect(getRegion(secondTablet, 'Discharged')).toContainText(
+      NAME,
+      WITHIN_THREE_SECONDS,
+    );
+  },
+);
+
+test('a booking inserted by SQL appears live', async ({
+  clinic,
+  openDevice,
+}) => {
+  const page = await openDevice(clinic, 'leo');
+  await waitUntilLive(page);
+
+  await bookAppointment(clinic);
+
+  await expect(getRegion(page, 'Expected')).toContainText(
+    /Mira Holt.*15:00/,
+    WITHIN_THREE_SECONDS,
+  );
+});
+
+test('a booking moved to tomorrow leaves the board and is on that date', async ({
+  clinic,
+  openDevice,
+}) => {
+  const appointmentId = await bookAppointment(clinic);
+  const page = await openDevice(clinic, 'leo');
+  await expect(getRegion(page, 'Expected')).toContainText(NAME);
+
+  await clinic.query(
+    `UPDATE appointments SET start_at = start_at + interval '1 day' WHERE id = $1`,
+    [appointmentId],
+  );
+  await expect(page.getByText('No one on the board')).toBeVisible();
+
+  await page.getByRole('button', { name: /Open another date/ }).tap();
+  await chooseOption(page, '13');
+  await expect(getRegion(page, 'Expected')).toContainText(NAME);
+});
+
+test('a touch drag changes the status', async ({ clinic, openDevice }) => {
+  await bookAppointment(clinic);
+  const page = await openDevice(clinic, 'leo');
+  await checkIn(page, NAME, 'Treatment 1');
+
+  const drop = await startTouchDrag(
+    getRegion(page, 'Waiting').getByText(NAME),
+    getRegion(page, 'In progress'),
+  );
+  await drop();
+
+  await expect(page.getByText('Mira Holt is in progress')).toBeVisible();
+  await expect(getRegion(page, 'In progress')).toContainText(NAME);
+});
+
+test('a touch drag changes the room', async ({ clinic, openDevice }) => {
+  await bookAppointment(clinic);
+  const page = await openDevice(clinic, 'leo');
+  await checkIn(page, NAME, 'Reception');
+  await page.getByRole('tab', { name: 'Rooms' }).tap();
+
+  const drop = await startTouchDrag(
+    getRegion(page, 'Reception').getByText(NAME),
+    getRegion(page, 'Treatment 2'),
+  );
+  await drop();
+
+  await expect(page.getByText('Mira Holt moved to Treatment 2')).toBeVisible();
+  await expect(getRegion(page, 'Treatment 2')).toContainText(NAME);
+});
+
+test('a long press without a move changes nothing and opens nothing', async ({
+  clinic,
+  openDevice,
+}) => {
+  await bookAppointment(clinic);
+  const page = await openDevice(clinic, 'leo');
+  const card = getRegion(page, 'Expected').getByText(NAME);
+
+  const drop = await startTouchDrag(card, card);
+  await drop();
+
+  await checkIn(page, NAME, 'Lounge');
+});
+
+test('a swipe scrolls a column', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'leo');
+  const firstCard = getRegion(page, 'Expected').getByText('Marcus Webb');
+  await expect(firstCard).toBeInViewport();
+
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.synthesizeScrollGesture', {
+    x: 200,
+    y: 650,
+    yDistance: -400,
+    gestureSourceType: 'touch',
+  });
+
+  await expect(firstCard).not.toBeInViewport();
+});
+
+test('a room chosen after another tablet discharged is refused with the reason', async ({
+  clinic,
+  openDevice,
+}) => {
+  await bookAppointment(clinic);
+  const firstTablet = await openDevice(clinic, 'leo');
+  const secondTablet = await openDevice(clinic, 'priya');
+  await checkIn(firstTablet, NAME, 'Lounge');
+  await chooseCardAction(firstTablet, NAME, 'Change room');
+  await chooseCardAction(secondTablet, NAME, 'Discharge');
+  await expect(secondTablet.getByText('Mira Holt discharged')).toBeVisible();
+
+  await chooseOption(firstTablet, 'Treatment 1');
+
+  await expect(
+    firstTablet.getByText(
+      'Not saved. Mira Holt was updated elsewhere and is now under Discharged.',
+    ),
+  ).toBeVisible();
+  await expect(getRegion(firstTablet, 'Discharged')).toContainText(NAME);
+});
+
+test('a walk-in waits, and undo takes the card off the board', async ({
+  clinic,
+  openDevice,
+}) => {
+  await clinic.insertCustomer(NAME);
+  const page = await openDevice(clinic, 'leo');
+  await page.getByRole('button', { name: 'Walk-in', exact: true }).tap();
+  await page.getByLabel('Name, phone or chart number').fill('mira');
+  await page.getByRole('button', { name: /^Mira Holt, #/ }).tap();
+  await page.getByRole('button', { name: /^Procedure/ }).tap();
+  await chooseOption(page, 'Skin check');
+
+  await page.getByRole('button', { name: 'Check in', exact: true }).tap();
+  await expect(getRegion(page, 'Waiting')).toContainText(
+    /Mira Holt.*Walk-in · Skin check.*Any clinician/,
+  );
+
+  await page.getByRole('button', { name: 'Undo' }).tap();
+  await expect(page.getByText('No one on the board')).toBeVisible();
+});
+
+test('without the socket the board polls', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic, 'leo');
+  await page.routeWebSocket(/visits\/stream/, socket => socket.close());
+  await restartApp(page);
+  await expect(page.getByText('No one on the board')).toBeVisible();
+
+  await bookAppointment(clinic);
+
+  await expect(getRegion(page, 'Expected')).toContainText(NAME);
+  await expect(page.getByText('Reconnecting')).toBeVisible();
+});

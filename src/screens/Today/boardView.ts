@@ -1,0 +1,96 @@
+import type { Visit, VisitStatus } from '../../services/api';
+
+export const VISIT_STATUSES: VisitStatus[] = [
+  'expected',
+  'waiting',
+  'in_progress',
+  'discharged',
+];
+
+export type BoardView = 'status' | 'rooms';
+
+export interface BoardFilter {
+  /** Null means all staff. */
+  staffId: string | null;
+  /** Null while the search field is closed. */
+  name: string | null;
+}
+
+export const EMPTY_FILTER: BoardFilter = { staffId: null, name: null };
+
+/** Latin letters that Unicode does not decompose into a base letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+/** Splits a name into words, ignoring case, accents and punctuation. */
+function splitIntoWords(name: string): string[] {
+  return name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’.]/g, '')
+    .replace(/[łøđıßæœ]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .split(/[\s,-]+/)
+    .filter(word => word !== '');
+}
+
+export function filterVisits(visits: Visit[], filter: BoardFilter): Visit[] {
+  const queryWords = splitIntoWords(filter.name ?? '');
+  return visits.filter(
+    visit =>
+      (filter.staffId === null || visit.staff_id === filter.staffId) &&
+      queryWords.every(word =>
+        splitIntoWords(visit.customer_name).join('').includes(word),
+      ),
+  );
+}
+
+/** Returns the IDs of the customers who share their name with another customer among `visits`. */
+export function findNamesakeIds(visits: Visit[]): Set<string> {
+  const idsByName = new Map<string, Set<string>>();
+  for (const visit of visits) {
+    const name = splitIntoWords(visit.customer_name).join(' ');
+    idsByName.set(
+      name,
+      (idsByName.get(name) ?? new Set<string>()).add(visit.customer_id),
+    );
+  }
+  return new Set(
+    [...idsByName.values()].flatMap(ids => (ids.size > 1 ? [...ids] : [])),
+  );
+}
+
+const STATUS_TIME_FIELDS = {
+  expected: 'start_at',
+  waiting: 'checked_in_at',
+  in_progress: 'started_at',
+  discharged: 'discharged_at',
+} as const;
+
+/** Returns when the visit entered its status or, for an expected visit, when it is due. */
+export function getStatusTime(visit: Visit): string | null {
+  return visit[STATUS_TIME_FIELDS[visit.status]];
+}
+
+/** Returns the visits with `status`, earliest first, except that the latest discharge comes first. */
+export function listByStatus(visits: Visit[], status: VisitStatus): Visit[] {
+  const direction = status === 'discharged' ? -1 : 1;
+  return visits
+    .filter(visit => visit.status === status)
+    .map(visit => ({
+      visit,
+      time: new Date(getStatusTime(visit) ?? 0).getTime(),
+    }))
+    .sort(
+      (left, right) =>
+        direction * (left.time - right.time) ||
+        (left.visit.id < right.visit.id ? -1 : 1),
+    )
+    .map(({ visit }) => visit);
+}
