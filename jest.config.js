@@ -20,6 +20,11 @@ module.exports = {
   roots: ['<rootDir>/src'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+  // Fake timers keep polling, cache expiry and animations from outliving a test.
+  fakeTimers: {
+    enableGlobally: true,
+    now: Date.parse('2027-01-12T10:42:00-05:00'),
+  },
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
