@@ -1,13 +1,77 @@
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState } from 'react';
 
+import { CalendarHeader } from './CalendarHeader';
+import { DayView } from './DayView';
+import { MonthView } from './MonthView';
+import type { CalendarView, EditorActions, Slot } from './types';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { useClinicToday } from '../../store/hooks';
+import { addDaysToDate, type IsoDate } from '../../utils/dates';
+import { getMonthStart, isInMonth } from '../../utils/monthGrid';
+import { AppointmentEditor } from '../Appointments';
+
+interface EditorTarget {
+  appointmentId?: string;
+  initialValues?: Slot;
+}
 
 export function ClinicCalendarScreen() {
-  const { t } = useTranslation();
+  const today = useClinicToday();
+  const [view, setView] = useState<CalendarView>('month');
+  // Null follows the clinic's date across midnight.
+  const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
+  const [staffId, setStaffId] = useState<string | null>(null);
+  const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
+  const date = chosenDate ?? today;
+
+  const actions = useMemo<EditorActions>(
+    () => ({
+      openAppointment: appointmentId => setEditorTarget({ appointmentId }),
+      bookSlot: initialValues => setEditorTarget({ initialValues }),
+    }),
+    [],
+  );
+
+  function stepMonth(monthOffset: number) {
+    const monthStart = getMonthStart(date, monthOffset);
+    setChosenDate(isInMonth(today, monthStart) ? null : monthStart);
+  }
+
+  function stepDay(dayOffset: number) {
+    setChosenDate(addDaysToDate(date, dayOffset));
+  }
+
   return (
     <Screen>
-      <ScreenHeader title={t('common.tabs.Calendar')} />
+      <CalendarHeader
+        date={date}
+        view={view}
+        staffId={staffId}
+        onStep={view === 'month' ? stepMonth : stepDay}
+        onShowToday={() => setChosenDate(null)}
+        onChangeView={setView}
+        onChangeStaff={setStaffId}
+        onCreate={() =>
+          actions.bookSlot({ date: date < today ? today : date, staffId })
+        }
+      />
+      {view === 'month' ? (
+        <MonthView
+          date={date}
+          staffId={staffId}
+          actions={actions}
+          onSelectDate={setChosenDate}
+          onSwipe={stepMonth}
+        />
+      ) : (
+        <DayView date={date} staffId={staffId} actions={actions} />
+      )}
+      {editorTarget && (
+        <AppointmentEditor
+          {...editorTarget}
+          onClose={() => setEditorTarget(null)}
+        />
+      )}
     </Screen>
   );
 }

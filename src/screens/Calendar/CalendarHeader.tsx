@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CalendarView } from './types';
+import { Button } from '../../components/Button';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { StaffFilter } from '../../components/StaffFilter';
+import { useLayout } from '../../styles';
+import { formatIsoDate, type IsoDate } from '../../utils/dates';
+
+const VIEWS: CalendarView[] = ['month', 'day'];
+
+interface CalendarHeaderProps {
+  date: IsoDate;
+  view: CalendarView;
+  staffId: string | null;
+  /** Moves by months or days, according to the view. */
+  onStep(offset: number): void;
+  onShowToday(): void;
+  onChangeView(view: CalendarView): void;
+  onChangeStaff(staffId: string | null): void;
+  onCreate(): void;
+}
+
+export function CalendarHeader({
+  date,
+  view,
+  staffId,
+  onStep,
+  onShowToday,
+  onChangeView,
+  onChangeStaff,
+  onCreate,
+}: CalendarHeaderProps) {
+  const { t } = useTranslation();
+  const { isCompact, isWide } = useLayout();
+  const isMonth = view === 'month';
+  const todayButton = (
+    <Button
+      variant="outlined"
+      label={t('common.today')}
+      onPress={onShowToday}
+    />
+  );
+  return (
+    <ScreenHeader
+      title={formatIsoDate(date, isMonth ? 'month' : 'short')}
+      accessory={
+        <>
+          <Button
+            variant="outlined"
+            icon="chevron-left"
+            iconOnly
+            label={t(isMonth ? 'common.previousMonth' : 'calendar.previousDay')}
+            onPress={() => onStep(-1)}
+          />
+          <Button
+            variant="outlined"
+            icon="chevron-right"
+            iconOnly
+            label={t(isMonth ? 'common.nextMonth' : 'calendar.nextDay')}
+            onPress={() => onStep(1)}
+          />
+          {!isCompact && todayButton}
+        </>
+      }
+    >
+      <SegmentedControl
+        options={VIEWS.map(value => ({
+          value,
+          label: t(`calendar.views.${value}`),
+        }))}
+        value={view}
+        onChange={onChangeView}
+      />
+      {isCompact && todayButton}
+      <StaffFilter
+        staffId={staffId}
+        onChange={onChangeStaff}
+        variant={staffId === null ? 'outlined' : 'tonal'}
+        iconOnly={isCompact}
+      />
+      <Button
+        icon="plus"
+        iconOnly={!isWide}
+        label={t('calendar.newAppointment')}
+        onPress={onCreate}
+      />
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,170 @@
+import { type ComponentRef, useMemo, useRef, useState } from 'react';
+import {
+  Animated,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import type { DayGridModel, GridColumn } from './dayGridModel';
+import { SLOT_MINUTES, toMinutes } from './dayLayout';
+import { CurrentTimeLine, GridBackground, HourLabels } from './GridLayers';
+import { StaffColumn } from './StaffColumn';
+import { getTop } from './timeScale';
+import type { EditorActions } from './types';
+import { Avatar } from '../../components/Avatar';
+import { Text } from '../../components/Text';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { getServerTime } from '../../store/clockSlice';
+import {
+  useAppDispatch,
+  useClinicTimezone,
+  useClinicToday,
+} from '../../store/hooks';
+import { colors, spacing } from '../../styles';
+import { toClinicTime } from '../../utils/clinicTime';
+import type { IsoDate } from '../../utils/dates';
+
+// Sizes at a font scale of 1.
+const POINTS_PER_MINUTE = 1.9;
+const AXIS_WIDTH = 52;
+const MIN_COLUMN_WIDTH = 168;
+const MIN_LANE_WIDTH = 96;
+
+interface DayGridProps {
+  model: DayGridModel;
+  date: IsoDate;
+  actions: EditorActions;
+  onRefresh(): PromiseLike<unknown>;
+}
+
+function getMinColumnWidth({ blocks }: GridColumn): number {
+  return Math.max(
+    MIN_COLUMN_WIDTH,
+    ...blocks.map(block => block.laneCount * MIN_LANE_WIDTH),
+  );
+}
+
+/** Scrolls both ways, while the staff names stay above and the hours stay beside the columns. */
+export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
+  const dispatch = useAppDispatch();
+  const timezone = useClinicTimezone();
+  const today = useClinicToday();
+  const fontScale = Math.max(1, useWindowDimensions().fontScale);
+  const refreshProps = usePullToRefresh(onRefresh);
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [viewportWidth, setViewportWidth] = useState(0);
+
+  const scale = useMemo(
+    () => ({
+      hours: model.hours,
+      pointsPerMinute: POINTS_PER_MINUTE * fontScale,
+    }),
+    [model.hours, fontScale],
+  );
+  const axisWidth = AXIS_WIDTH * fontScale;
+  const height = getTop(scale, model.hours.end);
+  const equalWidth = (viewportWidth - axisWidth) / model.columns.length;
+  const getColumnWidth = (column: GridColumn) =>
+    Math.max(equalWidth, getMinColumnWidth(column) * fontScale);
+
+  function scrollToStart() {
+    const now = dispatch((_dispatch, getState) => getServerTime(getState()));
+    const minute =
+      date === today
+        ? toMinutes(toClinicTime(now, timezone)) - SLOT_MINUTES
+        : (model.openRanges[0] ?? model.hours).start;
+    scrollView.current?.scrollTo({ y: getTop(scale, minute), animated: false });
+  }
+
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => {
+        if (viewportWidth === 0) {
+          scrollToStart();
+        }
+        setViewportWidth(nativeEvent.layout.width);
+      }}
+    >
+      <View style={[styles.header, { paddingLeft: axisWidth }]}>
+        <View style={styles.clip}>
+          <Animated.View
+            style={[
+              styles.row,
+              { transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
+            ]}
+          >
+            {model.columns.map(column => (
+              <View
+                key={column.staffId}
+                style={[styles.staff, { width: getColumnWidth(column) }]}
+              >
+                <Avatar name={column.staffName} size={34} />
+                <Text
+                  variant="bodyStrong"
+                  numberOfLines={2}
+                  style={styles.fill}
+                >
+                  {column.staffName}
+                </Text>
+              </View>
+            ))}
+          </Animated.View>
+        </View>
+      </View>
+      <ScrollView
+        ref={scrollView}
+        refreshControl={<RefreshControl {...refreshProps} />}
+        contentContainerStyle={styles.body}
+      >
+        <View style={{ width: axisWidth }}>
+          <HourLabels scale={scale} />
+        </View>
+        <Animated.ScrollView
+          horizontal
+          scrollEventThrottle={16}
+          onScroll={Animated.event(
+            [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+            { useNativeDriver: true },
+          )}
+          style={styles.fill}
+        >
+          <View style={[styles.row, styles.closed, { height }]}>
+            <GridBackground model={model} scale={scale} />
+            {model.columns.map(column => (
+              <StaffColumn
+                key={column.staffId}
+                column={column}
+                date={date}
+                isPast={date < today}
+                width={getColumnWidth(column)}
+                scale={scale}
+                actions={actions}
+              />
+            ))}
+            {date === today && <CurrentTimeLine scale={scale} />}
+          </View>
+        </Animated.ScrollView>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  clip: { overflow: 'hidden' },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  staff: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
+  body: { flexDirection: 'row', paddingTop: spacing.lg },
+  closed: { backgroundColor: colors.surfaceMuted },
+});

@@ -1,0 +1,167 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AppointmentRow } from './AppointmentRow';
+import { type DayListItem, listDayItems } from './dayListItems';
+import { FreeIntervalRow } from './FreeIntervalRow';
+import type { EditorActions } from './types';
+import { useDaySchedule } from './useDaySchedule';
+import { EventCard } from '../../components/EventCard';
+import { QueryFallback } from '../../components/QueryFallback';
+import { StateView } from '../../components/StateView';
+import { Text } from '../../components/Text';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useListFreeIntervalsQuery } from '../../services/api';
+import { useClinicToday } from '../../store/hooks';
+import { colors, radius, spacing } from '../../styles';
+import { formatIsoDate, type IsoDate } from '../../utils/dates';
+
+interface DayListProps {
+  date: IsoDate;
+  staffId: string | null;
+  actions: EditorActions;
+  /** Scrolls with the list, above its card. */
+  header?: ReactNode;
+  /** Joins the list's own pull to refresh. */
+  onRefresh(): PromiseLike<unknown>;
+}
+
+export function DayList({
+  date,
+  staffId,
+  actions,
+  header,
+  onRefresh,
+}: DayListProps) {
+  const { t } = useTranslation();
+  const today = useClinicToday();
+  const isPast = date < today;
+  const { schedule, error, refetch } = useDaySchedule(date, staffId);
+  // Today's free time shrinks without any change event.
+  const freeQuery = useListFreeIntervalsQuery(
+    { date },
+    { pollingInterval: date === today ? millisecondsInMinute : 0 },
+  );
+  const freeIntervals = freeQuery.currentData;
+  const items = useMemo(
+    () => schedule && freeIntervals && listDayItems(schedule, freeIntervals),
+    [schedule, freeIntervals],
+  );
+  const refetchAll = () =>
+    Promise.all([refetch(), freeQuery.refetch(), onRefresh()]);
+  const refreshProps = usePullToRefresh(refetchAll);
+
+  const summary = schedule && [
+    t('calendar.appointmentCount', {
+      count: schedule.appointments.filter(
+        ({ status }) => status !== 'cancelled',
+      ).length,
+    }),
+    ...(staffId ? schedule.staff.map(member => member.display_name) : []),
+  ];
+  const bookAction = {
+    label: t('calendar.newAppointment'),
+    icon: 'plus',
+    onPress: () => actions.bookSlot({ date, staffId }),
+  } as const;
+
+  return (
+    <FlatList
+      {...refreshProps}
+      data={items}
+      initialNumToRender={14}
+      windowSize={7}
+      contentContainerStyle={styles.fill}
+      renderItem={({ item }) => (
+        <View style={styles.card}>
+          <DayListRow item={item} actions={actions} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View style={[styles.card, styles.cardTop]}>
+            <Text variant="section" role="heading">
+              {formatIsoDate(date, 'long')}
+            </Text>
+            <Text variant="caption" color={colors.textSecondary}>
+              {summary?.join(' · ')}
+            </Text>
+          </View>
+        </>
+      }
+      ListEmptyComponent={
+        <View style={styles.card}>
+          {items ? (
+            <StateView
+              icon="calendar-blank-outline"
+              title={t('calendar.emptyTitle')}
+              message={t(
+                isPast ? 'calendar.emptyPastMessage' : 'calendar.emptyMessage',
+              )}
+              action={isPast ? undefined : bookAction}
+            />
+          ) : (
+            <QueryFallback
+              query={{ error: error ?? freeQuery.error, refetch: refetchAll }}
+            />
+          )}
+        </View>
+      }
+      ListFooterComponent={<View style={[styles.card, styles.cardBottom]} />}
+      ListFooterComponentStyle={styles.fill}
+    />
+  );
+}
+
+interface DayListRowProps {
+  item: DayListItem;
+  actions: EditorActions;
+}
+
+function DayListRow({ item, actions }: DayListRowProps) {
+  switch (item.type) {
+    case 'appointment':
+      return (
+        <AppointmentRow
+          appointment={item.appointment}
+          onPress={actions.openAppointment}
+        />
+      );
+    case 'free':
+      return (
+        <FreeIntervalRow
+          interval={item.interval}
+          staffName={item.staffName}
+          onPress={actions.bookSlot}
+        />
+      );
+    case 'event':
+      return (
+        <View style={styles.event}>
+          <EventCard event={item.event} />
+        </View>
+      );
+  }
+}
+
+// The card is drawn in parts, because its rows are separate cells of a virtualized list.
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  card: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+  cardTop: {
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  cardBottom: {
+    flexGrow: 1,
+    minHeight: spacing.lg,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  event: { marginTop: 6 },
+});

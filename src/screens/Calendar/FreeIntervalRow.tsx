@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Slot } from './types';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { FreeInterval } from '../../services/api';
+import { useClinicTimezone } from '../../store/hooks';
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../styles';
+import {
+  formatTimeRange,
+  toClinicDate,
+  toClinicTime,
+} from '../../utils/clinicTime';
+
+interface FreeIntervalRowProps {
+  interval: FreeInterval;
+  staffName: string;
+  onPress(slot: Slot): void;
+}
+
+export const FreeIntervalRow = memo(function FreeIntervalRow({
+  interval: { staff_id, start_at, end_at },
+  staffName,
+  onPress,
+}: FreeIntervalRowProps) {
+  const { t } = useTranslation();
+  const timezone = useClinicTimezone();
+  const period = formatTimeRange(start_at, end_at, timezone);
+  return (
+    <Touchable
+      aria-label={t('calendar.bookFreeTime', { period, staffName })}
+      onPress={() =>
+        onPress({
+          date: toClinicDate(start_at, timezone),
+          time: toClinicTime(start_at, timezone),
+          staffId: staff_id,
+        })
+      }
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={colors.onPrimaryContainer}>
+          {period}{' '}
+          <Text color={colors.textSecondary}>{t('calendar.free')}</Text>
+        </Text>
+        <Text variant="caption" color={colors.textSecondary}>
+          {staffName}
+        </Text>
+      </View>
+      <Icon name="plus" color={colors.onPrimaryContainer} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.brand,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

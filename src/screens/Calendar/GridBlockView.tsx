@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { GridBlock } from './dayGridModel';
+import { getDrawnEnd, SLOT_MINUTES, toClockTime } from './dayLayout';
+import { getFrame, type TimeScale } from './timeScale';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useClinicTimezone } from '../../store/hooks';
+import { colors, MIN_TOUCH_SIZE, spacing, tones } from '../../styles';
+import { formatEventPeriod } from '../../utils/formatEventPeriod';
+
+interface GridBlockViewProps {
+  block: GridBlock;
+  scale: TimeScale;
+  onOpenAppointment(appointmentId: string): void;
+}
+
+/** An appointment or a personal event in a staff member's column. */
+export function GridBlockView({
+  block,
+  scale,
+  onOpenAppointment,
+}: GridBlockViewProps) {
+  const { t } = useTranslation();
+  const timezone = useClinicTimezone();
+  const frame = {
+    ...getFrame(scale, { start: block.start, end: getDrawnEnd(block) }),
+    left: `${(100 * block.laneIndex) / block.laneCount}%`,
+    width: `${100 / block.laneCount}%`,
+  } as const;
+  const isShort = block.end - block.start < SLOT_MINUTES;
+
+  if ('event' in block) {
+    return (
+      <View style={frame}>
+        <BlockContent
+          title={block.event.title}
+          detail={formatEventPeriod(block.event, timezone)}
+          palette={tones.neutral}
+          isShort={isShort}
+        />
+      </View>
+    );
+  }
+  const { id, customer, procedure_type, staff_name, status } =
+    block.appointment;
+  const detail = [
+    toClockTime(block.start),
+    status !== 'booked' && t(`appointments.statuses.${status}`),
+    procedure_type,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const slop = Math.max(0, (MIN_TOUCH_SIZE - frame.height) / 2);
+  return (
+    <Touchable
+      aria-label={`${customer.name}, ${detail}, ${staff_name}`}
+      hitSlop={{ top: slop, bottom: slop }}
+      onPress={() => onOpenAppointment(id)}
+      style={frame}
+    >
+      <BlockContent
+        title={customer.name}
+        detail={detail}
+        palette={status === 'no_show' ? tones.neutral : tones.primary}
+        isShort={isShort}
+      />
+    </Touchable>
+  );
+}
+
+interface BlockContentProps {
+  title: string;
+  detail: string;
+  palette: { foreground: string; background: string };
+  isShort: boolean;
+}
+
+function BlockContent({ title, detail, palette, isShort }: BlockContentProps) {
+  const detailText = (
+    <Text variant="caption" color={palette.foreground} numberOfLines={1}>
+      {detail}
+    </Text>
+  );
+  return (
+    <View
+      style={[
+        styles.content,
+        {
+          backgroundColor: palette.background,
+          borderLeftColor: palette.foreground,
+        },
+      ]}
+    >
+      <Text variant="captionStrong" color={colors.text} numberOfLines={1}>
+        {title}
+        {isShort && <> {detailText}</>}
+      </Text>
+      {!isShort && detailText}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    marginHorizontal: 2,
+    marginVertical: 1,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xs,
+    borderRadius: 6,
+    borderLeftWidth: 3,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,84 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { DayList } from './DayList';
+import { MonthGrid } from './MonthGrid';
+import type { EditorActions } from './types';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { useListCalendarDaysQuery } from '../../services/api';
+import { radius, spacing, useLayout } from '../../styles';
+import type { IsoDate } from '../../utils/dates';
+import { getMonthStart } from '../../utils/monthGrid';
+
+const SIDEBAR_WIDTH = 350;
+
+interface MonthViewProps {
+  date: IsoDate;
+  staffId: string | null;
+  actions: EditorActions;
+  onSelectDate(date: IsoDate): void;
+  onSwipe(monthOffset: number): void;
+}
+
+/** The month and the selected day's list: side by side when wide, otherwise in one scrolling column. */
+export function MonthView({
+  date,
+  staffId,
+  actions,
+  onSelectDate,
+  onSwipe,
+}: MonthViewProps) {
+  const { isWide } = useLayout();
+  const query = useListCalendarDaysQuery({
+    month: getMonthStart(date),
+    staffId: staffId ?? undefined,
+  });
+
+  const month = (
+    <View style={[styles.month, !isWide && styles.monthAboveList]}>
+      {!query.currentData && (
+        <ErrorNotice error={query.error} onRetry={query.refetch} />
+      )}
+      <MonthGrid
+        selectedDate={date}
+        days={query.currentData}
+        onSelectDate={onSelectDate}
+        onSwipe={onSwipe}
+      />
+    </View>
+  );
+  const listProps = { date, staffId, actions, onRefresh: query.refetch };
+
+  return isWide ? (
+    <View style={styles.wide}>
+      <ScrollView style={styles.grid} contentContainerStyle={styles.month}>
+        {month}
+      </ScrollView>
+      <View style={styles.sidebar}>
+        {/* Another date starts at the top of its list. */}
+        <DayList key={date} {...listProps} />
+      </View>
+    </View>
+  ) : (
+    <View style={styles.narrow}>
+      <DayList {...listProps} header={month} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wide: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingBottom: spacing.xl,
+  },
+  narrow: { flex: 1, paddingBottom: spacing.sm },
+  grid: { flex: 1 },
+  month: { flexGrow: 1, gap: spacing.sm },
+  monthAboveList: { marginBottom: spacing.md },
+  sidebar: {
+    width: SIDEBAR_WIDTH,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,57 @@
+import type { DaySchedule } from './useDaySchedule';
+import type {
+  Appointment,
+  FreeInterval,
+  ScheduleEvent,
+  StaffMember,
+} from '../../services/api';
+
+export type DayListItem = { key: string; startAt: string } & (
+  | { type: 'event'; event: ScheduleEvent }
+  | { type: 'appointment'; appointment: Appointment }
+  | { type: 'free'; interval: FreeInterval; staffName: string }
+);
+
+/** Desk staff are free all day, so their time is offered only if `staff` has nobody who treats customers. */
+function listBookableStaff(staff: StaffMember[]): StaffMember[] {
+  const treatingStaff = staff.filter(
+    ({ role, is_director }) =>
+      is_director || role === 'clinician' || role === 'nurse',
+  );
+  return treatingStaff.length > 0 ? treatingStaff : staff;
+}
+
+/** Merges a day's events, appointments and free intervals by start time. */
+export function listDayItems(
+  { appointments, events, staff }: DaySchedule,
+  freeIntervals: FreeInterval[],
+): DayListItem[] {
+  const items: DayListItem[] = [
+    ...events.map(event => ({
+      type: 'event' as const,
+      key: event.id,
+      startAt: event.start_at,
+      event,
+    })),
+    ...appointments.map(appointment => ({
+      type: 'appointment' as const,
+      key: appointment.id,
+      startAt: appointment.start_at,
+      appointment,
+    })),
+    ...listBookableStaff(staff).flatMap(member =>
+      freeIntervals
+        .filter(interval => interval.staff_id === member.id)
+        .map(interval => ({
+          type: 'free' as const,
+          key: `${member.id} ${interval.start_at}`,
+          startAt: interval.start_at,
+          interval,
+          staffName: member.display_name,
+        })),
+    ),
+  ];
+  return items.sort(
+    (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),
+  );
+}
