@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../styles';
+import { colors, spacing, type TextVariant } from '../styles';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
+  /** A title that is a sentence reads better as bodyStrong. */
+  titleVariant?: TextVariant;
   detail?: string;
   leading?: ReactNode;
   /** Follow the title on its line. */
@@ -23,6 +25,7 @@ interface ListRowProps {
 /** One card of a settings list. */
 export function ListRow({
   title,
+  titleVariant = 'cardTitle',
   detail,
   leading,
   badges,
@@ -35,7 +38,7 @@ export function ListRow({
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="cardTitle" style={styles.title}>
+          <Text variant={titleVariant} style={styles.title}>
             {title}
           </Text>
           {badges}

@@ -9,12 +9,15 @@ interface PillProps {
   onPress(): void;
   /** Makes the pill a radio button. Omit it for a plain action. */
   selected?: boolean;
+  /** Several pills of the row may be selected at once. */
+  isCheckbox?: boolean;
 }
 
-export function Pill({ label, onPress, selected }: PillProps) {
+export function Pill({ label, onPress, selected, isCheckbox }: PillProps) {
+  const choiceRole = isCheckbox ? 'checkbox' : 'radio';
   return (
     <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
+      role={selected === undefined ? 'button' : choiceRole}
       aria-checked={selected}
       hitSlop={spacing.xs}
       onPress={() => onPress()}

@@ -11,6 +11,7 @@ import type { IconName } from '../components/Icon';
 import { Logo } from '../components/Logo';
 import { Touchable } from '../components/Touchable';
 import { AccountDialog } from '../screens/Access';
+import { usePendingRequestCount } from '../screens/Admin';
 import { useAppDispatch, usePermission, useProfile } from '../store/hooks';
 import { appLocked } from '../store/lockSlice';
 import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
@@ -39,6 +40,7 @@ export function NavigationBar({
   const insets = useSafeAreaInsets();
   const { display_name: name } = useProfile();
   const canAdminister = usePermission('administer');
+  const pendingRequestCount = usePendingRequestCount();
   const [isAccountOpen, setIsAccountOpen] = useState(false);
 
   const barStyle = isWide
@@ -68,6 +70,7 @@ export function NavigationBar({
             label={t(`common.tabs.${tab.name}`)}
             icon={tab.icon}
             selected={tab.name === activeTab}
+            badgeCount={tab.name === 'Admin' ? pendingRequestCount : 0}
             onPress={() =>
               navigation.navigate('Tabs', { screen: tab.name }, { pop: true })
             }

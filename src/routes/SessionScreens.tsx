@@ -1,9 +1,20 @@
+import { Portal } from 'react-native-paper';
+
 import { SignedInApp } from './SignedInApp';
+import { AccessRequestScreen } from '../screens/Access';
 import { PinSetupScreen } from '../screens/Lock';
 import type { Profile } from '../services/api';
 import { ProfileContext } from '../store/hooks';
 
 function selectScreen(profile: Profile) {
+  if (profile.role === null) {
+    // The host keeps the screen's dialogs behind the lock.
+    return (
+      <Portal.Host>
+        <AccessRequestScreen />
+      </Portal.Host>
+    );
+  }
   if (!profile.has_pin) {
     return <PinSetupScreen />;
   }

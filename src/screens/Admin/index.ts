@@ -1,1 +1,3 @@
 export { AdminScreen } from './AdminScreen';
+export { SetupReminder } from './SetupReminder';
+export { usePendingRequestCount } from './useAdminSummary';

@@ -1,0 +1,122 @@
+import {
+  openAdminSection,
+  sendAccessRequest,
+  tapDialogButton,
+} from './support/admin';
+import { captureScreen } from './support/captureScreen';
+import { expect, test } from './support/fixtures';
+import { submitSignIn } from './support/signIn';
+
+test('access request', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic);
+  await submitSignIn(page, 'sam');
+  await expect(page.getByLabel('Note')).toBeVisible();
+  await captureScreen(page, 'access-request');
+
+  await sendAccessRequest(page);
+  await captureScreen(page, 'access-request-pending');
+
+  await clinic.query(
+    `UPDATE access_requests SET status = 'rejected' WHERE clinic_id = $1`,
+    [clinic.id],
+  );
+  await expect(page.getByText('Your request was rejected')).toBeVisible();
+  await captureScreen(page, 'access-request-rejected');
+});
+
+test('admin requests and staff', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'dana');
+  await openAdminSection(page, 'Requests');
+  await expect(page.getByText('Inés Carvalho')).toBeVisible();
+  await captureScreen(page, 'admin-requests');
+
+  await page.getByRole('button', { name: 'Approve Inés Carvalho' }).tap();
+  await captureScreen(page, 'admin-approve-request');
+  await tapDialogButton(page, 'Cancel');
+
+  await openAdminSection(page, 'Staff');
+  const row = page.getByRole('button', { name: /^Priya Nair Nurse/ });
+  await expect(row).toBeVisible();
+  await captureScreen(page, 'admin-staff');
+  await row.tap();
+  await captureScreen(page, 'admin-staff-actions');
+  await tapDialogButton(page, 'Reset PIN');
+  await captureScreen(page, 'admin-reset-pin');
+});
+
+test('admin devices', async ({ clinic, openDevice }) => {
+  await clinic.query(
+    `INSERT INTO devices (clinic_id, device_code, label, status)
+     VALUES ($1, upper(substr(gen_random_uuid()::text, 5, 9)), 'The shared tablet on the trolley outside treatment room three', 'approved')`,
+    [clinic.id],
+  );
+  const page = await openDevice(clinic, 'dana');
+  await openAdminSection(page, 'Devices');
+  const row = page.getByRole('button', { name: /^The shared tablet/ });
+  await expect(row).toBeVisible();
+  await captureScreen(page, 'admin-devices');
+
+  await row.tap();
+  await tapDialogButton(page, 'Revoke device');
+  await captureScreen(page, 'admin-revoke-device');
+  await tapDialogButton(page, 'Cancel');
+
+  await row.tap();
+  await tapDialogButton(page, 'Rename');
+  await captureScreen(page, 'admin-rename-device');
+});
+
+for (const { section, rowName, fileName } of [
+  { section: 'Rooms', rowName: /^Lounge/, fileName: 'rooms' },
+  {
+    section: 'Procedure types',
+    rowName: /^Follow-up/,
+    fileName: 'procedure-types',
+  },
+  { section: 'Opening hours', rowName: /^Monday/, fileName: 'opening-hours' },
+]) {
+  test(`admin ${fileName}`, async ({ clinic, openDevice }) => {
+    const page = await openDevice(clinic, 'dana');
+    await openAdminSection(page, section);
+    const row = page.getByRole('button', { name: rowName });
+    await expect(row).toBeVisible();
+    await captureScreen(page, `admin-${fileName}`);
+
+    await row.tap();
+    await captureScreen(page, `admin-${fileName}-editor`);
+  });
+}
+
+test('admin audit log', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'dana');
+  await openAdminSection(page, 'Audit log');
+  await expect(page.getByText(/^The desktop program/).first()).toBeVisible();
+  await captureScreen(page, 'admin-audit-log');
+
+  await page.getByRole('button', { name: 'Date', exact: true }).tap();
+  await page.getByRole('radio', { name: 'Sunday, 31 January' }).tap();
+  await expect(page.getByText('No entries match')).toBeVisible();
+  await captureScreen(page, 'admin-audit-log-empty');
+});
+
+test('admin in a new clinic', async ({ clinic, openDevice }) => {
+  await clinic.query('DELETE FROM rooms WHERE clinic_id = $1', [clinic.id]);
+  const page = await openDevice(clinic, 'dana');
+  await page.getByRole('tab', { name: 'Admin' }).tap();
+  await expect(page.getByRole('tab', { name: 'Get started' })).toBeVisible();
+  await captureScreen(page, 'admin-menu');
+
+  for (const { section, text, fileName } of [
+    { section: 'Get started', text: 'Add your rooms', fileName: 'setup' },
+    { section: 'Rooms', text: 'No rooms yet', fileName: 'rooms-empty' },
+    {
+      section: 'Requests',
+      text: 'Nothing is waiting',
+      fileName: 'requests-empty',
+    },
+  ]) {
+    await openAdminSection(page, section);
+    await expect(page.getByText(text)).toBeVisible();
+    await captureScreen(page, `admin-${fileName}`);
+  }
+});

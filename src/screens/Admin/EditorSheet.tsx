@@ -1,0 +1,51 @@
+import type { FormikProps } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { Sheet } from '../../components/Sheet';
+import { useIsOffline } from '../../store/hooks';
+
+interface EditorSheetProps<Values> {
+  title: string;
+  form: FormikProps<Values>;
+  error: unknown;
+  onReload(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The Sheet around a settings form, with its Save button and notices. */
+export function EditorSheet<Values>({
+  form,
+  error,
+  onReload,
+  ...sheetProps
+}: EditorSheetProps<Values>) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return (
+    <Sheet
+      {...sheetProps}
+      isDirty={form.dirty}
+      action={{
+        label: t('common.save'),
+        onPress: form.submitForm,
+        disabled: isOffline,
+        loading: form.isSubmitting,
+      }}
+      notice={
+        isOffline ? (
+          <OfflineNotice />
+        ) : (
+          <ErrorNotice
+            error={error}
+            onRetry={form.submitForm}
+            onReload={onReload}
+          />
+        )
+      }
+    />
+  );
+}

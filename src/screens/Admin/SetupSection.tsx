@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { SECTION_ICONS, type SectionName, SETUP_STEPS } from './sections';
+import { SettingsList } from './SettingsList';
+import { useRemainingSetupStepCount } from './useAdminSummary';
+import { Badge } from '../../components/Badge';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useGetAdminSummaryQuery } from '../../services/api';
+
+export interface SetupSectionProps {
+  onOpenSection(name: SectionName): void;
+}
+
+export function SetupSection({ onOpenSection }: SetupSectionProps) {
+  const { t } = useTranslation();
+  const query = useGetAdminSummaryQuery();
+  const remainingCount = useRemainingSetupStepCount();
+  const { data: summary } = query;
+  return (
+    <SettingsList
+      query={query}
+      items={
+        summary &&
+        SETUP_STEPS.map(step => ({
+          id: step.section,
+          isDone: summary[step.flag],
+        }))
+      }
+      header={
+        <SectionHeader
+          title={t('admin.setup.title')}
+          description={
+            remainingCount > 0
+              ? t('admin.setup.remaining', { count: remainingCount })
+              : t('admin.setup.complete')
+          }
+        />
+      }
+      renderItem={({ id, isDone }) => (
+        <ListRow
+          leading={
+            <IconCircle
+              size={44}
+              icon={isDone ? 'check' : SECTION_ICONS[id]}
+              tone={isDone ? 'success' : 'primary'}
+            />
+          }
+          title={t(`admin.setup.steps.${id}.title`)}
+          detail={t(`admin.setup.steps.${id}.detail`)}
+          badges={
+            isDone && <Badge tone="success" label={t('admin.setup.done')} />
+          }
+          onPress={() => onOpenSection(id)}
+        />
+      )}
+    />
+  );
+}

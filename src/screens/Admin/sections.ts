@@ -1,0 +1,22 @@
+import type { IconName } from '../../components/Icon';
+
+export const SECTION_ICONS = {
+  setup: 'flag-outline',
+  requests: 'inbox-arrow-down-outline',
+  staff: 'account-group-outline',
+  devices: 'tablet-cellphone',
+  rooms: 'door',
+  procedureTypes: 'medical-bag',
+  openingHours: 'clock-outline',
+  auditLog: 'history',
+} as const satisfies Record<string, IconName>;
+
+export type SectionName = keyof typeof SECTION_ICONS;
+
+export const SECTION_NAMES = Object.keys(SECTION_ICONS) as SectionName[];
+
+/** What a new clinic needs, and the summary's flag that marks each step done. */
+export const SETUP_STEPS = [
+  { section: 'rooms', flag: 'has_rooms' },
+  { section: 'openingHours', flag: 'has_opening_hours' },
+] as const;
