@@ -1,13 +1,24 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from './support/captureScreen';
-import { disconnectServer, openChart, selectChartTab, waitForStoredChart } from './support/chart';
+import {
+  disconnectServer,
+  openChart,
+  selectChartTab,
+  waitForStoredChart,
+} from './support/chart';
 import { expect, test } from './support/fixtures';
 import { restartApp } from './support/signIn';
 
-const LONG_NAME = 'Maria Alexandra Wolfeschlegelstein de la Cruz y Villavicencio';
+const LONG_NAME =
+  'Maria Alexandra Wolfeschlegelstein de la Cruz y Villavicencio';
 
-async function captureSheet(page: Page, buttonName: RegExp, expectedText: string, name: string) {
+async function captureSheet(
+  page: Page,
+  buttonName: RegExp,
+  expectedText: string,
+  name: string,
+) {
   await page.getByRole('button', { name: buttonName }).first().tap();
   await expect(page.getByRole('dialog')).toContainText(expectedText);
   await captureScreen(page, name);
@@ -19,8 +30,18 @@ test('chart notes', async ({ demoClinic, openDevice }) => {
   await openChart(page, 'Minji Kim', '10001');
   await expect(page.getByText('Third treatment')).toBeVisible();
   await captureScreen(page, 'chart-notes');
-  await captureSheet(page, /^Edit note/, 'You can edit until', 'chart-note-edit');
-  await captureSheet(page, /^Add addendum/, 'Third treatment', 'chart-note-addendum');
+  await captureSheet(
+    page,
+    /^Edit note/,
+    'You can edit until',
+    'chart-note-edit',
+  );
+  await captureSheet(
+    page,
+    /^Add addendum/,
+    'Third treatment',
+    'chart-note-addendum',
+  );
   await captureSheet(page, /^History/, 'Earlier version', 'chart-note-history');
 });
 
@@ -33,13 +54,21 @@ test('chart tabs', async ({ demoClinic, openDevice }) => {
   await selectChartTab(page, 'Procedures and materials');
   await expect(page.getByText('Cooling gel').first()).toBeVisible();
   await captureScreen(page, 'chart-procedures');
-  await captureSheet(page, /^Edit Laser toning/, 'Checked in', 'chart-procedure-editor');
+  await captureSheet(
+    page,
+    /^Edit Laser toning/,
+    'Checked in',
+    'chart-procedure-editor',
+  );
   await selectChartTab(page, 'Appointments');
   await expect(page.getByText('Upcoming')).toBeVisible();
   await captureScreen(page, 'chart-appointments');
 });
 
-test('empty chart with a long name and many alerts', async ({ clinic, openDevice }) => {
+test('empty chart with a long name and many alerts', async ({
+  clinic,
+  openDevice,
+}) => {
   await clinic.query(
     `UPDATE customers SET alerts = '{"Allergy: latex", "Takes warfarin", "Pacemaker", "Keloid scarring"}' WHERE id = $1`,
     [await clinic.insertCustomer(LONG_NAME)],

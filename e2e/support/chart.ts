@@ -1,10 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Opens a chart from the search results, or offline from the recently opened charts. */
-export async function openChart(page: Page, name: string, searchText = name): Promise<void> {
+export async function openChart(
+  page: Page,
+  name: string,
+  searchText = name,
+): Promise<void> {
   await page.getByRole('tab', { name: 'Customers' }).last().tap();
   await page.getByLabel('Name, phone or chart number').fill(searchText);
-  await page.getByRole('button', { name: `${name}, #` }).first().tap();
+  await page
+    .getByRole('button', { name: `${name}, #` })
+    .first()
+    .tap();
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
@@ -19,4 +26,22 @@ export async function disconnectServer(page: Page): Promise<void> {
 
 export async function reconnectServer(page: Page): Promise<void> {
   await page.unroute('**/api/**');
+}
+
+/** Waits until the device holds a chart's snapshot and the recent list, whose writes are throttled. */
+export async function waitForStoredChart(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const getSavedAt = (keyPart: string) => {
+      const key = Object.keys(sessionStorage).find(name =>
+        name.includes(keyPart),
+      );
+      return parseInt(sessionStorage.getItem(key ?? '') ?? '', 10);
+    };
+    const chartSavedAt = getSavedAt('cache.chart.');
+    // If the list was written before the snapshot, no later write follows within the throttle.
+    return (
+      getSavedAt('cache.slices') >= chartSavedAt ||
+      Date.now() - chartSavedAt > 3_000
+    );
+  });
 }

@@ -3,19 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import type { Customer } from '../../services/api';
+import { type Customer, useGetChartSummaryQuery } from '../../services/api';
 import { useIsOffline } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
 import { AppointmentEditor } from '../Appointments';
+import { StartConsentSheet } from '../Consent';
 
 export function ChartActions({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const isOffline = useIsOffline();
-  const [openAction, setOpenAction] = useState<'book'>();
+  const [openAction, setOpenAction] = useState<'consent' | 'book'>();
+  const visit = useGetChartSummaryQuery({ id: customer.id }).currentData?.visit;
   const closeAction = () => setOpenAction(undefined);
   return (
     <View style={[styles.actions, isCompact && styles.compactActions]}>
+      <Button
+        variant="outlined"
+        icon="signature-freehand"
+        iconOnly={!isWide}
+        label={t('chart.actions.consent')}
+        disabled={isOffline}
+        onPress={() => setOpenAction('consent')}
+      />
       <Button
         icon={isCompact ? 'calendar-plus' : 'plus'}
         iconOnly={isCompact}
@@ -23,6 +33,13 @@ export function ChartActions({ customer }: { customer: Customer }) {
         disabled={isOffline}
         onPress={() => setOpenAction('book')}
       />
+      {openAction === 'consent' && (
+        <StartConsentSheet
+          customerId={customer.id}
+          procedureName={visit?.procedure_type ?? undefined}
+          onClose={closeAction}
+        />
+      )}
       {openAction === 'book' && (
         <AppointmentEditor initialValues={{ customer }} onClose={closeAction} />
       )}

@@ -14,6 +14,7 @@ import { Card } from '../../components/Card';
 import type { Customer } from '../../services/api';
 import { useAppDispatch, usePermission } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
+import { DocumentsTab } from '../Consent';
 import { recordChartOpened } from '../Customers';
 
 const SIDEBAR_WIDTH = 308;
@@ -50,6 +51,7 @@ export function ChartContent({ customer, onRefresh }: ChartContentProps) {
     notes: <NotesTab customerId={customer.id} />,
     procedures: <ProceduresTab customer={customer} />,
     appointments: <AppointmentsTab customer={customer} />,
+    documents: <DocumentsTab customerId={customer.id} />,
   };
 
   return (

@@ -6,7 +6,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../styles';
 
-const CHART_TABS = ['info', 'notes', 'procedures', 'appointments'] as const;
+const CHART_TABS = [
+  'info',
+  'notes',
+  'procedures',
+  'appointments',
+  'documents',
+] as const;
 
 /** Keeps part of the previous tab in view when the strip scrolls to the selected one. */
 const SCROLL_MARGIN = 56;

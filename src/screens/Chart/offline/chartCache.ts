@@ -15,6 +15,7 @@ const snapshotSchema = z.object({
   listChartNotes: schemas.ListChartNotesResponse,
   listProcedureRecords: schemas.ListProcedureRecordsResponse,
   listCustomerAppointments: schemas.ListCustomerAppointmentsResponse,
+  listConsentDocuments: schemas.ListConsentDocumentsResponse,
 });
 
 export type ChartSnapshot = z.infer<typeof snapshotSchema>;
