@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from './support/captureScreen';
-import {
-  disconnectServer,
-  openChart,
-  selectChartTab,
-  waitForStoredChart,
-} from './support/chart';
+import { openChart, selectChartTab, waitForStoredChart } from './support/chart';
 import { expect, test } from './support/fixtures';
 import { restartApp } from './support/signIn';
+import { blockServer } from './support/storedData';
 
 const LONG_NAME =
   'Maria Alexandra Wolfeschlegelstein de la Cruz y Villavicencio';
@@ -110,7 +106,7 @@ test('offline chart', async ({ demoClinic, openDevice }) => {
   const page = await openDevice(demoClinic, 'hana');
   await openChart(page, 'Minji Kim', '10001');
   await waitForStoredChart(page);
-  await disconnectServer(page);
+  await blockServer(page);
   await restartApp(page);
   await openChart(page, 'Minji Kim', '');
   await expect(page.getByText('Third treatment')).toBeVisible();

@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import {
-  disconnectServer,
-  openChart,
-  reconnectServer,
-  selectChartTab,
-  waitForStoredChart,
-} from './support/chart';
+import { openChart, selectChartTab, waitForStoredChart } from './support/chart';
 import type { Clinic } from './support/Clinic';
 import { expect, test } from './support/fixtures';
 import {
@@ -15,6 +9,7 @@ import {
   signInAsSomeoneElse,
   unlockApp,
 } from './support/signIn';
+import { blockServer } from './support/storedData';
 
 const NAME = 'Mira Holt';
 const DRAFT = 'Redness on the left cheek has settled.  '.repeat(10);
@@ -243,7 +238,7 @@ test('a chart stays readable offline after a restart, unvisited tabs included', 
   await openChart(page, NAME);
   await waitForStoredChart(page);
 
-  await disconnectServer(page);
+  await blockServer(page);
   await restartApp(page);
   await openChart(page, NAME, '');
 
@@ -261,12 +256,12 @@ test('an offline opening is audited when the connection returns', async ({
   await openChart(page, NAME);
   await expect.poll(() => countOpenings(clinic)).toBe(1);
   await tapButton(page, 'Back');
-  await disconnectServer(page);
+  const unblockServer = await blockServer(page);
   await openChart(page, NAME, '');
   await expect(page.getByText('Offline. Showing data from')).toBeVisible();
   await tapButton(page, 'Back');
 
-  await reconnectServer(page);
+  await unblockServer();
 
   await expect.poll(() => countOpenings(clinic)).toBe(2);
 });

@@ -19,15 +19,6 @@ export async function selectChartTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).tap();
 }
 
-/** Fails every API request while the preview's own files still load, so that the app can restart. */
-export async function disconnectServer(page: Page): Promise<void> {
-  await page.route('**/api/**', route => route.abort());
-}
-
-export async function reconnectServer(page: Page): Promise<void> {
-  await page.unroute('**/api/**');
-}
-
 /** Waits until the device holds a chart's snapshot and the recent list, whose writes are throttled. */
 export async function waitForStoredChart(page: Page): Promise<void> {
   await page.waitForFunction(() => {

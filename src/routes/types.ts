@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { ChartParams } from '../screens/Chart';
+
 export type TabParamList = {
   Today: undefined;
   Calendar: undefined;
@@ -12,7 +14,7 @@ export type TabName = keyof TabParamList;
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
-  Chart: { customerId: string };
+  Chart: ChartParams;
 };
 
 declare global {

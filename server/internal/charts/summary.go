@@ -45,7 +45,7 @@ func (h *Handler) GetChartSummary(ctx context.Context, request api.GetChartSumma
 			(SELECT json_build_object('name', name, 'occurs_at', performed_at) FROM procedure_records
 				WHERE customer_id = @id
 				ORDER BY performed_at DESC LIMIT 1) AS last_procedure,
-			(SELECT json_build_object('name', template.title, 'occurs_at', signed_at) FROM consent_documents
+			(SELECT json_build_object('name', coalesce(snapshot ->> 'title', template.title), 'occurs_at', signed_at) FROM consent_documents
 				JOIN consent_templates template ON template.id = template_id
 				WHERE customer_id = @id AND status = 'signed' AND isfinite(signed_at)
 				ORDER BY signed_at DESC LIMIT 1) AS last_consent

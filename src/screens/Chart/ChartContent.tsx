@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppointmentsTab } from './AppointmentsTab';
@@ -12,7 +12,7 @@ import { queueChartOpening } from './offline/chartOpenings';
 import { ProceduresTab } from './procedures/ProceduresTab';
 import { Card } from '../../components/Card';
 import type { Customer } from '../../services/api';
-import { useAppDispatch, usePermission } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
 import { DocumentsTab } from '../Consent';
 import { recordChartOpened } from '../Customers';
@@ -21,17 +21,20 @@ const SIDEBAR_WIDTH = 308;
 
 interface ChartContentProps {
   customer: Customer;
+  selectedTab: ChartTab;
+  onSelectTab(tab: ChartTab): void;
   onRefresh(): PromiseLike<unknown>;
 }
 
 /** A loaded chart. Mounting it is the opening that the audit log records. */
-export function ChartContent({ customer, onRefresh }: ChartContentProps) {
+export function ChartContent({
+  customer,
+  selectedTab,
+  onSelectTab,
+  onRefresh,
+}: ChartContentProps) {
   const dispatch = useAppDispatch();
   const { isCompact, isWide } = useLayout();
-  const canWriteNotes = usePermission('write_clinical_records');
-  const [selectedTab, setSelectedTab] = useState<ChartTab>(
-    canWriteNotes ? 'notes' : 'info',
-  );
 
   useEffect(() => {
     dispatch(queueChartOpening(customer.id));
@@ -58,7 +61,7 @@ export function ChartContent({ customer, onRefresh }: ChartContentProps) {
     <>
       <Card style={[styles.header, isCompact && styles.compactHeader]}>
         <ChartHeader customer={customer} />
-        <ChartTabStrip selectedTab={selectedTab} onSelect={setSelectedTab} />
+        <ChartTabStrip selectedTab={selectedTab} onSelect={onSelectTab} />
       </Card>
       <View style={styles.body}>
         <View style={styles.tabContent}>{contentByTab[selectedTab]}</View>

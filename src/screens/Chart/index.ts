@@ -1,2 +1,2 @@
-export { ChartScreen } from './ChartScreen';
+export { type ChartParams, ChartScreen } from './ChartScreen';
 export { ChartMaintenance } from './offline/ChartMaintenance';
