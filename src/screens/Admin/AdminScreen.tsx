@@ -18,6 +18,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing, useLayout } from '../../styles';
+import { ConsentTemplatesSection } from '../Consent';
 
 const SECTIONS: Record<SectionName, ComponentType<SetupSectionProps>> = {
   setup: SetupSection,
@@ -27,6 +28,7 @@ const SECTIONS: Record<SectionName, ComponentType<SetupSectionProps>> = {
   rooms: RoomsSection,
   procedureTypes: ProcedureTypesSection,
   openingHours: OpeningHoursSection,
+  consentTemplates: ConsentTemplatesSection,
   auditLog: AuditLogSection,
 };
 

@@ -8,6 +8,7 @@ export const SECTION_ICONS = {
   rooms: 'door',
   procedureTypes: 'medical-bag',
   openingHours: 'clock-outline',
+  consentTemplates: 'file-sign',
   auditLog: 'history',
 } as const satisfies Record<string, IconName>;
 
@@ -19,4 +20,5 @@ export const SECTION_NAMES = Object.keys(SECTION_ICONS) as SectionName[];
 export const SETUP_STEPS = [
   { section: 'rooms', flag: 'has_rooms' },
   { section: 'openingHours', flag: 'has_opening_hours' },
+  { section: 'consentTemplates', flag: 'has_consent_template' },
 ] as const;
