@@ -102,7 +102,10 @@ test('admin audit log', async ({ demoClinic, openDevice }) => {
 test('admin in a new clinic', async ({ clinic, openDevice }) => {
   await clinic.query('DELETE FROM rooms WHERE clinic_id = $1', [clinic.id]);
   const page = await openDevice(clinic, 'dana');
-  await page.getByRole('tab', { name: 'Admin' }).tap();
+  const reminder = page.getByRole('button', { name: /^Finish setting up/ });
+  await expect(reminder).toBeVisible();
+  await captureScreen(page, 'admin-setup-reminder');
+  await reminder.tap();
   await expect(page.getByRole('tab', { name: 'Get started' })).toBeVisible();
   await captureScreen(page, 'admin-menu');
 

@@ -11,7 +11,7 @@ test('the setup steps lead to the first room and the opening hours', async ({
   ]);
   const page = await openDevice(clinic, 'dana');
 
-  await openAdminSection(page, 'Get started');
+  await page.getByRole('button', { name: /^Finish setting up/ }).tap();
   await page.getByRole('button', { name: /Add your rooms/ }).tap();
   await page.getByRole('button', { name: 'Add room' }).tap();
   await page.getByLabel('Name', { exact: true }).fill('Laser room');

@@ -20,6 +20,7 @@ import type { VisitStatus } from '../../services/api';
 import { useClinicToday } from '../../store/hooks';
 import { colors, useLayout } from '../../styles';
 import type { IsoDate } from '../../utils/dates';
+import { SetupReminder } from '../Admin';
 
 export function TodayScreen() {
   const { isCompact, isWide, pagePadding } = useLayout();
@@ -66,6 +67,7 @@ export function TodayScreen() {
                 selectedStatus={view === 'status' ? selectedStatus : null}
                 onSelect={showColumn}
               />
+              <SetupReminder />
               <FilterBar filter={filter} onChange={setFilter} />
               <BoardContent
                 board={board}
