@@ -10,6 +10,7 @@ import { DatePickerDialog } from '../../components/DatePickerDialog';
 import { useClinicToday } from '../../store/hooks';
 import type { IsoDate } from '../../utils/dates';
 import { AppointmentEditor, CancelAppointmentDialog } from '../Appointments';
+import { StartConsentSheet } from '../Consent';
 
 interface BoardDialogHostProps {
   dialog: BoardDialog;
@@ -68,6 +69,14 @@ export function BoardDialogHost({
         <RoomDialog
           visit={dialog.visit}
           status={dialog.status}
+          onClose={onClose}
+        />
+      );
+    case 'consent':
+      return (
+        <StartConsentSheet
+          customerId={dialog.visit.customer_id}
+          procedureName={dialog.visit.procedure_type}
           onClose={onClose}
         />
       );

@@ -44,11 +44,18 @@ function useWriteActions(visit: Visit): VisitAction[] {
       },
     );
   }
-  actions.push({
-    icon: 'account-switch-outline',
-    label: t('today.actions.changeStaff'),
-    run: () => openDialog({ kind: 'staff', visit }),
-  });
+  actions.push(
+    {
+      icon: 'account-switch-outline',
+      label: t('today.actions.changeStaff'),
+      run: () => openDialog({ kind: 'staff', visit }),
+    },
+    {
+      icon: 'draw-pen',
+      label: t('today.actions.collectConsent'),
+      run: () => openDialog({ kind: 'consent', visit }),
+    },
+  );
   if (status === 'expected' && appointmentId) {
     actions.push(
       {
