@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,8 @@ interface OptionsDialogProps<Value> {
   /** Called after onClose, so it may open another dialog through the same state. */
   onSelect(value: Value): void;
   onClose(): void;
+  /** Notices, above the options. */
+  children?: ReactNode;
 }
 
 /** A list of values or actions. One tap chooses and closes. */
@@ -37,6 +40,7 @@ export function OptionsDialog<Value extends string | null>({
   selectedValue,
   onSelect,
   onClose,
+  children,
 }: OptionsDialogProps<Value>) {
   const { t } = useTranslation();
   const isChoice = selectedValue !== undefined;
@@ -99,6 +103,7 @@ export function OptionsDialog<Value extends string | null>({
         />
       }
     >
+      {children}
       <View style={styles.list}>{options.map(renderOption)}</View>
     </Dialog>
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { RoomDialog, StaffDialog } from './AssignmentDialogs';
 import type { BoardDialog } from './BoardActions';
 import { EventSheet } from './EventSidebar';
+import { RoomDialog } from './RoomDialog';
+import { StaffDialog } from './StaffDialog';
 import type { BoardData } from './useBoard';
 import { VisitActionsDialog } from './VisitActionsDialog';
 import { WalkInSheet } from './WalkInSheet';

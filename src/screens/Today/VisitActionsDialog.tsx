@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { AlertsNotice } from './AlertsNotice';
 import { useBoardActions } from './BoardActions';
 import { isRemovedByUndo, selectCanUndo, undoVisitStep } from './visitCommands';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { type Option, OptionsDialog } from '../../components/OptionsDialog';
 import type { Visit } from '../../services/api';
 import { isInBuilding } from '../../store/boardSlice';
@@ -108,21 +110,18 @@ export function VisitActionsDialog({
       disabled: isOffline,
     })),
   ];
-  const messageLines = [
-    [t(`common.visitStatuses.${visit.status}`), visit.procedure_type]
-      .filter(Boolean)
-      .join(' · '),
-    visit.alerts.length > 0 &&
-      t('today.card.alerts', { alerts: visit.alerts.join(', ') }),
-    isOffline && t('common.offlineReason'),
-  ];
   return (
     <OptionsDialog
       title={visit.customer_name}
-      message={messageLines.filter(Boolean).join('\n')}
+      message={[t(`common.visitStatuses.${visit.status}`), visit.procedure_type]
+        .filter(Boolean)
+        .join(' · ')}
       options={actions.map(action => ({ ...action, value: action.label }))}
       onSelect={label => actions.find(action => action.label === label)?.run()}
       onClose={onClose}
-    />
+    >
+      <AlertsNotice visit={visit} />
+      <OfflineNotice />
+    </OptionsDialog>
   );
 }

@@ -18,6 +18,7 @@ import {
 import { selectActiveProfile } from '../../store/sessionSlice';
 import { showToast } from '../../store/toastSlice';
 import type { AppThunk, RootState } from '../../store/types';
+import { toClinicDate } from '../../utils/clinicTime';
 
 export type VisitChanges = Partial<
   Pick<Visit, 'status' | 'room_id' | 'staff_id' | 'staff_name'>
@@ -35,10 +36,12 @@ const REFETCH_CODES = ['stale', 'not_found', 'timeout', 'offline'];
 const UNKNOWN_OUTCOME_CODES = ['timeout', 'offline'];
 
 export function selectCanUndo(state: RootState, visit: Visit): boolean {
+  const profile = selectActiveProfile(state);
   return (
     visit.status !== 'expected' &&
-    visit.date === state.board.today &&
-    selectActiveProfile(state)?.permissions.includes('undo_visit_step') === true
+    profile?.permissions.includes('undo_visit_step') === true &&
+    visit.date ===
+      toClinicDate(state.clock.currentMinute, profile.clinic.timezone)
   );
 }
 
