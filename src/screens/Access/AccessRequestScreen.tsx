@@ -13,6 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
 import {
+  api,
   useGetCurrentAccessRequestQuery,
   useGetProfileQuery,
 } from '../../services/api';
@@ -51,6 +52,14 @@ export function AccessRequestScreen() {
       dispatch(profileReceived(latestProfile));
     }
   }, [dispatch, latestProfile]);
+
+  // The cached profile predates the PIN setup that follows, and would send the app back to it.
+  useEffect(
+    () => () => {
+      dispatch(api.util.resetApiState());
+    },
+    [dispatch],
+  );
 
   const canRequest = status === 'none' || status === 'rejected';
   return (
