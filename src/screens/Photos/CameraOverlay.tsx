@@ -1,0 +1,158 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AlignmentOverlay } from './AlignmentOverlay';
+import { CameraProblemView } from './CameraProblemView';
+import { CaptureDetailsSheet } from './CaptureDetailsSheet';
+import { FullScreenOverlay } from './FullScreenOverlay';
+import {
+  BodyAreaPills,
+  KindControl,
+  type PhotoFormValues,
+} from './PhotoFields';
+import { formatBodyArea } from './photoItems';
+import { ShutterBar } from './ShutterBar';
+import { useCamera } from './useCamera';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useAppServices } from '../../services/AppServices';
+import {
+  MAX_PHOTOS_PER_BATCH,
+  type PhotoBatch,
+} from '../../services/uploads/enqueuePhotos';
+import { colors, radius, spacing, useLayout } from '../../styles';
+
+interface CameraOverlayProps {
+  batch: PhotoBatch;
+  onChangeValues(changes: Partial<PhotoFormValues>): void;
+  onOpenLibrary(): void;
+  onClose(): void;
+}
+
+export function CameraOverlay({
+  batch,
+  onChangeValues,
+  onOpenLibrary,
+  onClose,
+}: CameraOverlayProps) {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const { CameraView } = useAppServices().device.images;
+  const camera = useCamera(batch);
+  const [isEditingDetails, setIsEditingDetails] = useState(false);
+  const { customerName, details } = batch;
+  const isAtLimit = camera.capturedIds.length >= MAX_PHOTOS_PER_BATCH;
+  const summary = [
+    t(`photos.kinds.${details.kind}`),
+    formatBodyArea(details.body_area),
+    details.note,
+  ];
+
+  return (
+    <>
+      <FullScreenOverlay
+        label={t('photos.capture.title', { name: customerName })}
+        title={customerName}
+        subtitle={summary.filter(Boolean).join(' · ')}
+        // Closing during a save would hide its failure.
+        onClose={() => camera.isSaving || onClose()}
+        actions={
+          <>
+            <Button
+              variant="onBand"
+              icon="pencil-outline"
+              iconOnly={isCompact}
+              label={t('photos.capture.editDetails')}
+              onPress={() => setIsEditingDetails(true)}
+            />
+            <Button
+              variant="onBand"
+              icon="image-multiple-outline"
+              iconOnly={isCompact}
+              label={t('photos.library')}
+              onPress={() => camera.isSaving || onOpenLibrary()}
+            />
+          </>
+        }
+      >
+        {camera.problem ? (
+          <CameraProblemView
+            problem={camera.problem}
+            onRetry={camera.restartCamera}
+            onOpenLibrary={onOpenLibrary}
+          />
+        ) : (
+          <>
+            <View style={styles.preview}>
+              {camera.hasPermission && <CameraView {...camera.viewProps} />}
+              {details.body_area.trim() !== '' && (
+                <AlignmentOverlay
+                  customerId={details.customer_id}
+                  bodyArea={details.body_area}
+                  excludedIds={camera.capturedIds}
+                />
+              )}
+            </View>
+            {camera.captureFailure && (
+              <Notice message={t(`photos.failures.${camera.captureFailure}`)} />
+            )}
+            {isAtLimit && (
+              <Notice
+                tone="info"
+                icon="information-outline"
+                message={t('photos.capture.limitReached', {
+                  maximum: MAX_PHOTOS_PER_BATCH,
+                })}
+              />
+            )}
+            <View style={[styles.controls, !isCompact && styles.row]}>
+              <KindControl
+                value={details.kind}
+                onChange={kind => onChangeValues({ kind })}
+              />
+              <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                contentContainerStyle={styles.pills}
+              >
+                <BodyAreaPills
+                  value={details.body_area}
+                  onChange={bodyArea => onChangeValues({ body_area: bodyArea })}
+                />
+              </ScrollView>
+            </View>
+            <ShutterBar
+              capturedIds={camera.capturedIds}
+              isDisabled={!camera.isReady || isAtLimit}
+              isSaving={camera.isSaving}
+              onCapture={camera.capturePhoto}
+              onDone={onClose}
+            />
+          </>
+        )}
+      </FullScreenOverlay>
+      {isEditingDetails && (
+        <CaptureDetailsSheet
+          values={details}
+          onChange={onChangeValues}
+          onClose={() => setIsEditingDetails(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.photoBackground,
+  },
+  controls: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  pills: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+
+import { usePhotoImage } from './usePhotoImage';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { getErrorMessage } from '../../services/api';
+import { useAppServices } from '../../services/AppServices';
+import { colors, spacing } from '../../styles';
+
+interface ImageLayerProps {
+  uri: string;
+  resizeMode: 'cover' | 'contain';
+  opacity?: number;
+}
+
+/** Fills its parent, whose label describes the picture. */
+export function ImageLayer({ uri, resizeMode, opacity }: ImageLayerProps) {
+  return (
+    <View aria-hidden style={[styles.layer, { opacity }]}>
+      <Image
+        source={{ uri }}
+        resizeMode={resizeMode}
+        fadeDuration={0}
+        style={styles.image}
+      />
+    </View>
+  );
+}
+
+/** Give it `key={photoId}` wherever the photo can change. */
+export function Thumbnail({ photoId }: { photoId: string }) {
+  const { uri, error } = usePhotoImage(photoId, 'thumbnail');
+  if (uri) {
+    return <ImageLayer uri={uri} resizeMode="cover" />;
+  }
+  return (
+    <View style={[styles.layer, styles.placeholder]}>
+      <Icon
+        name={error ? 'image-off-outline' : 'image-outline'}
+        size={28}
+        color={colors.outline}
+      />
+    </View>
+  );
+}
+
+/** The whole photo on a dark surface. Give it `key={photoId}` wherever the photo can change. */
+export function FullSizeImage({ photoId }: { photoId: string }) {
+  const { t } = useTranslation();
+  const { imageCache } = useAppServices();
+  const { uri, error, retry } = usePhotoImage(photoId, 'image');
+  const displayedUri = uri ?? imageCache.getImage(photoId, 'thumbnail');
+  return (
+    <View style={styles.layer}>
+      {displayedUri && <ImageLayer uri={displayedUri} resizeMode="contain" />}
+      {!uri && !error && (
+        <ActivityIndicator
+          size="large"
+          color={colors.onDarkAccent}
+          aria-label={t('common.loading')}
+        />
+      )}
+      {error !== undefined && (
+        <View style={styles.error}>
+          <Text
+            variant="caption"
+            color={colors.onPrimary}
+            style={styles.centered}
+          >
+            {getErrorMessage(error)}
+          </Text>
+          <Button
+            variant="onBand"
+            label={t('common.tryAgain')}
+            onPress={retry}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  image: { width: '100%', height: '100%' },
+  placeholder: { backgroundColor: colors.surfaceVariant },
+  error: {
+    maxWidth: 320,
+    gap: spacing.sm,
+    padding: spacing.md,
+    backgroundColor: colors.text,
+  },
+  centered: { textAlign: 'center' },
+});

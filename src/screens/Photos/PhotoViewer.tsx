@@ -1,0 +1,159 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { DeletePhotoDialog } from './DeletePhotoDialog';
+import { FullScreenOverlay } from './FullScreenOverlay';
+import { PhotoEditor } from './PhotoEditor';
+import {
+  formatBodyArea,
+  formatPhotoDate,
+  isStoredPhoto,
+  type PhotoItem,
+} from './photoItems';
+import { UploadControls } from './UploadControls';
+import { ZoomableImage } from './ZoomableImage';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useClinicTimezone, useClinicToday } from '../../store/hooks';
+import { colors, spacing } from '../../styles';
+import { toClinicTime } from '../../utils/clinicTime';
+
+const PREFETCH_DISTANCE = 5;
+
+interface PhotoViewerProps {
+  items: PhotoItem[];
+  initialItem: PhotoItem;
+  onEndReached?(): void;
+  onDeleted?(id: string): void;
+  onClose(): void;
+}
+
+/** Mounts one full-size photo at a time. It closes when that photo leaves `items`. */
+export function PhotoViewer({
+  items,
+  initialItem,
+  onEndReached,
+  onDeleted,
+  onClose,
+}: PhotoViewerProps) {
+  const { t } = useTranslation();
+  const today = useClinicToday();
+  const timezone = useClinicTimezone();
+  const [currentId, setCurrentId] = useState(initialItem.id);
+  const [dialog, setDialog] = useState<'edit' | 'delete'>();
+  const index = items.findIndex(({ id }) => id === currentId);
+  const item = items[index];
+
+  useEffect(() => {
+    if (!item) {
+      onClose();
+    }
+  }, [item, onClose]);
+
+  if (!item) {
+    return null;
+  }
+
+  function moveBy(step: number) {
+    setCurrentId(items[index + step]?.id ?? currentId);
+    if (index + PREFETCH_DISTANCE >= items.length) {
+      onEndReached?.();
+    }
+  }
+
+  function finishDeletion() {
+    onDeleted?.(currentId);
+    onClose();
+  }
+
+  const photo = isStoredPhoto(item) ? item : undefined;
+  const facts = [
+    `${formatPhotoDate(item.taken_on, today)}, ${toClinicTime(item.taken_at, timezone)}`,
+    t(`photos.kinds.${item.kind}`),
+    photo?.photographer_name,
+  ];
+  return (
+    <>
+      <FullScreenOverlay
+        label={t('photos.viewer.title')}
+        title={formatBodyArea(item.body_area)}
+        subtitle={facts.filter(Boolean).join(' · ')}
+        onClose={onClose}
+        actions={
+          photo && (
+            <>
+              <Button
+                variant="onBand"
+                icon="pencil-outline"
+                iconOnly
+                label={t('photos.viewer.edit')}
+                onPress={() => setDialog('edit')}
+              />
+              <Button
+                variant="onBand"
+                icon="trash-can-outline"
+                iconOnly
+                label={t('photos.viewer.delete')}
+                onPress={() => setDialog('delete')}
+              />
+            </>
+          )
+        }
+      >
+        <ZoomableImage key={item.id} photoId={item.id} onSwipe={moveBy} />
+        {!photo && (
+          <Card>
+            <UploadControls photoId={item.id} onDiscarded={finishDeletion} />
+          </Card>
+        )}
+        <View style={styles.footer}>
+          <Button
+            variant="onBand"
+            icon="chevron-left"
+            iconOnly
+            label={t('photos.viewer.previous')}
+            disabled={index === 0}
+            onPress={() => moveBy(-1)}
+          />
+          <ScrollView
+            style={styles.caption}
+            contentContainerStyle={styles.captionContent}
+          >
+            {item.note !== '' && (
+              <Text color={colors.onPrimary}>{item.note}</Text>
+            )}
+            <Text variant="caption" color={colors.onDarkSecondary}>
+              {t('photos.viewer.position', { position: index + 1 })}
+            </Text>
+          </ScrollView>
+          <Button
+            variant="onBand"
+            icon="chevron-right"
+            iconOnly
+            label={t('photos.viewer.next')}
+            disabled={index === items.length - 1}
+            onPress={() => moveBy(1)}
+          />
+        </View>
+      </FullScreenOverlay>
+      {photo && dialog === 'edit' && (
+        <PhotoEditor photo={photo} onClose={() => setDialog(undefined)} />
+      )}
+      {photo && dialog === 'delete' && (
+        <DeletePhotoDialog
+          photo={photo}
+          onDeleted={finishDeletion}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  caption: { flex: 1, maxHeight: 120 },
+  captionContent: { alignItems: 'center' },
+});

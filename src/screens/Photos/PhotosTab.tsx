@@ -1,0 +1,179 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AddPhotosFlow, type PhotoSource } from './AddPhotosFlow';
+import { ComparisonOverlay, ComparisonPanel } from './Comparison';
+import { PhotoFilters } from './PhotoFilters';
+import { PhotoGrid } from './PhotoGrid';
+import type { PhotoCustomer, PhotoFilter, PhotoItem } from './photoItems';
+import { PhotoViewer } from './PhotoViewer';
+import { useComparison } from './useComparison';
+import { usePhotoItems } from './usePhotoItems';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { QueryFallback } from '../../components/QueryFallback';
+import { StateView } from '../../components/StateView';
+import { getErrorMessage } from '../../services/api';
+import { spacing, useLayout } from '../../styles';
+
+export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
+  const { t } = useTranslation();
+  const { isWide, isCompact } = useLayout();
+  const [filter, setFilter] = useState<PhotoFilter>({});
+  const [source, setSource] = useState<PhotoSource>();
+  const [viewedItem, setViewedItem] = useState<PhotoItem>();
+  const [isComparisonExpanded, setIsComparisonExpanded] = useState(false);
+  const { items, query } = usePhotoItems(customer.id, filter);
+  const showChosenPair = useCallback(
+    () => setIsComparisonExpanded(!isWide),
+    [isWide],
+  );
+  const comparison = useComparison(items, showChosenPair);
+  const { pair, selection } = comparison;
+  const panelPair = isWide ? pair : undefined;
+
+  function renderEmptyState() {
+    if (!query.items) {
+      return <QueryFallback query={query} />;
+    }
+    return Object.values(filter).some(Boolean) ? (
+      <StateView
+        icon="image-search-outline"
+        title={t('photos.empty.filteredTitle')}
+        message={t('photos.empty.filteredMessage')}
+        action={{
+          label: t('photos.empty.filteredAction'),
+          onPress: () => setFilter({}),
+        }}
+      />
+    ) : (
+      <StateView
+        icon="image-multiple-outline"
+        title={t('photos.empty.title')}
+        message={t('photos.empty.message')}
+        action={{
+          label: t('photos.empty.action'),
+          icon: 'camera-outline',
+          onPress: () => setSource('camera'),
+        }}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.tab}>
+      <View style={[styles.toolbar, isWide && styles.row]}>
+        <View style={isWide && styles.fill}>
+          <PhotoFilters
+            customerId={customer.id}
+            filter={filter}
+            onChange={setFilter}
+          />
+        </View>
+        <View style={styles.actions}>
+          {items.length > 1 && (
+            <Button
+              variant="outlined"
+              icon="compare"
+              iconOnly={isCompact}
+              label={t('photos.compare.action')}
+              onPress={comparison.startSelecting}
+            />
+          )}
+          <Button
+            variant="outlined"
+            icon="image-multiple-outline"
+            label={t('photos.library')}
+            onPress={() => setSource('library')}
+            style={!isWide && styles.fill}
+          />
+          <Button
+            icon="camera-outline"
+            label={t('photos.camera')}
+            onPress={() => setSource('camera')}
+            style={!isWide && styles.fill}
+          />
+        </View>
+      </View>
+      {selection && (
+        <Notice
+          tone="primary"
+          icon="compare"
+          message={t(
+            selection.length === 0
+              ? 'photos.compare.chooseFirst'
+              : 'photos.compare.chooseSecond',
+          )}
+          action={{
+            label: t('common.cancel'),
+            onPress: comparison.stopSelecting,
+          }}
+        />
+      )}
+      {!query.items && query.error !== undefined && items.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          message={t('photos.storedUnavailable', {
+            reason: getErrorMessage(query.error),
+          })}
+          action={{ label: t('common.tryAgain'), onPress: query.refetch }}
+        />
+      )}
+      <View style={styles.panes}>
+        <Card style={styles.gridCard}>
+          <PhotoGrid
+            items={items}
+            query={query}
+            selectedIds={(selection ?? panelPair ?? []).map(item => item.id)}
+            isSelecting={selection !== undefined}
+            emptyState={renderEmptyState()}
+            onPress={selection ? comparison.toggleItem : setViewedItem}
+          />
+        </Card>
+        {panelPair && (
+          <ComparisonPanel
+            pair={panelPair}
+            onExpand={() => setIsComparisonExpanded(true)}
+          />
+        )}
+      </View>
+      {pair && isComparisonExpanded && (
+        <ComparisonOverlay
+          pair={pair}
+          onClose={() => setIsComparisonExpanded(false)}
+        />
+      )}
+      {viewedItem && (
+        <PhotoViewer
+          items={items}
+          initialItem={viewedItem}
+          onEndReached={query.fetchNextPage}
+          onDeleted={comparison.removeItem}
+          onClose={() => setViewedItem(undefined)}
+        />
+      )}
+      {source && (
+        <AddPhotosFlow
+          customer={customer}
+          initialSource={source}
+          initialKind={filter.kind}
+          initialBodyArea={filter.bodyArea}
+          onClose={() => setSource(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  toolbar: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  gridCard: { flex: 1.2, padding: 0, overflow: 'hidden' },
+  fill: { flex: 1 },
+});

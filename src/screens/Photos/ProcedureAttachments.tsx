@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AddPhotosFlow } from './AddPhotosFlow';
+import type { PhotoCustomer, PhotoItem } from './photoItems';
+import { PhotoTile } from './PhotoTile';
+import { PhotoViewer } from './PhotoViewer';
+import { mergeItems, useQueuedItems } from './usePhotoItems';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Text } from '../../components/Text';
+import { useGetProcedureAttachmentsQuery } from '../../services/api';
+import { useIsOffline, usePermission } from '../../store/hooks';
+import { colors, spacing } from '../../styles';
+
+const TILE_WIDTH = 92;
+
+interface ProcedureAttachmentsProps {
+  customer: PhotoCustomer;
+  procedureRecordId: string;
+}
+
+export function ProcedureAttachments({
+  customer,
+  procedureRecordId,
+}: ProcedureAttachmentsProps) {
+  const { t } = useTranslation();
+  const canAttach = usePermission('write_clinical_records');
+  const isOffline = useIsOffline();
+  const {
+    currentData: attachments,
+    error,
+    refetch,
+  } = useGetProcedureAttachmentsQuery({ id: procedureRecordId });
+  const items = mergeItems(
+    attachments?.photos ?? [],
+    useQueuedItems(customer.id, procedureRecordId),
+  );
+  const otherNames =
+    attachments?.other_keys.map(key => key.split(/[\\/]/).pop()) ?? [];
+  const [viewedItem, setViewedItem] = useState<PhotoItem>();
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <View style={styles.container}>
+      {items.length > 0 && (
+        <View style={styles.tiles}>
+          {items.map(item => (
+            <PhotoTile
+              key={item.id}
+              item={item}
+              width={TILE_WIDTH}
+              onPress={setViewedItem}
+            />
+          ))}
+        </View>
+      )}
+      {otherNames.length > 0 && (
+        <Text variant="caption" color={colors.textSecondary}>
+          {t('photos.attachments.otherFiles', { names: otherNames.join(', ') })}
+        </Text>
+      )}
+      {!attachments && !isOffline && (
+        <ErrorNotice error={error} onRetry={refetch} />
+      )}
+      {canAttach && (
+        <Button
+          variant="outlined"
+          icon="paperclip"
+          label={t('photos.attachments.add')}
+          onPress={() => setIsAdding(true)}
+          style={styles.addButton}
+        />
+      )}
+      {viewedItem && (
+        <PhotoViewer
+          items={items}
+          initialItem={viewedItem}
+          onClose={() => setViewedItem(undefined)}
+        />
+      )}
+      {isAdding && (
+        <AddPhotosFlow
+          customer={customer}
+          procedureRecordId={procedureRecordId}
+          initialKind="procedure"
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  addButton: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { UploadBadge, useUploadStatus } from './UploadBadge';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { translateErrorCode } from '../../i18n';
+import { discardUpload } from '../../services/uploads/sendUpload';
+import { retryUpload } from '../../services/uploads/uploadQueue';
+import {
+  useAppDispatch,
+  useAppSelector,
+  usePermission,
+  useProfile,
+} from '../../store/hooks';
+import { selectUpload } from '../../store/uploadsSlice';
+import { colors, spacing } from '../../styles';
+
+/** An upload's status, the reason for its last failure, and its retry and discard actions. */
+export function UploadControls({
+  photoId,
+  onDiscarded,
+}: {
+  photoId: string;
+  onDiscarded?(): void;
+}) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { staff_id: staffId } = useProfile();
+  const canDeleteAny = usePermission('delete_any_photo');
+  const upload = useAppSelector(state => selectUpload(state, photoId));
+  const uploadStatus = useUploadStatus(photoId);
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!upload || !uploadStatus) {
+    return null;
+  }
+  const isIdle = upload.status === 'queued' || upload.status === 'failed';
+  const canDiscard = canDeleteAny || upload.details.photographer_id === staffId;
+
+  function confirmDiscard() {
+    dispatch(discardUpload(photoId));
+    onDiscarded?.();
+  }
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={styles.status}>
+          <UploadBadge {...uploadStatus} />
+        </View>
+        <Button
+          variant="text"
+          label={t('photos.uploads.retry')}
+          disabled={!isIdle}
+          onPress={() => dispatch(retryUpload(photoId))}
+        />
+        <Button
+          variant="dangerText"
+          label={t('photos.uploads.discard')}
+          disabled={!isIdle}
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
+      {upload.errorCode !== undefined && (
+        <Text
+          variant="caption"
+          color={
+            upload.status === 'failed' ? colors.error : colors.textSecondary
+          }
+        >
+          {translateErrorCode(upload.errorCode)}
+        </Text>
+      )}
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash-can-outline"
+          title={t('photos.uploads.discardTitle')}
+          message={t('photos.uploads.discardMessage', {
+            name: upload.customerName,
+          })}
+          confirmLabel={t('photos.uploads.discard')}
+          disabled={!isIdle || !canDiscard}
+          onConfirm={confirmDiscard}
+          onClose={() => setIsConfirming(false)}
+        >
+          {!canDiscard && (
+            <Notice
+              tone="neutral"
+              icon="lock-outline"
+              message={t('photos.uploads.discardReason')}
+            />
+          )}
+        </ConfirmDialog>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  status: { marginRight: 'auto', paddingVertical: spacing.xs },
+});

@@ -1,0 +1,5 @@
+export { AddPhotosFlow } from './AddPhotosFlow';
+export { LatestPhotos } from './LatestPhotos';
+export { PendingUploadsIndicator } from './PendingUploadsIndicator';
+export { PhotosTab } from './PhotosTab';
+export { ProcedureAttachments } from './ProcedureAttachments';

@@ -1,0 +1,81 @@
+import { v4 as generateUuid } from 'uuid';
+
+import { getServerTime } from '../../store/clockSlice';
+import type { AppThunk } from '../../store/types';
+import { uploadQueued } from '../../store/uploadsSlice';
+import type { NewPhoto } from '../api';
+import type { FileStorage } from '../device/FileStorage';
+import { processUploadQueue } from './uploadQueue';
+import { saveUpload } from './uploadStorage';
+
+export const MAX_PHOTOS_PER_BATCH = 20;
+
+const IMAGE_OPTIONS = { maxEdgePixels: 2560, qualityPercent: 80 };
+const THUMBNAIL_OPTIONS = { maxEdgePixels: 400, qualityPercent: 80 };
+/** Enough for one full-resolution temporary image, its resized copies and their ciphertext. */
+const MIN_FREE_BYTE_COUNT = 30 * 1024 * 1024;
+
+/** The chart, photographer and details that each photo of a batch is bound to. */
+export interface PhotoBatch {
+  customerName: string;
+  details: Omit<NewPhoto, 'id' | 'taken_at'>;
+}
+
+export type EnqueueFailure = 'disk_full' | 'unreadable_image' | 'over_limit';
+
+export interface EnqueueResult {
+  queuedIds: string[];
+  /** One entry for each image that was not queued. */
+  failures: EnqueueFailure[];
+}
+
+export async function isDiskFull(files: FileStorage): Promise<boolean> {
+  return (await files.getFreeByteCount()) < MIN_FREE_BYTE_COUNT;
+}
+
+function enqueuePhoto(
+  uri: string,
+  batch: PhotoBatch,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, services) => {
+    const { images } = services.device;
+    const details = {
+      ...batch.details,
+      id: generateUuid(),
+      taken_at: new Date(getServerTime(getState())).toISOString(),
+    };
+    const manifest = await saveUpload(services, details, batch.customerName, {
+      image: await images.encodeJpeg(uri, IMAGE_OPTIONS),
+      thumbnail: await images.encodeJpeg(uri, THUMBNAIL_OPTIONS),
+    });
+    dispatch(uploadQueued(manifest));
+    dispatch(processUploadQueue());
+    return details.id;
+  };
+}
+
+/** Resizes, encrypts and queues temporary images, and deletes each of them whatever the outcome. */
+export function enqueuePhotos(
+  uris: string[],
+  batch: PhotoBatch,
+): AppThunk<Promise<EnqueueResult>> {
+  return async (dispatch, _getState, { device }) => {
+    const result: EnqueueResult = { queuedIds: [], failures: [] };
+    for (const [index, uri] of uris.entries()) {
+      try {
+        if (index < MAX_PHOTOS_PER_BATCH) {
+          result.queuedIds.push(await dispatch(enqueuePhoto(uri, batch)));
+        } else {
+          result.failures.push('over_limit');
+        }
+      } catch {
+        result.failures.push(
+          (await isDiskFull(device.files)) ? 'disk_full' : 'unreadable_image',
+        );
+      } finally {
+        await device.images.deleteTemporaryImage(uri);
+      }
+    }
+    return result;
+  };
+}
