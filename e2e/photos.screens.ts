@@ -1,0 +1,91 @@
+import { captureScreen } from './support/captureScreen';
+import { expect, test } from './support/fixtures';
+import {
+  addFromLibrary,
+  attachCamera,
+  denyCamera,
+  getButton,
+  openPhotosTab,
+} from './support/photos';
+
+test('gallery, viewer and comparison', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'hana');
+  await openPhotosTab(page, 'Minji Kim', '10001');
+  await expect(
+    getButton(page, 'Right cheek, Today').locator('img'),
+  ).toHaveCount(1);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, 'photos');
+
+  await getButton(page, 'Face, front, Today').tap();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, 'photos-viewer');
+
+  await getButton(page, 'Delete photo').tap();
+  await captureScreen(page, 'photos-delete');
+  await getButton(page, 'Cancel').tap();
+
+  await getButton(page, 'Edit details').tap();
+  await captureScreen(page, 'photos-editor');
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Close Photo').tap();
+
+  await getButton(page, 'Compare').tap();
+  await page.getByRole('checkbox', { name: 'Face, front, Today' }).tap();
+  await captureScreen(page, 'photos-compare-choosing');
+
+  await page.getByRole('checkbox', { name: 'Face, front, 17 Nov 2026' }).tap();
+  await expect(page.getByText('Face, front · 8 weeks apart')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, 'photos-compare');
+
+  await page.getByRole('tab', { name: 'Slider' }).tap();
+  await captureScreen(page, 'photos-compare-slider');
+});
+
+test('camera with the previous photo', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'priya');
+  await openPhotosTab(page, 'Minji Kim', '10001');
+  await attachCamera(page);
+  await getButton(page, 'Camera').tap();
+  await page.getByRole('radio', { name: 'Face, front' }).tap();
+  await expect(page.getByRole('slider')).toBeVisible();
+  await captureScreen(page, 'photos-camera');
+});
+
+test('empty, denied and upload states', async ({ clinic, openDevice }) => {
+  const name = 'Maria-Guadalupe Alexandrina Fitzgerald-Montgomery de la Cruz';
+  await clinic.insertCustomer(name);
+  const page = await openDevice(clinic, 'priya');
+  await openPhotosTab(page, name, 'Maria');
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  await captureScreen(page, 'photos-empty');
+
+  await denyCamera(page);
+  await getButton(page, 'Camera').tap();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await captureScreen(page, 'photos-camera-denied');
+  await getButton(page, /^Close Camera/).tap();
+
+  await getButton(page, 'Library').tap();
+  await captureScreen(page, 'photos-library');
+  await getButton(page, 'Close').tap();
+
+  await addFromLibrary(page, ['tan']);
+  await expect(getButton(page, /Done$/)).toBeVisible();
+  await page.route('**/api/photos', route =>
+    route.fulfill({
+      status: 422,
+      json: { code: 'invalid_image', message: '' },
+    }),
+  );
+  await addFromLibrary(page, ['peru']);
+  await expect(getButton(page, /Failed$/)).toBeVisible();
+  await page.unroute('**/api/photos');
+  await page.context().setOffline(true);
+  await addFromLibrary(page, ['sienna']);
+  await captureScreen(page, 'photos-upload-states');
+
+  await getButton(page, /^2 photos to upload/).tap();
+  await captureScreen(page, 'photos-uploads');
+});
