@@ -1,11 +1,13 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, radius, spacing } from '../styles';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface PillProps {
   label: string;
+  icon?: IconName;
   onPress(): void;
   /** Makes the pill a radio button. Omit it for a plain action. */
   selected?: boolean;
@@ -13,7 +15,13 @@ interface PillProps {
   isCheckbox?: boolean;
 }
 
-export function Pill({ label, onPress, selected, isCheckbox }: PillProps) {
+export function Pill({
+  label,
+  icon,
+  onPress,
+  selected,
+  isCheckbox,
+}: PillProps) {
   const choiceRole = isCheckbox ? 'checkbox' : 'radio';
   return (
     <Touchable
@@ -23,8 +31,16 @@ export function Pill({ label, onPress, selected, isCheckbox }: PillProps) {
       onPress={() => onPress()}
       style={[styles.pill, selected && styles.selected]}
     >
+      {icon && (
+        <Icon
+          name={icon}
+          size={18}
+          color={selected ? colors.onPrimary : colors.text}
+        />
+      )}
       <Text
         variant="bodyStrong"
+        style={styles.label}
         color={selected ? colors.onPrimary : colors.text}
       >
         {label}
@@ -43,6 +59,8 @@ const styles = StyleSheet.create({
     minHeight: 40,
     minWidth: 44,
     maxWidth: '100%',
+    flexDirection: 'row',
+    gap: 6,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,
@@ -51,5 +69,6 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

@@ -4,6 +4,7 @@ import { SessionScreens } from './SessionScreens';
 import { useDeviceStatusCheck } from './useDeviceStatusCheck';
 import { DeviceGateScreen } from '../screens/Access';
 import { LockGuard } from '../screens/Lock';
+import { startUploadQueue } from '../services/uploads/uploadQueue';
 import { startClock } from '../store/clockSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectActiveProfile } from '../store/sessionSlice';
@@ -19,6 +20,7 @@ export function AppRoutes() {
   );
 
   useEffect(() => dispatch(startClock()), [dispatch]);
+  useEffect(() => dispatch(startUploadQueue()), [dispatch]);
   useDeviceStatusCheck(isDeviceApproved && !profile);
 
   if (!isDeviceApproved) {

@@ -12,6 +12,7 @@ import { Logo } from '../components/Logo';
 import { Touchable } from '../components/Touchable';
 import { AccountDialog } from '../screens/Access';
 import { usePendingRequestCount } from '../screens/Admin';
+import { PendingUploadsIndicator } from '../screens/Photos';
 import { useAppDispatch, usePermission, useProfile } from '../store/hooks';
 import { appLocked } from '../store/lockSlice';
 import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
@@ -61,46 +62,59 @@ export function NavigationBar({
       ];
 
   return (
-    <View role="navigation" style={[barStyle, { paddingLeft: insets.left }]}>
-      {isWide && <Logo />}
-      <View role="tablist" style={isWide ? styles.railTabs : styles.bottomTabs}>
-        {TABS.filter(tab => tab.name !== 'Admin' || canAdminister).map(tab => (
-          <NavigationItem
-            key={tab.name}
-            label={t(`common.tabs.${tab.name}`)}
-            icon={tab.icon}
-            selected={tab.name === activeTab}
-            badgeCount={tab.name === 'Admin' ? pendingRequestCount : 0}
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: tab.name }, { pop: true })
-            }
-          />
-        ))}
-      </View>
-      {/* A phone's bar has no room for it, so there the account dialog offers Lock. */}
-      {!isCompact && (
-        <View style={isWide ? styles.railLock : styles.bottomLock}>
-          <NavigationItem
-            label={t('lock.lockNow')}
-            icon="lock-outline"
-            onPress={() => dispatch(appLocked('manual'))}
-          />
+    <>
+      {!isWide && <PendingUploadsIndicator />}
+      <View role="navigation" style={[barStyle, { paddingLeft: insets.left }]}>
+        {isWide && <Logo />}
+        <View
+          role="tablist"
+          style={isWide ? styles.railTabs : styles.bottomTabs}
+        >
+          {TABS.filter(tab => tab.name !== 'Admin' || canAdminister).map(
+            tab => (
+              <NavigationItem
+                key={tab.name}
+                label={t(`common.tabs.${tab.name}`)}
+                icon={tab.icon}
+                selected={tab.name === activeTab}
+                badgeCount={tab.name === 'Admin' ? pendingRequestCount : 0}
+                onPress={() =>
+                  navigation.navigate(
+                    'Tabs',
+                    { screen: tab.name },
+                    { pop: true },
+                  )
+                }
+              />
+            ),
+          )}
         </View>
-      )}
-      <Touchable
-        aria-label={t('access.account.label', {
-          name,
-          initials: getInitials(name),
-        })}
-        onPress={() => setIsAccountOpen(true)}
-        style={styles.account}
-      >
-        <Avatar name={name} size={isWide ? 44 : 36} />
-      </Touchable>
-      {isAccountOpen && (
-        <AccountDialog onClose={() => setIsAccountOpen(false)} />
-      )}
-    </View>
+        {isWide && <PendingUploadsIndicator />}
+        {/* A phone's bar has no room for it, so there the account dialog offers Lock. */}
+        {!isCompact && (
+          <View style={isWide ? styles.railLock : styles.bottomLock}>
+            <NavigationItem
+              label={t('lock.lockNow')}
+              icon="lock-outline"
+              onPress={() => dispatch(appLocked('manual'))}
+            />
+          </View>
+        )}
+        <Touchable
+          aria-label={t('access.account.label', {
+            name,
+            initials: getInitials(name),
+          })}
+          onPress={() => setIsAccountOpen(true)}
+          style={styles.account}
+        >
+          <Avatar name={name} size={isWide ? 44 : 36} />
+        </Touchable>
+        {isAccountOpen && (
+          <AccountDialog onClose={() => setIsAccountOpen(false)} />
+        )}
+      </View>
+    </>
   );
 }
 

@@ -3,13 +3,15 @@ import { useEffect } from 'react';
 import { SessionNavigator } from './SessionNavigator';
 import { useConsentUploads } from '../screens/Consent';
 import { api, type Profile, useGetProfileQuery } from '../services/api';
+import { useAppServices } from '../services/AppServices';
 import { startEventStream } from '../services/stream/eventStream';
 import { useAppDispatch } from '../store/hooks';
 import { profileReceived } from '../store/sessionSlice';
 
-/** One staff member's app. Unmounting it discards their navigation, socket and cached queries. */
+/** One staff member's app. Unmounting it discards their navigation, socket, cached queries and images. */
 export function SignedInApp({ profile }: { profile: Profile }) {
   const dispatch = useAppDispatch();
+  const { imageCache } = useAppServices();
   const { data: latestProfile } = useGetProfileQuery();
 
   useEffect(() => {

@@ -14,6 +14,7 @@ import {
   createDeviceEraser,
   eraseOrphanedData,
 } from './storage/eraseDeviceData';
+import { ImageCache } from './uploads/ImageCache';
 
 /** The services that the app builds on DeviceServices. Thunks receive them as the third argument. */
 export interface AppServices {
@@ -22,6 +23,7 @@ export interface AppServices {
   tokenStore: TokenStore;
   apiClient: ApiClient;
   cipher: Cipher;
+  imageCache: ImageCache;
   encryptedStorage: StringStorage;
   cache: Cache;
   eraseDeviceData(): Promise<void>;
@@ -40,6 +42,7 @@ export async function loadAppServices(
     tokenStore,
     apiClient: createApiClient(device, identity, tokenStore),
     cipher,
+    imageCache: new ImageCache(),
     encryptedStorage: createEncryptedStorage(device.keyValueStorage, cipher),
     cache: createCache(device.keyValueStorage, cipher),
     eraseDeviceData: createDeviceEraser(device, cipher),

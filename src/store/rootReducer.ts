@@ -10,6 +10,7 @@ import { recentCustomersSlice } from './recentCustomersSlice';
 import { sessionSlice } from './sessionSlice';
 import { signingSlice } from './signingSlice';
 import { toastSlice } from './toastSlice';
+import { uploadsSlice } from './uploadsSlice';
 import { api } from '../services/api';
 
 export const rootReducer = combineSlices(
@@ -24,4 +25,5 @@ export const rootReducer = combineSlices(
   sessionSlice,
   signingSlice,
   toastSlice,
+  uploadsSlice,
 );

@@ -20,6 +20,7 @@ export const colors = {
   divider: '#DCE5E4',
   error: '#B3261E',
   attention: '#FBBC24',
+  photoBackground: '#0E2227',
   backdrop: 'rgba(22, 50, 58, 0.4)',
   transparent: 'transparent',
 } as const;

@@ -48,7 +48,10 @@ func SeedIfEmpty(ctx context.Context, config app.Config, now time.Time) error {
 		if err != nil {
 			return err
 		}
-		return runScripts(ctx, tx, clinicID, now)
+		if err := runScripts(ctx, tx, clinicID, now); err != nil {
+			return err
+		}
+		return insertPhotos(ctx, tx, config.MediaDirectory, clinicID, now)
 	})
 }
 

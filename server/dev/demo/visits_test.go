@@ -20,7 +20,7 @@ func TestSeedHasDayUnderWayAtAnyTime(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			config := app.Config{DatabaseURL: apitest.CreateDatabase(t)}
+			config := app.Config{MediaDirectory: t.TempDir(), DatabaseURL: apitest.CreateDatabase(t)}
 
 			require.NoError(t, demo.SeedIfEmpty(t.Context(), config, apitest.ParseTime(now)))
 

@@ -16,6 +16,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radius, spacing, useLayout } from '../../styles';
 
+type ComparisonMode = 'sideBySide' | 'slider';
+
 function describePair([earlier, later]: PhotoPair): string {
   const bodyAreas = isSameBodyArea(earlier.body_area, later.body_area)
     ? [later.body_area]
@@ -26,7 +28,7 @@ function describePair([earlier, later]: PhotoPair): string {
 function ComparisonContent({ pair }: { pair: PhotoPair }) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
-  const [mode, setMode] = useState<'sideBySide' | 'slider'>('sideBySide');
+  const [mode, setMode] = useState<ComparisonMode>('sideBySide');
   return (
     <>
       {mode === 'slider' ? (
@@ -34,7 +36,7 @@ function ComparisonContent({ pair }: { pair: PhotoPair }) {
       ) : (
         <SideBySideImages pair={pair} isStacked={isCompact} />
       )}
-      <SegmentedControl
+      <SegmentedControl<ComparisonMode>
         options={[
           { value: 'sideBySide', label: t('photos.compare.sideBySide') },
           { value: 'slider', label: t('photos.compare.slider') },
