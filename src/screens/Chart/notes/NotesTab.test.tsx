@@ -1,0 +1,105 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { NotesTab } from './NotesTab';
+import { FakeBackend } from '../../../../dev/testing/FakeBackend';
+import { createFakeDeviceServices } from '../../../../dev/testing/fakeDeviceServices';
+import {
+  buildChartCustomer,
+  buildChartNote,
+  CLINICIAN,
+  setChartResponses,
+} from '../../../../dev/testing/fixtures/chart';
+import { buildProfile } from '../../../../dev/testing/fixtures/session';
+import { renderWithApp } from '../../../../dev/testing/renderWithApp';
+
+const customer = buildChartCustomer();
+const NOTES_PATH = `/customers/${customer.id}/notes`;
+
+async function renderNotes(note = buildChartNote(), profile = CLINICIAN) {
+  const backend = new FakeBackend();
+  const device = createFakeDeviceServices(backend);
+  setChartResponses(backend, customer, [note]);
+  const rendered = await renderWithApp(<NotesTab customerId={customer.id} />, {
+    backend,
+    device,
+    profile,
+  });
+  await screen.findByText(note.body);
+  return { ...rendered, device };
+}
+
+async function pressButton(name: string | RegExp) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await fireEvent.press(buttons[buttons.length - 1]!);
+}
+
+async function typeText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+test.each([
+  [
+    'another author’s note',
+    { author_id: '00000000-0000-4000-8000-000000000009' },
+  ],
+  ['a note past its edit period', { editable_until: '2027-01-12T15:00:00Z' }],
+])('%s offers an addendum and no edit', async (_description, overrides) => {
+  await renderNotes(buildChartNote(overrides));
+
+  expect(
+    screen.getByRole('button', { name: /^Add addendum/ }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Edit/ })).toBeNull();
+});
+
+test('a coordinator is told why there is no form', async () => {
+  await renderNotes(buildChartNote(), buildProfile());
+
+  expect(screen.getByText(/can read notes but not write/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('New note')).toBeNull();
+});
+
+test('a retry after a timeout repeats the same note and ID', async () => {
+  const { backend } = await renderNotes();
+  backend.setResponder(`POST ${NOTES_PATH}`, () => 'timeout');
+  await typeText('New note', 'Left cheek.');
+  await pressButton('Save note');
+
+  await pressButton('Try again');
+
+  await screen.findByText(/did not answer in time/);
+  const [first, retry] = backend.getRequests(`POST ${NOTES_PATH}`);
+  expect(first?.body).toMatchObject({ body: 'Left cheek.' });
+  expect(retry?.body).toEqual(first?.body);
+});
+
+test('a saved note leaves no draft', async () => {
+  const { backend, device } = await renderNotes();
+  backend.setResponse(`POST ${NOTES_PATH}`, buildChartNote());
+  await typeText('New note', 'Left cheek.');
+
+  await pressButton('Save note');
+
+  await screen.findByText('Note saved');
+  expect(await device.keyValueStorage.getAllKeys()).not.toContainEqual(
+    expect.stringMatching(/^draft\./),
+  );
+});
+
+test('an edit that misses the edit period continues as an addendum', async () => {
+  const { backend } = await renderNotes();
+  backend.setError(
+    `PUT /notes/${buildChartNote().id}`,
+    409,
+    'note_edit_period_ended',
+  );
+  await pressButton(/^Edit note/);
+  await typeText('Note', 'Right cheek.');
+  await pressButton('Save note');
+
+  await pressButton('Use as addendum');
+
+  expect(await screen.findByLabelText('Addendum')).toHaveDisplayValue(
+    'Right cheek.',
+  );
+});
