@@ -8,12 +8,13 @@ import { useIsOffline } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
 import { AppointmentEditor } from '../Appointments';
 import { StartConsentSheet } from '../Consent';
+import { AddPhotosFlow } from '../Photos';
 
 export function ChartActions({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
   const { isCompact, isWide } = useLayout();
   const isOffline = useIsOffline();
-  const [openAction, setOpenAction] = useState<'consent' | 'book'>();
+  const [openAction, setOpenAction] = useState<'consent' | 'photo' | 'book'>();
   const visit = useGetChartSummaryQuery({ id: customer.id }).currentData?.visit;
   const closeAction = () => setOpenAction(undefined);
   return (
@@ -25,6 +26,13 @@ export function ChartActions({ customer }: { customer: Customer }) {
         label={t('chart.actions.consent')}
         disabled={isOffline}
         onPress={() => setOpenAction('consent')}
+      />
+      <Button
+        variant="outlined"
+        icon="camera-outline"
+        iconOnly={!isWide}
+        label={t('chart.actions.photo')}
+        onPress={() => setOpenAction('photo')}
       />
       <Button
         icon={isCompact ? 'calendar-plus' : 'plus'}
@@ -39,6 +47,9 @@ export function ChartActions({ customer }: { customer: Customer }) {
           procedureName={visit?.procedure_type ?? undefined}
           onClose={closeAction}
         />
+      )}
+      {openAction === 'photo' && (
+        <AddPhotosFlow customer={customer} onClose={closeAction} />
       )}
       {openAction === 'book' && (
         <AppointmentEditor initialValues={{ customer }} onClose={closeAction} />

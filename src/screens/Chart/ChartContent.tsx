@@ -16,6 +16,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
 import { DocumentsTab } from '../Consent';
 import { recordChartOpened } from '../Customers';
+import { LatestPhotos, PhotosTab } from '../Photos';
 
 const SIDEBAR_WIDTH = 308;
 
@@ -44,7 +45,15 @@ export function ChartContent({
     dispatch(recordChartOpened(customer));
   }, [dispatch, customer]);
 
-  const sidebarCards = <GlanceCard customerId={customer.id} />;
+  const sidebarCards = (
+    <>
+      <GlanceCard customerId={customer.id} />
+      <LatestPhotos
+        customer={customer}
+        onSeeAll={() => onSelectTab('photos')}
+      />
+    </>
+  );
   const contentByTab: Record<ChartTab, ReactNode> = {
     info: (
       <InfoTab customer={customer} onRefresh={onRefresh}>
@@ -55,6 +64,7 @@ export function ChartContent({
     procedures: <ProceduresTab customer={customer} />,
     appointments: <AppointmentsTab customer={customer} />,
     documents: <DocumentsTab customerId={customer.id} />,
+    photos: <PhotosTab customer={customer} />,
   };
 
   return (
@@ -65,7 +75,7 @@ export function ChartContent({
       </Card>
       <View style={styles.body}>
         <View style={styles.tabContent}>{contentByTab[selectedTab]}</View>
-        {isWide && (
+        {isWide && selectedTab !== 'photos' && (
           <ScrollView
             tabIndex={0}
             style={[scrollStyles.view, styles.sidebar]}

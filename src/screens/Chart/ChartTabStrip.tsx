@@ -12,6 +12,7 @@ const CHART_TABS = [
   'procedures',
   'appointments',
   'documents',
+  'photos',
 ] as const;
 
 /** Keeps part of the previous tab in view when the strip scrolls to the selected one. */

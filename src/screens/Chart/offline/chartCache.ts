@@ -16,6 +16,7 @@ const snapshotSchema = z.object({
   listProcedureRecords: schemas.ListProcedureRecordsResponse,
   listCustomerAppointments: schemas.ListCustomerAppointmentsResponse,
   listConsentDocuments: schemas.ListConsentDocumentsResponse,
+  listPhotos: schemas.ListPhotosResponse,
 });
 
 export type ChartSnapshot = z.infer<typeof snapshotSchema>;

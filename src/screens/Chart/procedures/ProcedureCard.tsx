@@ -20,6 +20,7 @@ import {
 import { colors, radius, spacing, useLayout } from '../../../styles';
 import { toClinicDate } from '../../../utils/clinicTime';
 import { formatIsoDate, type IsoDate } from '../../../utils/dates';
+import { ProcedureAttachments } from '../../Photos';
 import { joinFacts } from '../chartText';
 import { useFormatInstant } from '../useFormatInstant';
 
@@ -112,6 +113,10 @@ export const ProcedureCard = memo(
             ))}
           </View>
         )}
+        <ProcedureAttachments
+          customer={customer}
+          procedureRecordId={record.id}
+        />
       </Card>
     );
   },
