@@ -32,13 +32,6 @@ export function NavigationItem({
     >
       <View style={[styles.indicator, selected && styles.selected]}>
         <Icon name={icon} size={23} color={color} />
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <Text variant="captionStrong" allowFontScaling={false}>
-              {badgeCount}
-            </Text>
-          </View>
-        )}
       </View>
       <Text
         variant={selected ? 'captionStrong' : 'caption'}
@@ -48,6 +41,13 @@ export function NavigationItem({
       >
         {label}
       </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text variant="captionStrong" allowFontScaling={false}>
+            {badgeCount}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -64,8 +64,9 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.primaryContainer },
   badge: {
     position: 'absolute',
-    top: -spacing.xs,
-    right: 0,
+    top: 3,
+    left: '50%',
+    marginLeft: spacing.sm,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
