@@ -2845,14 +2845,9 @@ components:
         status:
           $ref: '#/components/schemas/AppointmentStatus'
         visit_status:
-          type: string
           nullable: true
-          enum:
-            - expected
-            - waiting
-            - in_progress
-            - discharged
-            - null
+          allOf:
+            - $ref: '#/components/schemas/VisitStatus'
         cancel_reason:
           type: string
         memo:
@@ -2902,6 +2897,13 @@ components:
           nullable: true
         phone:
           type: string
+    VisitStatus:
+      type: string
+      enum:
+        - expected
+        - waiting
+        - in_progress
+        - discharged
     Overlap:
       description: Warns, and never blocks a save.
       type: object
@@ -3129,13 +3131,6 @@ components:
           nullable: true
           allOf:
             - $ref: '#/components/schemas/ChartEvent'
-    VisitStatus:
-      type: string
-      enum:
-        - expected
-        - waiting
-        - in_progress
-        - discharged
     StaffMember:
       type: object
       required:

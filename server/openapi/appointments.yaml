@@ -210,9 +210,8 @@ components:
         duration_min: { type: integer }
         status: { $ref: '#/components/schemas/AppointmentStatus' }
         visit_status:
-          type: string
           nullable: true
-          enum: [expected, waiting, in_progress, discharged, null]
+          allOf: [{ $ref: './visits.yaml#/components/schemas/VisitStatus' }]
         cancel_reason: { type: string }
         memo: { type: string }
         override_conflict: { type: boolean }

@@ -21,7 +21,7 @@ func TestCreateAppointmentReturnsCustomerStaffAndVisit(t *testing.T) {
 
 	assert.Equal(t, "Minji Kim", appointment.Customer.Name)
 	assert.Equal(t, "Dr. Omar Haddad", appointment.StaffName)
-	assert.Equal(t, new(api.AppointmentVisitStatusExpected), appointment.VisitStatus)
+	assert.Equal(t, new(api.VisitStatusExpected), appointment.VisitStatus)
 	assert.Equal(t, "2027-01-27 10:30", formatClinicTime(appointment.EndAt))
 }
 

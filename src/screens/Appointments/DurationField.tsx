@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Field } from '../../components/Field';
 import { InputBox } from '../../components/InputBox';
 import { Pill, PillRow } from '../../components/Pill';
+import { spacing } from '../../styles';
 
 const PRESET_MINUTES = ['15', '30', '45', '60', '90'];
 
@@ -24,7 +26,11 @@ export function DurationField({
   const isCustom = isTyping || !PRESET_MINUTES.includes(value);
   return (
     <Field label={t('appointments.duration')} error={error}>
-      <PillRow role="radiogroup" aria-label={t('appointments.duration')}>
+      <PillRow
+        role="radiogroup"
+        aria-label={t('appointments.duration')}
+        style={isCustom && styles.aboveInput}
+      >
         {PRESET_MINUTES.map(minutes => {
           const isSelected = !isCustom && minutes === value;
           return (
@@ -66,3 +72,7 @@ export function DurationField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  aboveInput: { marginBottom: spacing.xs },
+});

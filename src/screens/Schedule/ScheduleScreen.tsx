@@ -82,11 +82,16 @@ export function ScheduleScreen() {
   const liveEvent =
     events?.find(event => event.id === sheet?.event?.id) ?? sheet?.event;
 
+  /** Choosing today lets the list follow the clinic's date past midnight. */
+  function chooseDate(date: IsoDate) {
+    setChosenDate(date === today ? undefined : date);
+  }
+
   /** Brings the event into the list, and opens it unless it is known to overlap no booking. */
   async function showSavedEvent(event: ScheduleEvent) {
     const { firstDate, lastDate } = toDatedEvent(event, timezone);
     if (lastDate < fromDate || firstDate > toDate) {
-      setChosenDate(firstDate);
+      chooseDate(firstDate);
     }
     if (!matchesFilter(event, filter)) {
       setFilter(defaultFilter);
@@ -117,7 +122,7 @@ export function ScheduleScreen() {
         filter={filter}
         onChangeFilter={setFilter}
         fromDate={fromDate}
-        onChangeDate={setChosenDate}
+        onChangeDate={chooseDate}
       />
       <View style={styles.columns}>
         <View style={styles.agenda}>
@@ -130,7 +135,7 @@ export function ScheduleScreen() {
               refetch={query.refetch}
               onOpenEvent={openEvent}
               onCreateEvent={createEvent}
-              onShowLater={() => setChosenDate(addDaysToDate(toDate, 1))}
+              onShowLater={() => chooseDate(addDaysToDate(toDate, 1))}
             />
           ) : (
             <QueryFallback query={query} />
@@ -140,7 +145,7 @@ export function ScheduleScreen() {
           <MonthOverview
             datedEvents={datedEvents}
             date={fromDate}
-            onSelectDate={setChosenDate}
+            onSelectDate={chooseDate}
           />
         )}
       </View>

@@ -1590,6 +1590,7 @@ export type CustomerSummary = {
   phone: string;
 };
 export type AppointmentStatus = 'booked' | 'cancelled' | 'no_show' | 'arrived';
+export type VisitStatus = 'expected' | 'waiting' | 'in_progress' | 'discharged';
 export type Appointment = {
   id: string;
   customer: CustomerSummary;
@@ -1601,8 +1602,7 @@ export type Appointment = {
   end_at: string;
   duration_min: number;
   status: AppointmentStatus;
-  visit_status:
-    ('expected' | 'waiting' | 'in_progress' | 'discharged' | null) | null;
+  visit_status: VisitStatus | null;
   cancel_reason: string;
   memo: string;
   override_conflict: boolean;
@@ -1698,7 +1698,6 @@ export type CalendarDay = {
   has_director_absence: boolean;
   clinic_event_titles: string[];
 };
-export type VisitStatus = 'expected' | 'waiting' | 'in_progress' | 'discharged';
 export type ChartVisit = {
   id: string;
   date: string;
