@@ -1,0 +1,83 @@
+import { captureScreen } from './support/captureScreen';
+import {
+  drawSignature,
+  fillStartSheet,
+  getButton,
+  insertTemplates,
+  leaveSigningMode,
+  openDocuments,
+  openTemplates,
+  TEMPLATE_TITLE,
+} from './support/consent';
+import { expect, test } from './support/fixtures';
+
+test('consent signing and documents', async ({ clinic, openDevice }) => {
+  test.slow();
+  await insertTemplates(clinic);
+  await clinic.insertCustomer('Minji Kim');
+  const page = await openDevice(clinic, 'omar');
+  await openDocuments(page, 'Minji Kim');
+  await expect(page.getByText('No documents yet')).toBeVisible();
+  await captureScreen(page, 'consent-documents-empty');
+
+  await fillStartSheet(page);
+  await page.getByRole('radio', { name: 'A guardian' }).tap();
+  await page.getByLabel('Guardian’s full name').fill('ليلى حداد');
+  await page.getByLabel('Relationship to the customer').fill('Mother');
+  await getButton(page, 'Start signing').tap();
+  await expect(page.getByText(/Add its Latin spelling/)).toBeVisible();
+  await captureScreen(page, 'consent-start-spelling');
+
+  await page.getByRole('radio', { name: 'The customer' }).tap();
+  await getButton(page, 'Start signing').tap();
+  await getButton(page, 'Larger text').tap();
+  await captureScreen(page, 'consent-signing-large-text');
+
+  await getButton(page, 'Smaller text').tap();
+  await page.getByRole('checkbox').first().tap();
+  await drawSignature(page);
+  await expect(page.getByText('Tick 1 more box to sign')).toBeVisible();
+  await captureScreen(page, 'consent-signing');
+
+  await getButton(page, 'Staff only').tap();
+  await captureScreen(page, 'consent-exit');
+  await getButton(page, 'Cancel').tap();
+
+  await page.route('**/pdf', route =>
+    route.fulfill({ status: 503, json: { code: 'storage_unavailable' } }),
+  );
+  await page.getByRole('checkbox').last().tap();
+  await getButton(page, 'Sign').tap();
+  await expect(page.getByText(/kept on this tablet/)).toBeVisible();
+  await captureScreen(page, 'consent-signed');
+
+  await leaveSigningMode(page);
+  await expect(page.getByText('Not uploaded yet')).toBeVisible();
+  await captureScreen(page, 'consent-documents-pending');
+
+  await page.unroute('**/pdf');
+  const row = page.getByRole('button', { name: /Witness/ });
+  await expect(row).toBeVisible({ timeout: 40_000 });
+  await captureScreen(page, 'consent-documents');
+
+  await row.tap();
+  await expect(getButton(page, 'Print or share')).toBeVisible();
+  await captureScreen(page, 'consent-record');
+
+  await getButton(page, 'Void this form').tap();
+  await page.getByLabel('Reason').fill('Wrong procedure');
+  await captureScreen(page, 'consent-void');
+});
+
+test('consent templates', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'dana');
+  await openTemplates(page);
+  await expect(page.getByText(TEMPLATE_TITLE)).toBeVisible();
+  await captureScreen(page, 'consent-templates');
+
+  await page.getByText('Minor surgery consent').tap();
+  await captureScreen(page, 'consent-template-preview');
+
+  await getButton(page, 'Edit').tap();
+  await captureScreen(page, 'consent-template-editor');
+});
