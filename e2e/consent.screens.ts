@@ -1,3 +1,4 @@
+import { openAdminSection } from './support/admin';
 import { captureScreen } from './support/captureScreen';
 import {
   drawSignature,
@@ -6,7 +7,6 @@ import {
   insertTemplates,
   leaveSigningMode,
   openDocuments,
-  openTemplates,
   TEMPLATE_TITLE,
 } from './support/consent';
 import { expect, test } from './support/fixtures';
@@ -71,7 +71,7 @@ test('consent signing and documents', async ({ clinic, openDevice }) => {
 
 test('consent templates', async ({ demoClinic, openDevice }) => {
   const page = await openDevice(demoClinic, 'dana');
-  await openTemplates(page);
+  await openAdminSection(page, 'Consent templates');
   await expect(page.getByText(TEMPLATE_TITLE)).toBeVisible();
   await captureScreen(page, 'consent-templates');
 

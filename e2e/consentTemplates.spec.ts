@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { openAdminSection } from './support/admin';
 import {
   getButton,
   insertTemplates,
-  openTemplates,
   TEMPLATE_TITLE,
 } from './support/consent';
 import { expect, test } from './support/fixtures';
 
 async function openTemplate(page: Page): Promise<void> {
-  await openTemplates(page);
+  await openAdminSection(page, 'Consent templates');
   await page.getByText(TEMPLATE_TITLE).tap();
 }
 
@@ -18,7 +18,7 @@ test('an administrator writes a template without seeing HTML', async ({
   openDevice,
 }) => {
   const page = await openDevice(clinic, 'dana');
-  await openTemplates(page);
+  await openAdminSection(page, 'Consent templates');
   await getButton(page, 'New template').tap();
 
   await page.getByLabel('Title').fill('Peel consent');

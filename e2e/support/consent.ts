@@ -88,8 +88,3 @@ export async function signConsent(page: Page): Promise<void> {
   await expect(page.getByText(/Your signed form is saved/)).toBeVisible();
   await leaveSigningMode(page);
 }
-
-export async function openTemplates(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Admin' }).tap();
-  await page.getByText('Consent templates').first().tap();
-}
