@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openAdminSection } from './support/admin';
-import {
-  getButton,
-  insertTemplates,
-  TEMPLATE_TITLE,
-} from './support/consent';
+import { getButton, insertTemplates, TEMPLATE_TITLE } from './support/consent';
 import { expect, test } from './support/fixtures';
 
 async function openTemplate(page: Page): Promise<void> {

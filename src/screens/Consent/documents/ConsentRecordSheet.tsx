@@ -37,9 +37,12 @@ export function ConsentRecordSheet({
   const isSigned = record?.summary.status === 'signed';
 
   async function sharePdf() {
+    if (!record) {
+      return;
+    }
     setShareError(undefined);
     setIsSharing(true);
-    setShareError(await dispatch(shareConsentPdf(consentId)));
+    setShareError(await dispatch(shareConsentPdf(record.summary)));
     setIsSharing(false);
   }
 

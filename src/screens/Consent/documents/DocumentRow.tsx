@@ -31,7 +31,7 @@ export const DocumentRow = memo(function DocumentRowView({
       detail={details.filter(Boolean).join(' · ')}
       leading={
         <IconCircle
-          icon="file-pdf-box"
+          icon={isSigned ? 'file-check-outline' : 'file-cancel-outline'}
           tone={isSigned ? 'primary' : 'neutral'}
           size={40}
         />

@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
   documentPadding: { paddingHorizontal: 40, paddingVertical: 32 },
   panel: { width: PANEL_WIDTH, padding: 0 },
   panelPadding: { padding: spacing.xxl },
-  panelFooter: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
+  panelFooter: { padding: spacing.xxl, paddingTop: spacing.sm },
   stackedPanel: { gap: spacing.lg },
 });

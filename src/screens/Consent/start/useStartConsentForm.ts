@@ -102,5 +102,12 @@ export function useStartConsentForm({
       return startSigning(values, helpers).catch(setError);
     },
   });
-  return { form, rolesToSpell, unprintableCharacters, error };
+  return {
+    form,
+    rolesToSpell: rolesToSpell.filter(
+      role => role !== 'guardian' || form.values.signer === 'guardian',
+    ),
+    unprintableCharacters,
+    error,
+  };
 }
