@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: 2,
   },
   title: { flexShrink: 1 },
 });
