@@ -6,6 +6,7 @@ import {
   chooseOption,
   getRegion,
   startTouchDrag,
+  swipeUp,
 } from './support/board';
 import type { Clinic } from './support/Clinic';
 import { expect, test } from './support/fixtures';
@@ -133,13 +134,7 @@ test('a swipe scrolls a column', async ({ demoClinic, openDevice }) => {
   const firstCard = getRegion(page, 'Expected').getByText('Marcus Webb');
   await expect(firstCard).toBeInViewport();
 
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', {
-    x: 200,
-    y: 650,
-    yDistance: -400,
-    gestureSourceType: 'touch',
-  });
+  await swipeUp(getRegion(page, 'Expected').getByText('Grace Liu'), 400);
 
   await expect(firstCard).not.toBeInViewport();
 });

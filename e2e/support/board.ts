@@ -70,3 +70,29 @@ export async function startTouchDrag(
       touchPoints: [],
     });
 }
+
+export async function swipeUp(
+  source: Locator,
+  distance: number,
+): Promise<void> {
+  const page = source.page();
+  const { x, y } = await getCenter(source);
+  const session = await page.context().newCDPSession(page);
+  // Sent together, because awaiting each event on a slow machine would make this a long press.
+  await Promise.all([
+    session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x, y }],
+    }),
+    ...Array.from({ length: DRAG_STEP_COUNT }, (_, index) =>
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{ x, y: y - (distance * (index + 1)) / DRAG_STEP_COUNT }],
+      }),
+    ),
+  ]);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+}

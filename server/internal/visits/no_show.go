@@ -28,11 +28,13 @@ type NoShowWorker struct {
 // Work implements river.Worker.
 func (w *NoShowWorker) Work(ctx context.Context, _ *river.Job[NoShowArgs]) error {
 	return postgres.Transact(ctx, w.Pool, postgres.JobActor, func(tx pgx.Tx) error {
+		// After a lock wait PostgreSQL rereads only a, so the last condition skips a concurrent reschedule.
 		_, err := tx.Exec(ctx, `
 			UPDATE appointments a SET status = 'no_show'
 			FROM visits v JOIN clinics c ON c.id = v.clinic_id
 			WHERE v.appointment_id = a.id AND v.status = 'expected' AND a.status = 'booked'
-			  AND v.date < ($1::timestamptz AT TIME ZONE c.timezone)::date`, w.Now())
+			  AND v.date < ($1::timestamptz AT TIME ZONE c.timezone)::date
+			  AND (a.start_at AT TIME ZONE c.timezone)::date < ($1::timestamptz AT TIME ZONE c.timezone)::date`, w.Now())
 		return err
 	})
 }

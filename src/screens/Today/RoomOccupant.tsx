@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBoardActions } from './BoardActions';
 import { CustomerLabel, type VisitProps } from './CustomerLabel';
-import { DraggableVisit } from './drag/DraggableVisit';
+import { DraggableVisit, IGNORE_LONG_PRESS } from './drag/DraggableVisit';
 import { useVisitTimer } from './useVisitTimer';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
@@ -39,6 +39,7 @@ export const RoomOccupant = memo(function RoomOccupantContent({
   return (
     <DraggableVisit visit={visit}>
       <Touchable
+        {...IGNORE_LONG_PRESS}
         disabled={isPending}
         onPress={() => openDialog({ kind: 'actions', visit })}
         style={[styles.occupant, { backgroundColor: background }]}

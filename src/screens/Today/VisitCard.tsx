@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBoardActions } from './BoardActions';
 import { CustomerLabel, type VisitProps } from './CustomerLabel';
-import { DraggableVisit } from './drag/DraggableVisit';
+import { DraggableVisit, IGNORE_LONG_PRESS } from './drag/DraggableVisit';
 import { MoreActionsButton } from './MoreActionsButton';
 import { VisitBadges } from './VisitBadges';
 import { Button } from '../../components/Button';
@@ -47,6 +47,7 @@ export const VisitCard = memo(function VisitCardContent({
     <DraggableVisit visit={visit}>
       <Card style={styles.card}>
         <Touchable
+          {...IGNORE_LONG_PRESS}
           onPress={() => actions.openChart(visit)}
           style={styles.details}
         >

@@ -7,7 +7,10 @@ import type { Visit } from '../../../services/api';
 import { useAppSelector } from '../../../store/hooks';
 
 /** A shorter touch scrolls the list or presses the card. */
-const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 350;
+
+/** For a Touchable inside a DraggableVisit, so that the end of a drag is not also a press. */
+export const IGNORE_LONG_PRESS = { delayLongPress: 300, onLongPress: () => {} };
 
 function toPoint(event: { absoluteX: number; absoluteY: number }): Point {
   return { x: event.absoluteX, y: event.absoluteY };
