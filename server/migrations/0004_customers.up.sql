@@ -27,8 +27,9 @@ RETURN remove_spaces(name) LIKE ALL (string_to_array('%' || replace(words, ' ', 
 
 -- Returns a normalized name's substrings of 1 to 3 characters, and each word's prefixes of those lengths
 -- marked with ^. pg_trgm cannot serve 1 or 2 characters, which are a whole name in Korean or Chinese.
--- The high cost stops the planner from evaluating it row by row in place of the index.
-CREATE FUNCTION list_name_grams(name text) RETURNS text[] LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 10000
+-- The high cost stops the planner from evaluating it row by row in place of the index. It is not
+-- PARALLEL SAFE, because that cost would then start workers that take longer than the search.
+CREATE FUNCTION list_name_grams(name text) RETURNS text[] LANGUAGE sql IMMUTABLE STRICT COST 10000
 RETURN ARRAY(
   SELECT substr(remove_spaces(name), start, size)
   FROM generate_series(1, length(remove_spaces(name))) AS start, generate_series(1, 3) AS size

@@ -24,7 +24,7 @@ func (h *Handler) FindDuplicateCustomers(ctx context.Context, request api.FindDu
 		  AND (birth_date = @birth_date
 		    OR right(nullif(search_phone, ''), @digit_count) = right(extract_digits(@phone), @digit_count))
 		ORDER BY chart_no LIMIT 10`,
-		useCustomPlan, pgx.NamedArgs{
+		pgx.NamedArgs{
 			"clinic_id": auth.GetPrincipal(ctx).ClinicID, "id": body.ID, "text": name.text,
 			"birth_date": body.BirthDate, "phone": body.Phone, "digit_count": significantPhoneDigits,
 		})

@@ -5,7 +5,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"dayward/internal/api"
 	"dayward/internal/auth"
@@ -13,10 +12,6 @@ import (
 )
 
 const maxSearchResults = 50
-
-// useCustomPlan plans a statement for each call's values. The best index depends on how common the
-// searched text is, which a generic plan cannot know.
-const useCustomPlan = pgx.QueryExecModeCacheDescribe
 
 const summaryColumns = `id, chart_no, name, birth_date, coalesce(phone, '') AS phone`
 
@@ -32,8 +27,8 @@ func (h *Handler) SearchCustomers(ctx context.Context, request api.SearchCustome
 
 	customers, foundIDs := []api.CustomerSummary{}, []uuid.UUID{}
 	for _, tier := range query.listTiers() {
-		args["found_ids"], args["row_limit"] = foundIDs, maxSearchResults+1-len(customers)
-		matches, err := postgres.QueryAll[api.CustomerSummary](ctx, h.Pool, tier.buildSQL(), useCustomPlan, args)
+		args["found_ids"] = foundIDs
+		matches, err := postgres.QueryAll[api.CustomerSummary](ctx, h.Pool, tier.buildSQL(), tier.getExecMode(), args)
 		if err != nil {
 			return nil, err
 		}

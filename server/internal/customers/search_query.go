@@ -1,6 +1,7 @@
 package customers
 
 import (
+	"fmt"
 	"strings"
 
 	"github.com/jackc/pgx/v5"
@@ -20,6 +21,18 @@ type searchTier struct {
 	// indexOrder is the btree expression that orders the matches. Without one, the tier takes the
 	// first matches that it finds and sorts only those by name.
 	indexOrder string
+	// needsCustomPlan is true if the best plan depends on how common the searched text is. The other
+	// tiers are prepared statements, which spares a planning time longer than their execution.
+	needsCustomPlan bool
+}
+
+// buildPrefixTier matches the rows whose expression starts with prefix. Unlike LIKE, a range can use
+// the btree in a generic plan. U+10FFFF is the highest code point.
+func buildPrefixTier(expression, prefix string) searchTier {
+	return searchTier{
+		condition:  fmt.Sprintf(`%[1]s >= %[2]s AND %[1]s < %[2]s || U&'\+10FFFF'`, expression, prefix),
+		indexOrder: expression,
+	}
 }
 
 // isSameName matches the normalized name @text in any word order and spacing. The first comparison
@@ -30,31 +43,37 @@ const isSameName = `sort_characters(search_name) = sort_characters(@text)
 var (
 	exactNumberTier = searchTier{condition: `(search_chart_no IN (@compact_text, 'dw' || @compact_text)
 		OR reverse(search_phone) = reverse(@compact_text))`}
-	phoneSuffixTier = searchTier{
-		condition:  `reverse(search_phone) LIKE reverse(right(@compact_text, @digit_count)) || '%'`,
-		indexOrder: `reverse(search_phone)`,
-	}
-	chartNoPrefixTier   = searchTier{condition: `search_chart_no LIKE @compact_text || '%'`, indexOrder: `search_chart_no`}
-	numberSubstringTier = searchTier{condition: `search_phone || ' ' || search_chart_no LIKE '%' || @compact_text || '%'`}
+	phoneSuffixTier     = buildPrefixTier(`reverse(search_phone)`, `reverse(right(@compact_text, @digit_count))`)
+	chartNoPrefixTier   = buildPrefixTier(`search_chart_no`, `@compact_text`)
+	numberSubstringTier = searchTier{condition: `search_phone || ' ' || search_chart_no LIKE '%' || @compact_text || '%'`, needsCustomPlan: true}
 
 	exactNameTier  = searchTier{condition: `(` + isSameName + ` OR search_chart_no = @compact_text)`}
-	namePrefixTier = searchTier{condition: `remove_spaces(search_name) LIKE @compact_text || '%'`, indexOrder: `remove_spaces(search_name)`}
+	namePrefixTier = buildPrefixTier(`remove_spaces(search_name)`, `@compact_text`)
 	wordPrefixTier = searchTier{condition: `list_name_grams(search_name) @> (@prefix_grams::text[] || @grams::text[])
 		AND ' ' || search_name LIKE ALL (@word_prefix_patterns)`}
 	nameSubstringTier = searchTier{condition: `list_name_grams(search_name) @> @grams AND contains_every_word(search_name, @text)`}
 	// nameAndNumberTier serves a query such as "kim 4417", which tells namesakes apart.
 	nameAndNumberTier = searchTier{condition: `search_phone || ' ' || search_chart_no LIKE '%' || @digits || '%'
-		AND contains_every_word(search_name, @letters)`}
+		AND contains_every_word(search_name, @letters)`, needsCustomPlan: true}
 )
 
 func (t searchTier) buildSQL() string {
+	// One row beyond the maximum shows that there are more. A constant limit allows a generic plan.
+	limit := fmt.Sprintf(` LIMIT %d`, maxSearchResults+1)
 	matches := `FROM customers WHERE clinic_id = @clinic_id AND id <> ALL (@found_ids) AND ` + t.condition
 	if t.indexOrder != "" {
-		return `SELECT ` + summaryColumns + ` ` + matches + ` ORDER BY ` + t.indexOrder + ` LIMIT @row_limit`
+		return `SELECT ` + summaryColumns + ` ` + matches + ` ORDER BY ` + t.indexOrder + limit
 	}
 	return `SELECT ` + summaryColumns + ` FROM (
-		SELECT id, chart_no, name, birth_date, phone, search_name ` + matches + ` LIMIT @row_limit) AS matches
+		SELECT id, chart_no, name, birth_date, phone, search_name ` + matches + limit + `) AS matches
 		ORDER BY search_name, chart_no`
+}
+
+func (t searchTier) getExecMode() pgx.QueryExecMode {
+	if t.needsCustomPlan {
+		return pgx.QueryExecModeCacheDescribe
+	}
+	return pgx.QueryExecModeCacheStatement
 }
 
 // searchQuery is the content of the search box.

@@ -1,0 +1,52 @@
+import { buildDayGridModel } from './dayGridModel';
+import {
+  buildAppointment,
+  buildScheduleEvent,
+} from '../../../dev/testing/fixtures/appointments';
+
+function buildModel(schedule, date = '2027-01-27') {
+  return buildDayGridModel(
+    { appointments: [], events: [], staff: [], ...schedule },
+    [],
+    date,
+    'America/New_York',
+  );
+}
+
+test('the hours extend to a late appointment', () => {
+  const appointment = buildAppointment({ start_at: '2027-01-28T01:30:00Z' });
+
+  expect(buildModel({ appointments: [appointment] }).hours.end).toBe(22 * 60);
+});
+
+test('a multi-day absence fills the visible hours of its middle day', () => {
+  const event = buildScheduleEvent({
+    start_at: '2027-01-26T05:00:00Z',
+    end_at: '2027-01-29T05:00:00Z',
+  });
+
+  expect(buildModel({ events: [event] }).bands).toMatchObject([
+    { start: 8 * 60, end: 19 * 60 },
+  ]);
+});
+
+test('a former staff member’s appointment still has a column', () => {
+  expect(
+    buildModel({ appointments: [buildAppointment()] }).columns,
+  ).toMatchObject([{ staffName: 'Dr. Omar Haddad', isActive: false }]);
+});
+
+test('a cancelled appointment has no block', () => {
+  expect(
+    buildModel({ appointments: [buildAppointment({ status: 'cancelled' })] })
+      .columns,
+  ).toEqual([]);
+});
+
+test('a block sits at its wall-clock time on the day that daylight saving starts', () => {
+  const appointment = buildAppointment({ start_at: '2027-03-14T14:00:00Z' });
+
+  expect(
+    buildModel({ appointments: [appointment] }, '2027-03-14').columns[0].blocks,
+  ).toMatchObject([{ start: 10 * 60 }]);
+});
