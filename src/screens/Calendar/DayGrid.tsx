@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useStore } from 'react-redux';
 
 import type { DayGridModel, GridColumn } from './dayGridModel';
 import { SLOT_MINUTES, toMinutes } from './dayLayout';
@@ -18,11 +19,8 @@ import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { getServerTime } from '../../store/clockSlice';
-import {
-  useAppDispatch,
-  useClinicTimezone,
-  useClinicToday,
-} from '../../store/hooks';
+import { useClinicTimezone, useClinicToday } from '../../store/hooks';
+import type { RootState } from '../../store/types';
 import { colors, spacing } from '../../styles';
 import { toClinicTime } from '../../utils/clinicTime';
 import type { IsoDate } from '../../utils/dates';
@@ -49,7 +47,7 @@ function getMinColumnWidth({ blocks }: GridColumn): number {
 
 /** Scrolls both ways, while the staff names stay above and the hours stay beside the columns. */
 export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
-  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const timezone = useClinicTimezone();
   const today = useClinicToday();
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
@@ -72,7 +70,7 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
     Math.max(equalWidth, getMinColumnWidth(column) * fontScale);
 
   function scrollToStart() {
-    const now = dispatch((_dispatch, getState) => getServerTime(getState()));
+    const now = getServerTime(store.getState());
     const minute =
       date === today
         ? toMinutes(toClinicTime(now, timezone)) - SLOT_MINUTES

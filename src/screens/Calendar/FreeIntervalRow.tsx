@@ -47,7 +47,7 @@ export const FreeIntervalRow = memo(function FreeIntervalRow({
           <Text color={colors.textSecondary}>{t('calendar.free')}</Text>
         </Text>
         <Text variant="caption" color={colors.textSecondary}>
-          {staffName}
+          {t('calendar.withStaff', { staffName })}
         </Text>
       </View>
       <Icon name="plus" color={colors.onPrimaryContainer} />

@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  fullCell: { minHeight: 88, alignItems: 'flex-start', padding: spacing.xs },
+  fullCell: { minHeight: 110, alignItems: 'flex-start', padding: spacing.xs },
   compactCell: { alignItems: 'center' },
   selected: {
     borderColor: colors.primary,

@@ -85,7 +85,7 @@ export function MonthGrid({
             <View key={week[0]} style={[styles.row, styles.week, gap]}>
               {week.map(date => (
                 <View key={date} style={styles.column}>
-                  {isInMonth(date, monthStart) && (
+                  {isInMonth(date, monthStart) ? (
                     <MonthCell
                       date={date}
                       day={days.find(day => day.date === date)}
@@ -95,6 +95,16 @@ export function MonthGrid({
                       isCompact={isCompact}
                       onPress={onSelectDate}
                     />
+                  ) : (
+                    <Text
+                      aria-hidden
+                      variant="caption"
+                      color={colors.textSecondary}
+                      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+                      style={isCompact ? styles.centered : styles.outsideDay}
+                    >
+                      {Number(date.slice(-2))}
+                    </Text>
                   )}
                 </View>
               ))}
@@ -115,5 +125,6 @@ const styles = StyleSheet.create({
   gap: { gap: 6 },
   compactGap: { gap: 3 },
   centered: { textAlign: 'center' },
+  outsideDay: { padding: spacing.sm },
   inset: { paddingLeft: spacing.sm },
 });

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { i18n } from '../../i18n';
 import type { CustomerSummary } from '../../services/api';
@@ -21,20 +20,17 @@ export function formatIdentifiers(customer: CustomerSummary): string {
     .join(' · ');
 }
 
-/** The avatar, name and identifiers, for the inside of a row. */
+/** The name and identifiers, for the inside of a row. */
 export function CustomerIdentity({ customer }: { customer: CustomerSummary }) {
   return (
-    <>
-      <Avatar name={customer.name} />
-      <View style={styles.texts}>
-        <Text variant="cardTitle" numberOfLines={3}>
-          {customer.name}
-        </Text>
-        <Text variant="caption" color={colors.textSecondary}>
-          {formatIdentifiers(customer)}
-        </Text>
-      </View>
-    </>
+    <View style={styles.texts}>
+      <Text variant="cardTitle" numberOfLines={3}>
+        {customer.name}
+      </Text>
+      <Text variant="caption" color={colors.textSecondary}>
+        {formatIdentifiers(customer)}
+      </Text>
+    </View>
   );
 }
 

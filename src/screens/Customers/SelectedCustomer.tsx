@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CustomerIdentity } from './CustomerIdentity';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import type { CustomerSummary } from '../../services/api';
 import { colors, radius, spacing } from '../../styles';
@@ -18,6 +19,7 @@ export function SelectedCustomer({
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
+      <Avatar name={customer.name} />
       <CustomerIdentity customer={customer} />
       {onChange && (
         <Button
