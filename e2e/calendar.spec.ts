@@ -167,7 +167,7 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
       name: /^Customer \d+, .* · Consultation, /,
     });
     await expect(blocks).toHaveCount(150);
-    await blocks.filter({ hasText: 'Customer 150' }).tap();
+    await page.getByRole('button', { name: /^Customer 150, / }).tap();
     await expect(page.getByRole('dialog')).toContainText('Customer 150');
   });
 }
