@@ -23,7 +23,7 @@ function checkDeviceStatus(): AppThunk<Promise<void>> {
   };
 }
 
-/** Learns of a revocation while no session makes requests, as on a lost tablet that stays locked. */
+/** Learns of a revocation without a session's requests, as on a lost tablet that stays locked. */
 export function useDeviceStatusCheck(isEnabled: boolean): void {
   const dispatch = useAppDispatch();
   const { device } = useAppServices();
