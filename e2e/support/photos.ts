@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { openChart, selectChartTab } from './chart';
+import { readStoredData } from './storedData';
 
 export async function openPhotosTab(
   page: Page,
@@ -94,16 +95,8 @@ export function denyCamera(page: Page): Promise<void> {
   return page.context().grantPermissions([]);
 }
 
-/** Returns the content of each file on the device, one character per byte. */
-export function readDeviceFiles(page: Page): Promise<string[]> {
-  return page.evaluate(async () => {
-    const responses = await (await caches.open('test')).matchAll();
-    return Promise.all(
-      responses.map(async response =>
-        Array.from(new Uint8Array(await response.arrayBuffer()), byte =>
-          String.fromCharCode(byte),
-        ).join(''),
-      ),
-    );
-  });
+export async function readDeviceFiles(page: Page): Promise<string[]> {
+  return Object.entries(await readStoredData(page))
+    .filter(([key]) => key.startsWith('files/'))
+    .map(([, content]) => content);
 }

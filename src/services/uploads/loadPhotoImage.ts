@@ -1,21 +1,10 @@
-import { base64, utf8 } from '@scure/base';
-import type { AxiosResponseHeaders } from 'axios';
+import { base64 } from '@scure/base';
 
 import type { AppThunk } from '../../store/types';
 import { selectUpload } from '../../store/uploadsSlice';
 import type { PhotoVariant } from '../api';
-import { sendRequest } from '../api/sendRequest';
+import { downloadBytes } from '../api/downloadBytes';
 import { readUploadJpeg } from './uploadStorage';
-
-/** An error also arrives as bytes, and the token refresh needs its code. */
-function parseErrorBody(
-  data: ArrayBuffer,
-  headers: AxiosResponseHeaders,
-): unknown {
-  return headers['content-type'] === 'application/json'
-    ? JSON.parse(utf8.encode(new Uint8Array(data)))
-    : data;
-}
 
 /** Reads a photo from the upload queue or the server into the image cache, and returns its URI. */
 export function loadPhotoImage(
@@ -32,21 +21,9 @@ export function loadPhotoImage(
         await readUploadJpeg(services, upload, variant),
       );
     }
-    const { data, error } = await dispatch(
-      sendRequest({
-        url: `/photos/${photoId}/${variant}`,
-        responseType: 'arraybuffer',
-        transformResponse: parseErrorBody,
-        signal,
-      }),
+    const bytes = await dispatch(
+      downloadBytes(`/photos/${photoId}/${variant}`, signal),
     );
-    if (error) {
-      throw error;
-    }
-    return services.imageCache.setImage(
-      photoId,
-      variant,
-      base64.encode(new Uint8Array(data as ArrayBuffer)),
-    );
+    return services.imageCache.setImage(photoId, variant, base64.encode(bytes));
   };
 }
