@@ -15,9 +15,11 @@ export function CameraView({ ref, onReady, onFailure }: CameraViewProps) {
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
       const video = videoRef.current!;
-      const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+      const canvas = document.createElement('canvas');
+      canvas.width = video.videoWidth;
+      canvas.height = video.videoHeight;
       canvas.getContext('2d')!.drawImage(video, 0, 0);
-      return URL.createObjectURL(await canvas.convertToBlob());
+      return canvas.toDataURL('image/jpeg');
     },
   }));
 

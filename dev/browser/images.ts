@@ -3,7 +3,7 @@ import { base64 } from '@scure/base';
 import { CameraView } from './CameraView';
 import type { ImageServices } from '../../src/services/device/ImageServices';
 
-/** Temporary images are object URLs, which end with the page. */
+/** Temporary images are object or data URLs, which end with the page. */
 export const browserImages: ImageServices = {
   CameraView,
   hasCameraPermission: async () =>
@@ -36,18 +36,15 @@ export const browserImages: ImageServices = {
       1,
       maxEdgePixels / Math.max(bitmap.width, bitmap.height),
     );
-    const canvas = new OffscreenCanvas(
-      Math.round(bitmap.width * scale),
-      Math.round(bitmap.height * scale),
-    );
+    const canvas = document.createElement('canvas');
+    canvas.width = Math.round(bitmap.width * scale);
+    canvas.height = Math.round(bitmap.height * scale);
     canvas
       .getContext('2d')!
       .drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-    const jpeg = await canvas.convertToBlob({
-      type: 'image/jpeg',
-      quality: qualityPercent / 100,
-    });
-    return base64.encode(await jpeg.bytes());
+    // Chromium's toBlob waits for idle time, which takes seconds on a busy machine.
+    const dataUrl = canvas.toDataURL('image/jpeg', qualityPercent / 100);
+    return dataUrl.slice(dataUrl.indexOf(',') + 1);
   },
   deleteTemporaryImage: async uri => URL.revokeObjectURL(uri),
   deleteAllTemporaryImages: async () => {},

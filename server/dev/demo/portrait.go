@@ -39,8 +39,7 @@ func drawPortrait(heightPixels int, faceOffset float64, spotCount int) image.Ima
 		{150, 405, 140, 90, gownColor, 1},
 		{150, 285, 34, 58, neckColor, 1},
 		{faceX, 190, 78, 102, skinColor, 1},
-		{faceX - 42, 104, 44, 34, hairColor, 1},
-		{faceX + 42, 104, 44, 34, hairColor, 1},
+		{faceX, 104, 66, 30, hairColor, 1},
 	}
 	// The fixed seed keeps each spot in the same position from one visit to the next.
 	random := rand.New(rand.NewPCG(1, 1))

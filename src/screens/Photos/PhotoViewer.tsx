@@ -115,6 +115,7 @@ export function PhotoViewer({
             iconOnly
             label={t('photos.viewer.previous')}
             disabled={index === 0}
+            style={index === 0 && styles.dimmed}
             onPress={() => moveBy(-1)}
           />
           <ScrollView
@@ -134,6 +135,7 @@ export function PhotoViewer({
             iconOnly
             label={t('photos.viewer.next')}
             disabled={index === items.length - 1}
+            style={index === items.length - 1 && styles.dimmed}
             onPress={() => moveBy(1)}
           />
         </View>
@@ -154,6 +156,7 @@ export function PhotoViewer({
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  dimmed: { opacity: 0.25 },
   caption: { flex: 1, maxHeight: 120 },
   captionContent: { alignItems: 'center' },
 });
