@@ -40,7 +40,8 @@ async function signWithFailingUpload(page: Page) {
   await selectChartTab(page, 'Documents');
   await startSigning(page);
   await completeForm(page);
-  await getButton(page, 'Sign').tap();
+  // Chromium may drop a tap that directly follows the signature's fast stroke.
+  await getButton(page, 'Sign').click();
   await expect(page.getByText(/kept on this tablet/)).toBeVisible();
   await leaveSigningMode(page);
 }
