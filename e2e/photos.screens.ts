@@ -72,7 +72,7 @@ test('empty, denied and upload states', async ({ clinic, openDevice }) => {
   await getButton(page, 'Close').tap();
 
   await addFromLibrary(page, ['tan']);
-  await expect(getButton(page, /Done$/)).toBeVisible();
+  await expect(getButton(page, /^Done, /)).toBeVisible();
   await page.route('**/api/photos', route =>
     route.fulfill({
       status: 422,
@@ -80,7 +80,7 @@ test('empty, denied and upload states', async ({ clinic, openDevice }) => {
     }),
   );
   await addFromLibrary(page, ['peru']);
-  await expect(getButton(page, /Failed$/)).toBeVisible();
+  await expect(getButton(page, /^Failed, /)).toBeVisible();
   await page.unroute('**/api/photos');
   await page.context().setOffline(true);
   await addFromLibrary(page, ['sienna']);

@@ -1,11 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import {
-  disconnectServer,
-  openChart,
-  reconnectServer,
-  selectChartTab,
-} from './support/chart';
+import { openChart, selectChartTab, waitForStoredChart } from './support/chart';
 import type { Clinic } from './support/Clinic';
 import { test as baseTest, expect } from './support/fixtures';
 import {
@@ -19,6 +14,7 @@ import {
   readDeviceFiles,
 } from './support/photos';
 import { restartApp, signInAsSomeoneElse } from './support/signIn';
+import { blockServer } from './support/storedData';
 
 const NAME = 'Mira Holt';
 const COLORS = ['tan', 'peru', 'sienna'];
@@ -35,7 +31,7 @@ const test = baseTest.extend({
 });
 
 function getTiles(page: Page, status: string): Locator {
-  return getButton(page, new RegExp(`^Forehead, .*, ${status}$`));
+  return getButton(page, new RegExp(`^${status}, Forehead, `));
 }
 
 function listPhotos(clinic: Clinic) {
@@ -81,14 +77,15 @@ test(
   'queued photos survive a restart while offline',
   { tag: '@acceptance-9' },
   async ({ page, clinic }) => {
-    await disconnectServer(page);
+    await waitForStoredChart(page);
+    const unblockServer = await blockServer(page);
     await addFromLibrary(page, COLORS);
 
     await restartApp(page);
     await expect(getButton(page, '3 photos to upload')).toBeVisible();
     await openPhotosTab(page, NAME, '');
     await expect(getTiles(page, 'Queued').locator('img')).toHaveCount(3);
-    await reconnectServer(page);
+    await unblockServer();
 
     await expect(getTiles(page, 'Done').locator('img')).toHaveCount(3);
     expect(await listPhotos(clinic)).toHaveLength(3);

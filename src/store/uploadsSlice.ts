@@ -4,7 +4,6 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-import { deviceRevoked } from './sessionSlice';
 import type { RootState } from './types';
 import type { Photo } from '../services/api/generated/endpoints';
 import type { UploadManifest } from '../services/uploads/uploadManifest';
@@ -129,10 +128,6 @@ export const uploadsSlice = createSlice({
       delete state.uploadsById[id];
     },
   },
-  extraReducers: builder =>
-    builder.addCase(deviceRevoked, state => {
-      state.uploadsById = {};
-    }),
 });
 
 export const {

@@ -20,7 +20,7 @@ interface PhotoTileProps {
   onPress(item: PhotoItem): void;
 }
 
-export const PhotoTile = memo(function PhotoTile({
+function PhotoTileContent({
   item,
   width,
   hasCaption = false,
@@ -34,7 +34,7 @@ export const PhotoTile = memo(function PhotoTile({
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isSelected : undefined}
-      aria-label={uploadStatus ? `${label}, ${uploadStatus.label}` : label}
+      aria-label={uploadStatus ? `${uploadStatus.label}, ${label}` : label}
       onPress={() => onPress(item)}
       style={width === undefined ? styles.fill : { width }}
     >
@@ -57,7 +57,9 @@ export const PhotoTile = memo(function PhotoTile({
       )}
     </Touchable>
   );
-});
+}
+
+export const PhotoTile = memo(PhotoTileContent);
 
 interface PhotoRowProps extends Pick<
   PhotoTileProps,

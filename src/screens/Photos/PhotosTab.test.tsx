@@ -123,7 +123,7 @@ describe('viewing', () => {
     await pressButton('Library');
     await pressButton('Choose photos');
 
-    await pressButton(/Today, Failed/);
+    await pressButton(/^Failed, /);
 
     expect(
       await screen.findByText(

@@ -1,12 +1,12 @@
 import { v4 as generateUuid } from 'uuid';
 
+import { processUploadQueue } from './uploadQueue';
+import { saveUpload } from './uploadStorage';
 import { getServerTime } from '../../store/clockSlice';
 import type { AppThunk } from '../../store/types';
 import { uploadQueued } from '../../store/uploadsSlice';
 import type { NewPhoto } from '../api';
 import type { FileStorage } from '../device/FileStorage';
-import { processUploadQueue } from './uploadQueue';
-import { saveUpload } from './uploadStorage';
 
 export const MAX_PHOTOS_PER_BATCH = 20;
 

@@ -3,8 +3,8 @@ import { base64 } from '@scure/base';
 import type { AppThunk } from '../../store/types';
 import { selectUpload } from '../../store/uploadsSlice';
 import type { PhotoVariant } from '../api';
-import { downloadBytes } from '../api/downloadBytes';
 import { readUploadJpeg } from './uploadStorage';
+import { downloadBytes } from '../api/downloadBytes';
 
 /** Reads a photo from the upload queue or the server into the image cache, and returns its URI. */
 export function loadPhotoImage(

@@ -7,10 +7,10 @@ import {
   uploadRemoved,
 } from '../../store/uploadsSlice';
 import { api, type ApiError, type PhotoVariant, schemas } from '../api';
-import { UPLOAD_TIMEOUT_MS } from '../api/apiClient';
-import { type RequestResult, sendRequest } from '../api/sendRequest';
 import type { UploadManifest } from './uploadManifest';
 import { deleteUpload, readUploadJpeg } from './uploadStorage';
+import { UPLOAD_TIMEOUT_MS } from '../api/apiClient';
+import { type RequestResult, sendRequest } from '../api/sendRequest';
 
 const TRANSIENT_STATUSES = [401, 408, 429];
 /** These refuse the session that sent the photo, not the photo. */

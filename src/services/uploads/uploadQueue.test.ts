@@ -1,5 +1,8 @@
 import { base64 } from '@scure/base';
 
+import { enqueuePhotos } from './enqueuePhotos';
+import { discardUpload } from './sendUpload';
+import { retryUpload, startUploadQueue } from './uploadQueue';
 import { FakeBackend } from '../../../dev/testing/FakeBackend';
 import { createFakeDeviceServices } from '../../../dev/testing/fakeDeviceServices';
 import {
@@ -18,14 +21,11 @@ import {
 } from '../../../dev/testing/fixtures/session';
 import { createTestRuntime } from '../../../dev/testing/renderWithApp';
 import {
-  deviceRevoked,
   endSession,
+  eraseRevokedDevice,
   startSession,
 } from '../../store/sessionSlice';
 import { selectUploads } from '../../store/uploadsSlice';
-import { enqueuePhotos } from './enqueuePhotos';
-import { discardUpload } from './sendUpload';
-import { retryUpload, startUploadQueue } from './uploadQueue';
 
 const UPLOAD_ROUTE = 'POST /photos';
 const photographer = buildProfile();
@@ -278,8 +278,7 @@ describe('sending', () => {
   it('is emptied when the device is revoked', async () => {
     await addPhotos(1);
 
-    store.dispatch(deviceRevoked());
-    await flushPromises();
+    await store.dispatch(eraseRevokedDevice());
 
     expect(listStatuses()).toEqual([]);
     expect(await device.files.listFiles()).toEqual([]);

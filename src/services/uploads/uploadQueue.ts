@@ -1,3 +1,5 @@
+import { sendUpload } from './sendUpload';
+import { deleteOrphanChunks, loadManifests } from './uploadStorage';
 import type { AppThunk, RootState } from '../../store/types';
 import {
   retryDelaysCleared,
@@ -6,8 +8,6 @@ import {
   uploadRequeued,
   uploadsRestored,
 } from '../../store/uploadsSlice';
-import { sendUpload } from './sendUpload';
-import { deleteOrphanChunks, loadManifests } from './uploadStorage';
 
 const CHECK_INTERVAL_MS = 1_000;
 /** How long a finished upload keeps its status, which also covers the refetch of the photo lists. */
