@@ -38,6 +38,8 @@ type Dependencies struct {
 	MailSender mail.Sender
 	Now        func() time.Time
 	Logger     *slog.Logger
+	// QueryTracer observes every SQL statement. It may be nil.
+	QueryTracer pgx.QueryTracer
 }
 
 // services are the shared resources that handlers and workers are built from.
@@ -53,7 +55,7 @@ type services struct {
 
 // Run migrates the database and serves until ctx ends, then finishes requests and jobs in progress.
 func Run(ctx context.Context, config Config, dependencies Dependencies) error {
-	pool, err := postgres.Connect(ctx, config.DatabaseURL)
+	pool, err := postgres.ConnectWithTracer(ctx, config.DatabaseURL, dependencies.QueryTracer)
 	if err != nil {
 		return err
 	}

@@ -13,10 +13,16 @@ import (
 
 // Connect opens a pool and verifies that the database is reachable.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	return ConnectWithTracer(ctx, databaseURL, nil)
+}
+
+// ConnectWithTracer is Connect with a tracer, which may be nil, on every connection.
+func ConnectWithTracer(ctx context.Context, databaseURL string, tracer pgx.QueryTracer) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	config.ConnConfig.Tracer = tracer
 	// The default of 4 assumes spinning disks and makes the planner scan whole tables in joins.
 	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	config.ConnConfig.RuntimeParams["jit"] = "off"
