@@ -1,6 +1,7 @@
 import {
   chooseRole,
   openAdminSection,
+  requestRegistration,
   sendAccessRequest,
   tapDialogButton,
 } from './support/admin';
@@ -12,20 +13,11 @@ test(
   { tag: '@acceptance-1' },
   async ({ page, clinic, openDevice }) => {
     const adminPage = await openDevice(clinic, 'dana');
-    // The development server defaults to the shared demo clinic; this test has its own.
-    await page.route('**/devices/requests', route =>
-      route.continue({
-        postData: {
-          ...route.request().postDataJSON(),
-          clinic_code: clinic.code,
-        },
-      }),
-    );
     await page.goto('/?device=new');
     const code = await page.getByText(/^\w{4}-\w{4}$/).innerText();
 
     await page.getByLabel('Device name').fill('Lounge iPad');
-    await page.getByRole('button', { name: 'Request registration' }).tap();
+    await requestRegistration(page, clinic.code);
     await expect(page.getByText('Pending', { exact: true })).toBeVisible();
 
     await openAdminSection(adminPage, 'Requests');

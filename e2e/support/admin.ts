@@ -36,3 +36,14 @@ export async function sendAccessRequest(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Send request' }).tap();
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
 }
+
+/** The test server hosts several clinics, so the first request makes the form ask for `clinicCode`. */
+export async function requestRegistration(
+  page: Page,
+  clinicCode: string,
+): Promise<void> {
+  const button = page.getByRole('button', { name: 'Request registration' });
+  await button.tap();
+  await page.getByLabel('Clinic code').fill(clinicCode);
+  await button.tap();
+}

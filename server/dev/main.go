@@ -24,6 +24,7 @@ var (
 	address           = flag.String("address", "127.0.0.1:8080", "the address to listen on")
 	temporaryDatabase = flag.String("temporary-database", "", "use a new database with this name, and drop it on exit")
 	startTime         = flag.String("start-time", "", "start the clock at this RFC 3339 time")
+	defaultClinicCode = flag.String("default-clinic-code", demo.ClinicCode, "the clinic that a new device joins; if empty, the device asks for a code")
 )
 
 func main() {
@@ -58,7 +59,7 @@ func runServer(ctx context.Context) (err error) {
 		DatabaseURL:       databaseServer.BuildURL(databaseName),
 		TokenSecret:       "development-token-secret-0123456789",
 		MediaDirectory:    filepath.Join(".media", databaseName),
-		DefaultClinicCode: demo.ClinicCode,
+		DefaultClinicCode: *defaultClinicCode,
 	}
 	if *temporaryDatabase != "" {
 		deleteData := func() error {
