@@ -4,6 +4,8 @@ import { openChart, selectChartTab } from './chart';
 import type { Clinic } from './Clinic';
 import { enterPin } from './signIn';
 
+const RELEASE_PAUSE_SECONDS = 0.2;
+
 export const TEMPLATE_TITLE = 'Laser treatment consent';
 
 export function getButton(page: Page, name: string): Locator {
@@ -62,9 +64,11 @@ export async function drawSignature(page: Page): Promise<void> {
       touchPoints: [{ x, y }],
     });
   }
+  // Chromium treats a fast release as a fling, and discards the next tap as the end of that fling.
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
+    timestamp: Date.now() / 1000 + RELEASE_PAUSE_SECONDS,
   });
 }
 
