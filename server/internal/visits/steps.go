@@ -22,7 +22,7 @@ var (
 	errCheckInWrongDate   = newRuleError("check_in_wrong_date", "the visit's date is not the clinic's current date")
 	errNothingToUndo      = newRuleError("nothing_to_undo", "the visit's status is expected")
 	errUndoWrongDate      = newRuleError("undo_wrong_date", "the visit's date is not the clinic's current date")
-	errVisitHasRecords    = newRuleError("visit_has_records", "procedure records refer to the visit that the undo would delete")
+	errVisitHasRecords    = newRuleError("visit_has_records", "the chart has records from the visit that the undo would delete")
 )
 
 func newRuleError(code, message string) error {
@@ -146,10 +146,16 @@ func (h *Handler) UndoVisitStep(ctx context.Context, request api.UndoVisitStepRe
 	return api.UndoVisitStep200JSONResponse{Visit: visit}, err
 }
 
+// deleteVisitWithoutRecords returns errVisitHasRecords if a procedure record refers to the visit.
+// Notes, consents and photos have no visit_id, so those added since checked_in_at count as its records.
 func deleteVisitWithoutRecords(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 	result, err := tx.Exec(ctx, `
 		DELETE FROM visits v
-		WHERE id = $1 AND NOT EXISTS (SELECT FROM procedure_records WHERE customer_id = v.customer_id AND visit_id = v.id)`, id)
+		WHERE id = $1
+		  AND NOT EXISTS (SELECT FROM procedure_records WHERE customer_id = v.customer_id AND visit_id = v.id)
+		  AND NOT EXISTS (SELECT FROM chart_notes WHERE customer_id = v.customer_id AND created_at >= v.checked_in_at)
+		  AND NOT EXISTS (SELECT FROM consent_documents WHERE customer_id = v.customer_id AND signed_at >= v.checked_in_at)
+		  AND NOT EXISTS (SELECT FROM photos WHERE customer_id = v.customer_id AND created_at >= v.checked_in_at)`, id)
 	if err == nil && result.RowsAffected() == 0 {
 		return errVisitHasRecords
 	}

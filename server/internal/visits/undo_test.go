@@ -3,6 +3,7 @@ package visits_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -82,13 +83,50 @@ func TestUndoOfCheckInDeletesWalkIn(t *testing.T) {
 	assert.Empty(t, f.getBoard(today).Visits)
 }
 
-func TestUndoKeepsWalkInWithRecords(t *testing.T) {
+func TestUndoKeepsWalkInWithProcedureRecord(t *testing.T) {
 	f := newFixture(t)
 	visit := f.createWalkIn(f.buildWalkIn())
 	f.Exec(`INSERT INTO procedure_records (customer_id, visit_id, name, performed_by) VALUES ($1, $2, 'Skin check', $3)`,
 		visit.CustomerID, visit.ID, f.GetStaffID(apitest.Nurse))
 
 	apitest.RequireError(t, f.sendUndo(visit), http.StatusUnprocessableEntity, "visit_has_records")
+}
+
+// insertSQLByRecordKind holds statements with the parameters customer ID, staff ID and time.
+var insertSQLByRecordKind = map[string]string{
+	"note": `INSERT INTO chart_notes (customer_id, author_id, body, created_at) VALUES ($1, $2, 'Seen', $3)`,
+	"photo": `INSERT INTO photos (customer_id, uploaded_by, kind, object_key, thumb_key, created_at)
+		VALUES ($1, $2, 'progress', 'image.jpg', 'thumbnail.jpg', $3)`,
+	"consent": `WITH template AS (
+		  INSERT INTO consent_templates (clinic_id, title, body_html)
+		  SELECT clinic_id, 'Laser', '' FROM customers WHERE id = $1 RETURNING id)
+		INSERT INTO consent_documents (customer_id, witness_staff_id, signed_at, template_id, template_version, procedure_name, pdf_key, status)
+		SELECT $1, $2, $3, id, 1, 'Laser', 'consent.pdf', 'signed' FROM template`,
+}
+
+func TestUndoKeepsWalkInWithRecordSinceCheckIn(t *testing.T) {
+	t.Parallel()
+	for kind, insertSQL := range insertSQLByRecordKind {
+		t.Run(kind, func(t *testing.T) {
+			f := newFixture(t)
+			visit := f.createWalkIn(f.buildWalkIn())
+			f.Exec(insertSQL, visit.CustomerID, f.GetStaffID(apitest.Nurse), visit.CheckedInAt.Add(time.Minute))
+
+			apitest.RequireError(t, f.sendUndo(visit), http.StatusUnprocessableEntity, "visit_has_records")
+		})
+	}
+}
+
+func TestUndoDeletesWalkInWithOnlyEarlierRecords(t *testing.T) {
+	f := newFixture(t)
+	visit := f.createWalkIn(f.buildWalkIn())
+	for _, insertSQL := range insertSQLByRecordKind {
+		f.Exec(insertSQL, visit.CustomerID, f.GetStaffID(apitest.Nurse), visit.CheckedInAt.Add(-time.Minute))
+	}
+
+	if restored := f.undoStep(visit); restored != nil {
+		t.Errorf("undo returned a visit with status %s, expected none", restored.Status)
+	}
 }
 
 func TestUndoIsRefusedForExpectedVisit(t *testing.T) {
