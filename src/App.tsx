@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { OverlayHost } from './components/OverlayHost';
 import { RecoveryView } from './components/RecoveryView';
 import { i18n } from './i18n';
 import { AppRoutes } from './routes/AppRoutes';
@@ -60,7 +61,9 @@ function RuntimeLoader({ device }: { device: DeviceServices }) {
     runtime && (
       <AppProviders runtime={runtime}>
         <ErrorBoundary FallbackComponent={RecoveryView}>
-          <AppRoutes />
+          <OverlayHost>
+            <AppRoutes />
+          </OverlayHost>
         </ErrorBoundary>
       </AppProviders>
     )

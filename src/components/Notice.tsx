@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, radius, spacing, type Tone, tones } from '../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -20,6 +21,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { foreground, background } = tones[tone];
+  useAnnouncement(message);
   return (
     <View
       role="alert"

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
+import { AccessibilityLayer, useIsOverlayCovered } from './OverlayHost';
 import { ProfileContext, useAppSelector } from '../store/hooks';
 import { selectIsLocked } from '../store/lockSlice';
 
@@ -27,28 +28,31 @@ export function Overlay({ onClose, style, children }: OverlayProps) {
   const profile = use(ProfileContext);
   // An overlay that opens under the lock has the latest back button listener.
   const isLocked = useAppSelector(selectIsLocked);
+  const isCovered = useIsOverlayCovered();
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={isLocked ? undefined : onClose}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.content}
-      >
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.content, style]}
+      <AccessibilityLayer isCovered={isCovered}>
+        <Modal
+          visible
+          onDismiss={isLocked ? undefined : onClose}
+          overlayAccessibilityLabel={t('common.dismiss')}
+          style={styles.wrapper}
+          contentContainerStyle={styles.content}
         >
-          <Pressable
-            accessible={false}
-            focusable={false}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <ProfileContext value={profile}>{children}</ProfileContext>
-        </KeyboardAvoidingView>
-      </Modal>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.content, style]}
+          >
+            <Pressable
+              accessible={false}
+              focusable={false}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+            <ProfileContext value={profile}>{children}</ProfileContext>
+          </KeyboardAvoidingView>
+        </Modal>
+      </AccessibilityLayer>
     </Portal>
   );
 }

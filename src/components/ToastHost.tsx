@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { hideToast } from '../store/toastSlice';
 import { colors, radius, spacing, typography, useLayout } from '../styles';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 6_000;
 const BOTTOM_TABS_CLEARANCE = 76;
@@ -15,6 +16,7 @@ export function ToastHost() {
   const toast = useAppSelector(state => state.toast.current);
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
   if (!toast) {
     return null;
   }

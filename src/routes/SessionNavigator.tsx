@@ -3,9 +3,9 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { useRef } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { MainStack } from './MainStack';
+import { OverlayHost } from '../components/OverlayHost';
 import { ToastHost } from '../components/ToastHost';
 import { SigningScreen } from '../screens/Consent';
 import { useAppSelector } from '../store/hooks';
@@ -18,9 +18,9 @@ export function SessionNavigator() {
 
   if (draft) {
     return (
-      <Portal.Host>
+      <OverlayHost>
         <SigningScreen draft={draft} />
-      </Portal.Host>
+      </OverlayHost>
     );
   }
   return (
@@ -31,9 +31,9 @@ export function SessionNavigator() {
         navigationState.current = state;
       }}
     >
-      <Portal.Host>
+      <OverlayHost>
         <MainStack />
-      </Portal.Host>
+      </OverlayHost>
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,6 +1,5 @@
-import { Portal } from 'react-native-paper';
-
 import { SignedInApp } from './SignedInApp';
+import { OverlayHost } from '../components/OverlayHost';
 import { AccessRequestScreen } from '../screens/Access';
 import { PinSetupScreen } from '../screens/Lock';
 import type { Profile } from '../services/api';
@@ -10,9 +9,9 @@ function selectScreen(profile: Profile) {
   if (profile.role === null) {
     // The host keeps the screen's dialogs behind the lock.
     return (
-      <Portal.Host>
+      <OverlayHost>
         <AccessRequestScreen />
-      </Portal.Host>
+      </OverlayHost>
     );
   }
   if (!profile.has_pin) {

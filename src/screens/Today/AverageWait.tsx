@@ -15,6 +15,7 @@ function HourlyChart({ averages }: { averages: number[] }) {
   const maximum = Math.max(...averages, 1);
   return (
     <View
+      accessible
       role="img"
       aria-label={`${t('today.averageWait.chart')}: ${averages.map(formatMinutes).join(', ')}`}
       style={styles.chart}
