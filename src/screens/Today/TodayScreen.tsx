@@ -35,6 +35,11 @@ export function TodayScreen() {
   // Rooms show where customers are now, which has no meaning on another date.
   const view = board.isToday ? selectedView : 'status';
 
+  // A selected date that is, or becomes, the clinic's date follows it across midnight.
+  if (selectedDate === today) {
+    setSelectedDate(null);
+  }
+
   function showColumn(status: VisitStatus) {
     setSelectedStatus(status);
     setSelectedView('status');
@@ -84,7 +89,7 @@ export function TodayScreen() {
         <BoardDialogHost
           dialog={dialog}
           board={board}
-          onSelectDate={date => setSelectedDate(date === today ? null : date)}
+          onSelectDate={setSelectedDate}
           onClose={() => setDialog(null)}
         />
       )}
