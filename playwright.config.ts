@@ -21,6 +21,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 300_000 },
     ...Object.entries(VIEWPORTS).map(([size, viewport]) => ({
       name: `screenshots-${size}`,
       testMatch: '*.screens.ts',

@@ -7,8 +7,10 @@ import {
   getRegion,
   startTouchDrag,
   swipeUp,
+  waitUntilLive,
 } from './support/board';
 import type { Clinic } from './support/Clinic';
+import { insertTemplates, TEMPLATE_TITLE } from './support/consent';
 import { expect, test } from './support/fixtures';
 import { restartApp } from './support/signIn';
 
@@ -20,10 +22,6 @@ async function bookAppointment(clinic: Clinic): Promise<string> {
     await clinic.insertCustomer(NAME),
     '2027-01-12T15:00:00-05:00',
   );
-}
-
-async function waitUntilLive(page: Page): Promise<void> {
-  await expect(page.getByText('Live', { exact: true })).toBeVisible();
 }
 
 test(
@@ -192,4 +190,63 @@ test('without the socket the board polls', async ({ clinic, openDevice }) => {
 
   await expect(getRegion(page, 'Expected')).toContainText(NAME);
   await expect(page.getByText('Reconnecting')).toBeVisible();
+});
+
+test('a tap on a card opens the chart', async ({ clinic, openDevice }) => {
+  await bookAppointment(clinic);
+  const page = await openDevice(clinic, 'leo');
+
+  await getRegion(page, 'Expected').getByText(NAME).tap();
+
+  await expect(page.getByRole('heading', { name: NAME })).toBeVisible();
+});
+
+test('a card’s menu edits its appointment', async ({ clinic, openDevice }) => {
+  await bookAppointment(clinic);
+  const page = await openDevice(clinic, 'leo');
+  await chooseCardAction(page, NAME, 'Edit appointment');
+
+  await page.getByLabel('Start time').fill('16:00');
+  await page.getByRole('button', { name: /16:00 – 16:30$/ }).tap();
+
+  await expect(getRegion(page, 'Expected')).toContainText(/Mira Holt.*16:00/);
+});
+
+test('a card’s menu starts a consent for its customer and procedure', async ({
+  clinic,
+  openDevice,
+}) => {
+  await bookAppointment(clinic);
+  await insertTemplates(clinic);
+  const page = await openDevice(clinic, 'priya');
+  await chooseCardAction(page, NAME, 'Collect consent');
+
+  await page.getByRole('radio', { name: TEMPLATE_TITLE }).tap();
+  await page.getByRole('button', { name: 'Start signing' }).tap();
+
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeHidden();
+  expect(
+    await clinic.query(
+      `SELECT c.name, d.procedure_name FROM consent_documents d
+       JOIN customers c ON c.id = d.customer_id WHERE d.clinic_id = $1`,
+      [clinic.id],
+    ),
+  ).toEqual([{ name: NAME, procedure_name: 'Consultation' }]);
+});
+
+test('a customer whose ID has no UUID version can be checked in', async ({
+  clinic,
+  openDevice,
+}) => {
+  const customerId = clinic.id.replace(/-4(\w{3})-\w/, '-0$1-0');
+  await clinic.query(
+    'INSERT INTO customers (id, clinic_id, name) VALUES ($1, $2, $3)',
+    [customerId, clinic.id, NAME],
+  );
+  await clinic.insertAppointment(customerId, '2027-01-12T15:00:00-05:00');
+  const page = await openDevice(clinic, 'leo');
+
+  await checkIn(page, NAME, 'Lounge');
+
+  await expect(getRegion(page, 'Waiting')).toContainText(NAME);
 });

@@ -7,6 +7,10 @@ export function getRegion(page: Page, name: string): Locator {
   return page.getByRole('region', { name, exact: true });
 }
 
+export async function waitUntilLive(page: Page): Promise<void> {
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+}
+
 export async function chooseOption(page: Page, name: string): Promise<void> {
   await page.getByRole('dialog').last().getByText(name, { exact: true }).tap();
 }
