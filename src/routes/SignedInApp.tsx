@@ -28,6 +28,8 @@ export function SignedInApp({ profile }: { profile: Profile }) {
     };
   }, [dispatch, profile.staff_id]);
 
+  useEffect(() => () => imageCache.clear(), [imageCache]);
+
   useConsentUploads();
 
   return <SessionNavigator />;
