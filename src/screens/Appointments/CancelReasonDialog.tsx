@@ -55,7 +55,9 @@ export function CancelReasonDialog({
 
   const { saveRecord, reloadRecord, error } = useSaveRecord({
     record: appointment,
-    toFormValues: record => ({ reason: record.cancel_reason }),
+    toFormValues: record => ({
+      reason: record.status === 'cancelled' ? record.cancel_reason : '',
+    }),
     updateRecord: (id, updatedAt, body) =>
       cancelAppointment({
         id,

@@ -78,6 +78,23 @@ test('an update that times out fails if the server did not store it', async () =
   expect(result.current.error).toEqual({ code: 'timeout' });
 });
 
+test('a retry is not stale against the form’s own unconfirmed update', async () => {
+  const stored = { ...OPENED, ...EDITED_VALUES, updated_at: 'v2' };
+  const { saveValues } = await renderForm(OPENED, {
+    updateRecord: jest
+      .fn()
+      .mockRejectedValueOnce({ code: 'offline' })
+      .mockRejectedValue({ code: 'stale' }),
+    fetchRecord: jest
+      .fn()
+      .mockRejectedValueOnce({ code: 'offline' })
+      .mockResolvedValue(stored),
+  });
+  await saveValues(EDITED_VALUES);
+
+  expect(await saveValues(EDITED_VALUES)).toBe(stored);
+});
+
 test('a reload keeps edited fields and refreshes the others', async () => {
   const { result } = await renderForm(OPENED, {
     fetchRecord: async () => ({ ...OPENED, phone: '555-0199' }),

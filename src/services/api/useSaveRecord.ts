@@ -1,5 +1,5 @@
 import type { FormikProps } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 import { type ApiError, toApiError } from './ApiError';
@@ -62,6 +62,8 @@ export function useSaveRecord<Row extends StoredRecord, Values extends object>({
   const [id] = useState(() => record?.id ?? generateUuid());
   const [baseRecord, setBaseRecord] = useState(record);
   const [error, setError] = useState<ApiError>();
+  // While true, a stale response may be caused by this form's own earlier update.
+  const hasUnconfirmedUpdate = useRef(false);
 
   async function sendCreate(values: Values): Promise<Row> {
     if (!createRecord) {
@@ -82,7 +84,13 @@ export function useSaveRecord<Row extends StoredRecord, Values extends object>({
     try {
       return await updateRecord(id, updatedAt, values);
     } catch (caught) {
-      if (UNKNOWN_OUTCOME_CODES.includes(toApiError(caught).code)) {
+      const { code } = toApiError(caught);
+      const isOutcomeUnknown = UNKNOWN_OUTCOME_CODES.includes(code);
+      hasUnconfirmedUpdate.current ||= isOutcomeUnknown;
+      if (
+        isOutcomeUnknown ||
+        (code === 'stale' && hasUnconfirmedUpdate.current)
+      ) {
         const latest = await fetchRecord(id);
         const unsavedValues = pickEditedValues(values, toFormValues(latest));
         if (Object.keys(unsavedValues).length === 0) {
@@ -99,6 +107,7 @@ export function useSaveRecord<Row extends StoredRecord, Values extends object>({
       const saved = await (baseRecord
         ? sendUpdate(baseRecord.updated_at, values)
         : sendCreate(values));
+      hasUnconfirmedUpdate.current = false;
       setBaseRecord(saved);
       return saved;
     } catch (caught) {
