@@ -5,9 +5,9 @@ import type { Appointment, AppointmentStatus } from '../../services/api';
 import { type Tone, visitStatusTones } from '../../styles';
 
 const STATUS_TONES: Record<AppointmentStatus, Tone> = {
-  booked: 'primary',
+  booked: 'neutral',
   arrived: 'success',
-  cancelled: 'neutral',
+  cancelled: 'error',
   no_show: 'error',
 };
 

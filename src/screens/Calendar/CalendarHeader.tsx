@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StaffFilter } from '../../components/StaffFilter';
+import { useIsOffline } from '../../store/hooks';
 import { useLayout } from '../../styles';
 import { formatIsoDate, type IsoDate } from '../../utils/dates';
 
@@ -34,6 +35,7 @@ export function CalendarHeader({
 }: CalendarHeaderProps) {
   const { t } = useTranslation();
   const { isCompact, isWide } = useLayout();
+  const isOffline = useIsOffline();
   const isMonth = view === 'month';
   const todayButton = (
     <Button
@@ -84,6 +86,7 @@ export function CalendarHeader({
         icon="plus"
         iconOnly={!isWide}
         label={t('calendar.newAppointment')}
+        disabled={isOffline}
         onPress={onCreate}
       />
     </ScreenHeader>

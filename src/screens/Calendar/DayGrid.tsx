@@ -9,17 +9,21 @@ import {
 } from 'react-native';
 import { useStore } from 'react-redux';
 
+import { CurrentTimeLabel, CurrentTimeLine } from './CurrentTimeMarker';
+import { DayGridHeader } from './DayGridHeader';
 import type { DayGridModel, GridColumn } from './dayGridModel';
-import { SLOT_MINUTES, toMinutes } from './dayLayout';
-import { CurrentTimeLine, GridBackground, HourLabels } from './GridLayers';
+import { floorToHour, SLOT_MINUTES, toMinutes } from './dayLayout';
+import { GridBackground, HourLabels } from './GridLayers';
 import { StaffColumn } from './StaffColumn';
 import { getTop } from './timeScale';
 import type { EditorActions } from './types';
-import { Avatar } from '../../components/Avatar';
-import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { getServerTime } from '../../store/clockSlice';
-import { useClinicTimezone, useClinicToday } from '../../store/hooks';
+import {
+  useClinicTimezone,
+  useClinicToday,
+  useIsOffline,
+} from '../../store/hooks';
 import type { RootState } from '../../store/types';
 import { colors, spacing } from '../../styles';
 import { toClinicTime } from '../../utils/clinicTime';
@@ -50,30 +54,32 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
   const store = useStore<RootState>();
   const timezone = useClinicTimezone();
   const today = useClinicToday();
+  const isOffline = useIsOffline();
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
   const refreshProps = usePullToRefresh(onRefresh);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [scrollX] = useState(() => new Animated.Value(0));
   const [viewportWidth, setViewportWidth] = useState(0);
 
+  const { start, end } = model.hours;
   const scale = useMemo(
     () => ({
-      hours: model.hours,
+      hours: { start, end },
       pointsPerMinute: POINTS_PER_MINUTE * fontScale,
     }),
-    [model.hours, fontScale],
+    [start, end, fontScale],
   );
   const axisWidth = AXIS_WIDTH * fontScale;
-  const height = getTop(scale, model.hours.end);
+  const height = getTop(scale, end);
   const equalWidth = (viewportWidth - axisWidth) / model.columns.length;
   const getColumnWidth = (column: GridColumn) =>
     Math.max(equalWidth, getMinColumnWidth(column) * fontScale);
 
-  function scrollToStart() {
+  function scrollToInitialTime() {
     const now = getServerTime(store.getState());
     const minute =
       date === today
-        ? toMinutes(toClinicTime(now, timezone)) - SLOT_MINUTES
+        ? floorToHour(toMinutes(toClinicTime(now, timezone)) - SLOT_MINUTES)
         : (model.openRanges[0] ?? model.hours).start;
     scrollView.current?.scrollTo({ y: getTop(scale, minute), animated: false });
   }
@@ -83,37 +89,17 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
       style={styles.fill}
       onLayout={({ nativeEvent }) => {
         if (viewportWidth === 0) {
-          scrollToStart();
+          scrollToInitialTime();
         }
         setViewportWidth(nativeEvent.layout.width);
       }}
     >
-      <View style={[styles.header, { paddingLeft: axisWidth }]}>
-        <View style={styles.clip}>
-          <Animated.View
-            style={[
-              styles.row,
-              { transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
-            ]}
-          >
-            {model.columns.map(column => (
-              <View
-                key={column.staffId}
-                style={[styles.staff, { width: getColumnWidth(column) }]}
-              >
-                <Avatar name={column.staffName} size={34} />
-                <Text
-                  variant="bodyStrong"
-                  numberOfLines={2}
-                  style={styles.fill}
-                >
-                  {column.staffName}
-                </Text>
-              </View>
-            ))}
-          </Animated.View>
-        </View>
-      </View>
+      <DayGridHeader
+        model={model}
+        axisWidth={axisWidth}
+        scrollX={scrollX}
+        getColumnWidth={getColumnWidth}
+      />
       <ScrollView
         ref={scrollView}
         refreshControl={<RefreshControl {...refreshProps} />}
@@ -121,6 +107,7 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
       >
         <View style={{ width: axisWidth }}>
           <HourLabels scale={scale} />
+          {date === today && <CurrentTimeLabel scale={scale} />}
         </View>
         <Animated.ScrollView
           horizontal
@@ -132,13 +119,13 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
           style={styles.fill}
         >
           <View style={[styles.row, styles.closed, { height }]}>
-            <GridBackground model={model} scale={scale} />
+            <GridBackground model={model} scale={scale} scrollX={scrollX} />
             {model.columns.map(column => (
               <StaffColumn
                 key={column.staffId}
                 column={column}
                 date={date}
-                isPast={date < today}
+                isBookable={date >= today && !isOffline}
                 width={getColumnWidth(column)}
                 scale={scale}
                 actions={actions}
@@ -155,14 +142,6 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  clip: { overflow: 'hidden' },
-  header: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  staff: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-  },
   body: { flexDirection: 'row', paddingTop: spacing.lg },
   closed: { backgroundColor: colors.surfaceMuted },
 });

@@ -1,20 +1,19 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppointmentRow } from './AppointmentRow';
-import { type DayListItem, listDayItems } from './dayListItems';
-import { FreeIntervalRow } from './FreeIntervalRow';
+import { isDischarged, listDayItems } from './dayListItems';
+import { DayListRow } from './DayListRow';
 import type { EditorActions } from './types';
 import { useDaySchedule } from './useDaySchedule';
-import { EventCard } from '../../components/EventCard';
+import { Button } from '../../components/Button';
 import { QueryFallback } from '../../components/QueryFallback';
 import { StateView } from '../../components/StateView';
 import { Text } from '../../components/Text';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useListFreeIntervalsQuery } from '../../services/api';
-import { useClinicToday } from '../../store/hooks';
+import { useClinicToday, useIsOffline } from '../../store/hooks';
 import { colors, radius, spacing } from '../../styles';
 import { formatIsoDate, type IsoDate } from '../../utils/dates';
 
@@ -37,6 +36,8 @@ export function DayList({
 }: DayListProps) {
   const { t } = useTranslation();
   const today = useClinicToday();
+  const isOffline = useIsOffline();
+  const [showsDischarged, setShowsDischarged] = useState(false);
   const isPast = date < today;
   const { schedule, error, refetch } = useDaySchedule(date, staffId);
   // Today's free time shrinks without any change event.
@@ -49,6 +50,10 @@ export function DayList({
     () => schedule && freeIntervals && listDayItems(schedule, freeIntervals),
     [schedule, freeIntervals],
   );
+  // Today's discharged visits are collapsed, so that the next free time is near the top.
+  const dischargedCount =
+    date === today ? (items?.filter(isDischarged).length ?? 0) : 0;
+  const isCollapsed = dischargedCount > 0 && !showsDischarged;
   const refetchAll = () =>
     Promise.all([refetch(), freeQuery.refetch(), onRefresh()]);
   const refreshProps = usePullToRefresh(refetchAll);
@@ -64,13 +69,14 @@ export function DayList({
   const bookAction = {
     label: t('calendar.newAppointment'),
     icon: 'plus',
+    disabled: isOffline,
     onPress: () => actions.bookSlot({ date, staffId }),
   } as const;
 
   return (
     <FlatList
       {...refreshProps}
-      data={items}
+      data={isCollapsed ? items?.filter(item => !isDischarged(item)) : items}
       initialNumToRender={14}
       windowSize={7}
       contentContainerStyle={styles.fill}
@@ -86,65 +92,53 @@ export function DayList({
             <Text variant="section" role="heading">
               {formatIsoDate(date, 'long')}
             </Text>
-            <Text variant="caption" color={colors.textSecondary}>
-              {summary?.join(' · ')}
-            </Text>
+            <View style={styles.summary}>
+              <Text variant="caption" color={colors.textSecondary}>
+                {summary?.join(' · ')}
+              </Text>
+              {dischargedCount > 0 && (
+                <Button
+                  variant="text"
+                  label={t(
+                    isCollapsed
+                      ? 'calendar.showDischarged'
+                      : 'calendar.hideDischarged',
+                    { count: dischargedCount },
+                  )}
+                  onPress={() => setShowsDischarged(isCollapsed)}
+                  style={styles.toggle}
+                />
+              )}
+            </View>
           </View>
         </>
       }
       ListEmptyComponent={
-        <View style={styles.card}>
-          {items ? (
-            <StateView
-              icon="calendar-blank-outline"
-              title={t('calendar.emptyTitle')}
-              message={t(
-                isPast ? 'calendar.emptyPastMessage' : 'calendar.emptyMessage',
-              )}
-              action={isPast ? undefined : bookAction}
-            />
-          ) : (
-            <QueryFallback
-              query={{ error: error ?? freeQuery.error, refetch: refetchAll }}
-            />
-          )}
-        </View>
+        isCollapsed ? undefined : (
+          <View style={styles.card}>
+            {items ? (
+              <StateView
+                icon="calendar-blank-outline"
+                title={t('calendar.emptyTitle')}
+                message={t(
+                  isPast
+                    ? 'calendar.emptyPastMessage'
+                    : 'calendar.emptyMessage',
+                )}
+                action={isPast ? undefined : bookAction}
+              />
+            ) : (
+              <QueryFallback
+                query={{ error: error ?? freeQuery.error, refetch: refetchAll }}
+              />
+            )}
+          </View>
+        )
       }
       ListFooterComponent={<View style={[styles.card, styles.cardBottom]} />}
       ListFooterComponentStyle={styles.fill}
     />
   );
-}
-
-interface DayListRowProps {
-  item: DayListItem;
-  actions: EditorActions;
-}
-
-function DayListRow({ item, actions }: DayListRowProps) {
-  switch (item.type) {
-    case 'appointment':
-      return (
-        <AppointmentRow
-          appointment={item.appointment}
-          onPress={actions.openAppointment}
-        />
-      );
-    case 'free':
-      return (
-        <FreeIntervalRow
-          interval={item.interval}
-          staffName={item.staffName}
-          onPress={actions.bookSlot}
-        />
-      );
-    case 'event':
-      return (
-        <View style={styles.event}>
-          <EventCard event={item.event} />
-        </View>
-      );
-  }
 }
 
 // The card is drawn in parts, because its rows are separate cells of a virtualized list.
@@ -163,5 +157,11 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  event: { marginTop: 6 },
+  toggle: { marginVertical: -spacing.sm, marginRight: -spacing.lg },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

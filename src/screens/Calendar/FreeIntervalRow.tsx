@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { FreeInterval } from '../../services/api';
-import { useClinicTimezone } from '../../store/hooks';
+import { useClinicTimezone, useIsOffline } from '../../store/hooks';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../styles';
 import {
   formatTimeRange,
@@ -28,6 +28,7 @@ export const FreeIntervalRow = memo(function FreeIntervalRow({
 }: FreeIntervalRowProps) {
   const { t } = useTranslation();
   const timezone = useClinicTimezone();
+  const isOffline = useIsOffline();
   const period = formatTimeRange(start_at, end_at, timezone);
   return (
     <Touchable
@@ -39,7 +40,8 @@ export const FreeIntervalRow = memo(function FreeIntervalRow({
           staffId: staff_id,
         })
       }
-      style={styles.row}
+      disabled={isOffline}
+      style={[styles.row, isOffline && styles.disabled]}
     >
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={colors.onPrimaryContainer}>
@@ -50,7 +52,7 @@ export const FreeIntervalRow = memo(function FreeIntervalRow({
           {t('calendar.withStaff', { staffName })}
         </Text>
       </View>
-      <Icon name="plus" color={colors.onPrimaryContainer} />
+      {!isOffline && <Icon name="plus" color={colors.onPrimaryContainer} />}
     </Touchable>
   );
 });
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.brand,
   },
+  disabled: { borderColor: colors.divider },
   texts: {
     flex: 1,
     flexDirection: 'row',

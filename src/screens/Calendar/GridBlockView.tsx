@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridBlock } from './dayGridModel';
-import { getDrawnEnd, SLOT_MINUTES, toClockTime } from './dayLayout';
+import { getDrawnEnd, MINUTES_PER_TEXT_LINE, toClockTime } from './dayLayout';
 import { getFrame, type TimeScale } from './timeScale';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -10,17 +11,16 @@ import { useClinicTimezone } from '../../store/hooks';
 import { colors, MIN_TOUCH_SIZE, spacing, tones } from '../../styles';
 import { formatEventPeriod } from '../../utils/formatEventPeriod';
 
-interface GridBlockViewProps {
-  block: GridBlock;
+type GridBlockViewProps = GridBlock & {
   scale: TimeScale;
   onOpenAppointment(appointmentId: string): void;
-}
+};
 
-/** An appointment or a personal event in a staff member's column. */
-export function GridBlockView({
-  block,
+/** An appointment or a personal event. The block's fields are separate props, so a live update renders only changed blocks. */
+export const GridBlockView = memo(function GridBlockView({
   scale,
   onOpenAppointment,
+  ...block
 }: GridBlockViewProps) {
   const { t } = useTranslation();
   const timezone = useClinicTimezone();
@@ -29,7 +29,9 @@ export function GridBlockView({
     left: `${(100 * block.laneIndex) / block.laneCount}%`,
     width: `${100 / block.laneCount}%`,
   } as const;
-  const isShort = block.end - block.start < SLOT_MINUTES;
+  const lineCount = Math.floor(
+    (getDrawnEnd(block) - block.start) / MINUTES_PER_TEXT_LINE,
+  );
 
   if ('event' in block) {
     return (
@@ -38,7 +40,7 @@ export function GridBlockView({
           title={block.event.title}
           detail={formatEventPeriod(block.event, timezone)}
           palette={tones.neutral}
-          isShort={isShort}
+          lineCount={lineCount}
         />
       </View>
     );
@@ -64,22 +66,32 @@ export function GridBlockView({
         title={customer.name}
         detail={detail}
         palette={status === 'no_show' ? tones.neutral : tones.primary}
-        isShort={isShort}
+        lineCount={lineCount}
       />
     </Touchable>
   );
-}
+});
 
 interface BlockContentProps {
   title: string;
   detail: string;
   palette: { foreground: string; background: string };
-  isShort: boolean;
+  lineCount: number;
 }
 
-function BlockContent({ title, detail, palette, isShort }: BlockContentProps) {
+function BlockContent({
+  title,
+  detail,
+  palette,
+  lineCount,
+}: BlockContentProps) {
+  const isSingleLine = lineCount === 1;
   const detailText = (
-    <Text variant="caption" color={palette.foreground} numberOfLines={1}>
+    <Text
+      variant="caption"
+      color={palette.foreground}
+      numberOfLines={Math.max(1, lineCount - 1)}
+    >
       {detail}
     </Text>
   );
@@ -95,9 +107,9 @@ function BlockContent({ title, detail, palette, isShort }: BlockContentProps) {
     >
       <Text variant="captionStrong" color={colors.text} numberOfLines={1}>
         {title}
-        {isShort && <> {detailText}</>}
+        {isSingleLine && <> {detailText}</>}
       </Text>
-      {!isShort && detailText}
+      {!isSingleLine && detailText}
     </View>
   );
 }

@@ -1,14 +1,12 @@
 import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import type { DayGridModel } from './dayGridModel';
-import { getDrawnEnd, toClockTime, toMinutes } from './dayLayout';
+import { getDrawnEnd, type MinuteRange, toClockTime } from './dayLayout';
 import { getFrame, getTop, type TimeScale } from './timeScale';
 import { Text } from '../../components/Text';
-import { useAppSelector, useClinicTimezone } from '../../store/hooks';
 import { colors, eventKindTones, spacing, tones } from '../../styles';
-import { toClinicTime } from '../../utils/clinicTime';
 
 function listHourStarts({ hours }: TimeScale): number[] {
   return Array.from(
@@ -31,13 +29,23 @@ export function HourLabels({ scale }: { scale: TimeScale }) {
   ));
 }
 
+/** Drawing in this order keeps a short band visible within a long one. */
+function compareByLengthDescending(
+  first: MinuteRange,
+  second: MinuteRange,
+): number {
+  return second.end - second.start - (first.end - first.start);
+}
+
 interface GridBackgroundProps {
   model: DayGridModel;
   scale: TimeScale;
+  /** The horizontal scroll offset, which keeps the bands' labels in view. */
+  scrollX: Animated.Value;
 }
 
 /** What lies behind the columns: opening hours, hour lines and event bands. */
-export function GridBackground({ model, scale }: GridBackgroundProps) {
+export function GridBackground({ model, scale, scrollX }: GridBackgroundProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -57,52 +65,36 @@ export function GridBackground({ model, scale }: GridBackgroundProps) {
           ]}
         />
       ))}
-      {model.bands.map(({ event, laneIndex, laneCount, ...range }) => {
-        const { foreground, background } = tones[eventKindTones[event.kind]];
-        const frame = {
-          ...getFrame(scale, { start: range.start, end: getDrawnEnd(range) }),
-          left: `${(100 * laneIndex) / laneCount}%`,
-          width: `${100 / laneCount}%`,
-          backgroundColor: background,
-        } as const;
-        return (
-          <View key={event.id} style={frame}>
-            <Text
-              variant="captionStrong"
-              color={foreground}
-              numberOfLines={1}
-              style={styles.bandLabel}
+      {[...model.bands]
+        .sort(compareByLengthDescending)
+        .map(({ event, ...range }) => {
+          const { foreground, background } = tones[eventKindTones[event.kind]];
+          return (
+            <View
+              key={event.id}
+              style={[
+                getFrame(scale, {
+                  start: range.start,
+                  end: getDrawnEnd(range),
+                }),
+                styles.fullWidth,
+                { backgroundColor: background },
+              ]}
             >
-              {t(`common.eventKinds.${event.kind}`)} · {event.title}
-            </Text>
-          </View>
-        );
-      })}
+              <Animated.View style={{ transform: [{ translateX: scrollX }] }}>
+                <Text
+                  variant="captionStrong"
+                  color={foreground}
+                  numberOfLines={1}
+                  style={styles.bandLabel}
+                >
+                  {t(`common.eventKinds.${event.kind}`)} · {event.title}
+                </Text>
+              </Animated.View>
+            </View>
+          );
+        })}
     </>
-  );
-}
-
-/** The only part of the grid that renders again each minute. */
-export function CurrentTimeLine({ scale }: { scale: TimeScale }) {
-  const { t } = useTranslation();
-  const timezone = useClinicTimezone();
-  const currentMinute = useAppSelector(state => state.clock.currentMinute);
-  const time = toClinicTime(currentMinute, timezone);
-  const minute = toMinutes(time);
-  if (minute < scale.hours.start || minute >= scale.hours.end) {
-    return null;
-  }
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('calendar.currentTime', { time })}
-      style={[
-        styles.fullWidth,
-        styles.currentTime,
-        { top: getTop(scale, minute) },
-      ]}
-    />
   );
 }
 
@@ -110,11 +102,10 @@ const styles = StyleSheet.create({
   fullWidth: { position: 'absolute', left: 0, right: 0 },
   open: { backgroundColor: colors.surface },
   hourLine: { height: 1, backgroundColor: colors.divider },
-  hourLabel: { position: 'absolute', right: spacing.sm, marginTop: -9 },
-  bandLabel: { paddingHorizontal: spacing.md, paddingVertical: 6 },
-  currentTime: {
-    height: 2,
-    backgroundColor: colors.error,
-    pointerEvents: 'none',
+  hourLabel: {
+    position: 'absolute',
+    right: spacing.sm,
+    transform: [{ translateY: '-50%' }],
   },
+  bandLabel: { paddingHorizontal: 10, paddingVertical: 5 },
 });

@@ -14,7 +14,7 @@ import type { IsoDate } from '../../utils/dates';
 interface StaffColumnProps {
   column: GridColumn;
   date: IsoDate;
-  isPast: boolean;
+  isBookable: boolean;
   width: number;
   scale: TimeScale;
   actions: EditorActions;
@@ -23,13 +23,14 @@ interface StaffColumnProps {
 export const StaffColumn = memo(function StaffColumn({
   column: { staffId, staffName, isActive, blocks },
   date,
-  isPast,
+  isBookable,
   width,
   scale,
   actions,
 }: StaffColumnProps) {
   const { t } = useTranslation();
-  const slots = isActive && !isPast ? listEmptySlots(scale.hours, blocks) : [];
+  const slots =
+    isActive && isBookable ? listEmptySlots(scale.hours, blocks) : [];
   return (
     <View style={[styles.column, { width }]}>
       {slots.map(slot => {
@@ -48,7 +49,7 @@ export const StaffColumn = memo(function StaffColumn({
       {blocks.map(block => (
         <GridBlockView
           key={'event' in block ? block.event.id : block.appointment.id}
-          block={block}
+          {...block}
           scale={scale}
           onOpenAppointment={actions.openAppointment}
         />

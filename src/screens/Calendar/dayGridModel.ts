@@ -23,7 +23,7 @@ const MIN_VISIBLE_HOURS = {
   end: toMinutes('19:00'),
 };
 
-export type EventRange = MinuteRange & { event: ScheduleEvent };
+type EventRange = MinuteRange & { event: ScheduleEvent };
 type AppointmentRange = MinuteRange & { appointment: Appointment };
 export type GridBlock = (EventRange | AppointmentRange) & LanePosition;
 
@@ -39,7 +39,7 @@ export interface DayGridModel {
   hours: MinuteRange;
   openRanges: MinuteRange[];
   /** Clinic events and director absences, which span all columns. */
-  bands: (EventRange & LanePosition)[];
+  bands: EventRange[];
   columns: GridColumn[];
 }
 
@@ -111,8 +111,6 @@ export function buildDayGridModel(
       ),
     ]),
   }));
-  const bands = assignLanes(
-    events.filter(({ event }) => event.kind !== 'personal'),
-  );
+  const bands = events.filter(({ event }) => event.kind !== 'personal');
   return { hours, openRanges, bands, columns };
 }

@@ -3,8 +3,8 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { ClockTime } from '../../utils/clinicTime';
 
 export const SLOT_MINUTES = 30;
-/** A shorter block is drawn at this length, so that one line of text fits. */
-const MIN_BLOCK_MINUTES = 15;
+/** The length that one line of text needs. A shorter block is drawn at this length. */
+export const MINUTES_PER_TEXT_LINE = 15;
 
 /** Minutes since the midnight of the clinic's wall clock. `end` is exclusive. */
 export interface MinuteRange {
@@ -28,8 +28,12 @@ export function toClockTime(minutes: number): ClockTime {
     .join(':');
 }
 
+export function floorToHour(minutes: number): number {
+  return Math.floor(minutes / minutesInHour) * minutesInHour;
+}
+
 export function getDrawnEnd({ start, end }: MinuteRange): number {
-  return Math.max(end, start + MIN_BLOCK_MINUTES);
+  return Math.max(end, start + MINUTES_PER_TEXT_LINE);
 }
 
 /** Returns `blocks` by start time, each in the first lane that is free, so that none covers another. */
@@ -62,7 +66,7 @@ export function getCoveringHours(ranges: MinuteRange[]): MinuteRange {
   const start = Math.min(...ranges.map(range => range.start));
   const end = Math.min(minutesInDay, Math.max(...ranges.map(getDrawnEnd)));
   return {
-    start: Math.floor(start / minutesInHour) * minutesInHour,
+    start: floorToHour(start),
     end: Math.ceil(end / minutesInHour) * minutesInHour,
   };
 }

@@ -21,6 +21,13 @@ function listBookableStaff(staff: StaffMember[]): StaffMember[] {
   return treatingStaff.length > 0 ? treatingStaff : staff;
 }
 
+export function isDischarged(item: DayListItem): boolean {
+  return (
+    item.type === 'appointment' &&
+    item.appointment.visit_status === 'discharged'
+  );
+}
+
 /** Merges a day's events, appointments and free intervals by start time. */
 export function listDayItems(
   { appointments, events, staff }: DaySchedule,
