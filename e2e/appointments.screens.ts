@@ -2,13 +2,12 @@ import { chooseCardAction } from './support/board';
 import {
   chooseDate,
   insertAbsence,
+  LONG_NAME,
   startBooking,
   tapDialogButton,
 } from './support/booking';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
-
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Santa Cruz';
 
 test('booking', async ({ clinic, openDevice }) => {
   await clinic.query(

@@ -1,3 +1,4 @@
+import { LONG_NAME } from './support/booking';
 import {
   getDayCell,
   insertBusyMonth,
@@ -25,15 +26,55 @@ test('calendar', async ({ demoClinic, openDevice }) => {
   await captureScreen(page, 'calendar-month-filtered');
 });
 
-test('empty and busy calendar', async ({ clinic, openDevice }) => {
+test('empty calendar', async ({ clinic, openDevice }) => {
   const page = await openDevice(clinic, 'leo');
   await openCalendar(page);
   await getDayCell(page, '17 January').tap();
   await expect(page.getByText('No appointments')).toBeVisible();
   await captureScreen(page, 'calendar-empty');
+});
 
+test('busy calendar', async ({ clinic, openDevice }) => {
   await insertBusyMonth(clinic);
+  const page = await openDevice(clinic, 'leo');
+  await openCalendar(page);
   await showDayView(page);
-  await expect(page.getByLabel(/^Customer 150, /).last()).toBeAttached();
+  await expect(
+    page.getByLabel(/^Customer 150, .* · Consultation, /),
+  ).toBeAttached();
   await captureScreen(page, 'calendar-day-busy');
+});
+
+test('offline calendar', async ({ clinic, openDevice }) => {
+  await clinic.insertAppointment(
+    await clinic.insertCustomer(LONG_NAME),
+    '2027-01-13T09:00:00-05:00',
+  );
+  const page = await openDevice(clinic, 'leo');
+  await openCalendar(page);
+  await getDayCell(page, '13 January').tap();
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(
+    page.getByRole('button', { name: 'New appointment' }),
+  ).toBeDisabled();
+  await captureScreen(page, 'calendar-offline');
+
+  await page.getByRole('button', { name: 'Next month' }).tap();
+  await expect(page.getByText('You’re offline', { exact: true })).toBeVisible();
+  await captureScreen(page, 'calendar-offline-uncached');
+});
+
+test('calendar timeout', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic, 'leo');
+  await page.route('**/appointments?*', () => {});
+  await openCalendar(page);
+  await showDayView(page);
+
+  // Requests time out after 15 s.
+  await expect(page.getByText('This is taking too long')).toBeVisible({
+    timeout: 25_000,
+  });
+  await captureScreen(page, 'calendar-timeout');
 });

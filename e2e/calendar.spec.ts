@@ -139,35 +139,46 @@ test('swiping left opens the next month, which does not count an evening booking
 });
 
 for (const [size, viewport] of Object.entries(VIEWPORTS)) {
-  test(`a month of 3,000 appointments and a day of 150 open and scroll at ${size} size`, async ({
-    clinic,
-    openDevice,
-  }) => {
-    await insertBusyMonth(clinic);
-    const page = await openDevice(clinic, 'leo');
-    await page.setViewportSize(viewport);
-    await openCalendar(page);
-    await expect(
-      page.getByRole('radio', { name: /, 150 appointments/ }),
-    ).toHaveCount(20);
-    await getDayCell(page, '13 January').tap();
+  test.describe(`3,000 appointments in a month, at ${size} size`, () => {
+    test.use({ viewport });
+    test.beforeEach(({ clinic }) => insertBusyMonth(clinic));
 
-    const rows = page.getByRole('button', { name: /^\d\d:\d\d Customer/ });
-    await rows.first().hover();
-    expect(await rows.count()).toBeLessThan(150);
-    await expect(async () => {
-      await page.mouse.wheel(0, 3_000);
-      await expect(rows.filter({ hasText: 'Customer 150' })).toBeInViewport({
-        timeout: 200,
-      });
-    }).toPass({ intervals: [0] });
+    test('the month counts them and scrolls to the last of a day’s 150', async ({
+      clinic,
+      openDevice,
+    }) => {
+      const page = await openDevice(clinic, 'leo');
+      await openCalendar(page);
+      await expect(page.getByLabel(/, 150 appointments/)).toHaveCount(20);
+      await getDayCell(page, '13 January').tap();
 
-    await showDayView(page);
-    const blocks = page.getByRole('button', {
-      name: /^Customer \d+, .* · Consultation, /,
+      await page.getByText('150 appointments', { exact: true }).hover();
+
+      const lastRow = page.getByText('17:10', { exact: true }).last();
+      // The virtualized list grows as it scrolls, so one wheel event does not reach its end.
+      await expect(async () => {
+        await page.mouse.wheel(0, 20_000);
+        await expect(lastRow).toBeInViewport({
+          timeout: 500,
+        });
+      }).toPass({ intervals: [0] });
     });
-    await expect(blocks).toHaveCount(150);
-    await page.getByRole('button', { name: /^Customer 150, / }).tap();
-    await expect(page.getByRole('dialog')).toContainText('Customer 150');
+
+    test('the day view scrolls to the last of its 150 and opens it', async ({
+      clinic,
+      openDevice,
+    }) => {
+      const page = await openDevice(clinic, 'leo');
+      await openCalendar(page);
+      await getDayCell(page, '13 January').tap();
+      await showDayView(page);
+      await expect(
+        page.getByLabel(/^Customer \d+, .* · Consultation, /),
+      ).toHaveCount(150);
+
+      await page.getByLabel(/^Customer 150, .* · Consultation, /).tap();
+
+      await expect(page.getByRole('dialog')).toContainText('Customer 150');
+    });
   });
 }

@@ -3,6 +3,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { chooseOption } from './board';
 import type { Clinic } from './Clinic';
 
+export const LONG_NAME =
+  'Maximiliana Featherstonehaugh-Cholmondeley de la Santa Cruz';
+
 /** The dialog or sheet on top. */
 export function getTopDialog(page: Page): Locator {
   return page.getByRole('dialog').last();
