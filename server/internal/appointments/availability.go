@@ -22,24 +22,24 @@ func newPeriod(start time.Time, durationMin int) period {
 	return period{start, start.Add(time.Duration(durationMin) * time.Minute)}
 }
 
-// participants selects whose time counts as occupied. A nil ID matches nothing.
-type participants struct {
+// participantIDs selects whose time counts as occupied. A nil ID matches nothing.
+type participantIDs struct {
 	staffID, customerID, excludedAppointmentID *uuid.UUID
 }
 
 // occupiesTimeSQL is the condition that appointment a counts against availability.
 const occupiesTimeSQL = `a.status IN ('booked', 'arrived') AND a.id IS DISTINCT FROM @excluded_appointment_id`
 
-func buildAvailabilityArgs(ctx context.Context, window period, subjects participants) pgx.NamedArgs {
+func buildAvailabilityArgs(ctx context.Context, window period, participants participantIDs) pgx.NamedArgs {
 	principal := auth.GetPrincipal(ctx)
 	return pgx.NamedArgs{
 		"clinic_id":               principal.ClinicID,
 		"timezone":                principal.ClinicTimezone,
 		"start_at":                window.start,
 		"end_at":                  window.end,
-		"staff_id":                subjects.staffID,
-		"customer_id":             subjects.customerID,
-		"excluded_appointment_id": subjects.excludedAppointmentID,
+		"staff_id":                participants.staffID,
+		"customer_id":             participants.customerID,
+		"excluded_appointment_id": participants.excludedAppointmentID,
 	}
 }
 
@@ -51,7 +51,7 @@ func (h *Handler) CheckAvailability(ctx context.Context, request api.CheckAvaila
 	if err != nil {
 		return nil, err
 	}
-	overlaps, err := queryOverlaps(ctx, h.Pool, requested, participants{params.StaffID, params.CustomerID, params.ExcludedAppointmentID})
+	overlaps, err := queryOverlaps(ctx, h.Pool, requested, participantIDs{params.StaffID, params.CustomerID, params.ExcludedAppointmentID})
 	if err != nil {
 		return nil, err
 	}
@@ -59,7 +59,7 @@ func (h *Handler) CheckAvailability(ctx context.Context, request api.CheckAvaila
 	err = h.Pool.QueryRow(ctx, `
 		SELECT EXISTS (SELECT FROM opening_hours WHERE clinic_id = @clinic_id)
 		  AND NOT tstzrange(@start_at, @end_at) <@ (`+selectOpenTime+`)`,
-		buildAvailabilityArgs(ctx, requested, participants{})).Scan(&availability.IsOutsideOpeningHours)
+		buildAvailabilityArgs(ctx, requested, participantIDs{})).Scan(&availability.IsOutsideOpeningHours)
 	return api.CheckAvailability200JSONResponse(availability), err
 }
 
@@ -70,8 +70,8 @@ func queryConflicts(ctx context.Context, db postgres.Querier, requested period) 
 		ORDER BY e.start_at, e.id`, auth.GetPrincipal(ctx).ClinicID, requested.start, requested.end)
 }
 
-// queryOverlaps returns the subjects' appointments and personal events that overlap requested.
-func queryOverlaps(ctx context.Context, db postgres.Querier, requested period, subjects participants) ([]api.Overlap, error) {
+// queryOverlaps returns the participants' appointments and personal events that overlap requested.
+func queryOverlaps(ctx context.Context, db postgres.Querier, requested period, participants participantIDs) ([]api.Overlap, error) {
 	return postgres.QueryAll[api.Overlap](ctx, db, `
 		SELECT CASE a.customer_id WHEN @customer_id THEN 'customer_appointment' ELSE 'staff_appointment' END AS kind,
 		  a.id, s.display_name AS staff_name, c.name AS title, a.start_at, `+endAtSQL+` AS end_at, false AS all_day
@@ -83,5 +83,5 @@ func queryOverlaps(ctx context.Context, db postgres.Querier, requested period, s
 		FROM schedule_events e JOIN staff s ON s.id = e.owner_staff_id
 		WHERE e.clinic_id = @clinic_id AND e.kind = 'personal' AND e.owner_staff_id = @staff_id
 		  AND @start_at < e.end_at AND @end_at > e.start_at
-		ORDER BY start_at, id`, buildAvailabilityArgs(ctx, requested, subjects))
+		ORDER BY start_at, id`, buildAvailabilityArgs(ctx, requested, participants))
 }

@@ -157,7 +157,7 @@ func (h *Handler) checkBookingRules(ctx context.Context, tx pgx.Tx, details api.
 
 // attachOverlaps runs after the commit, so that of two concurrent bookings the later one sees the other.
 func (h *Handler) attachOverlaps(ctx context.Context, appointment api.Appointment) (api.SavedAppointment, error) {
-	overlaps, err := queryOverlaps(ctx, h.Pool, period{appointment.StartAt, appointment.EndAt}, participants{
+	overlaps, err := queryOverlaps(ctx, h.Pool, period{appointment.StartAt, appointment.EndAt}, participantIDs{
 		staffID: &appointment.StaffID, customerID: &appointment.Customer.ID, excludedAppointmentID: &appointment.ID,
 	})
 	return api.SavedAppointment{Appointment: appointment, Overlaps: overlaps}, err

@@ -35,9 +35,9 @@ const selectOpenTime = `
 	) AS instants`
 
 // queryFreeIntervals subtracts appointments and events from the opening hours within window, for
-// subjects.staffID or, if that is nil, for every active staff member. Each interval starts on a
+// participants.staffID or, if that is nil, for every active staff member. Each interval starts on a
 // multiple of 5 minutes and lasts at least 10.
-func (h *Handler) queryFreeIntervals(ctx context.Context, window period, subjects participants) ([]api.FreeInterval, error) {
+func (h *Handler) queryFreeIntervals(ctx context.Context, window period, participants participantIDs) ([]api.FreeInterval, error) {
 	now := h.Now()
 	if window.start.Before(now) {
 		window.start = now
@@ -64,7 +64,7 @@ func (h *Handler) queryFreeIntervals(ctx context.Context, window period, subject
 		LATERAL date_bin('5 minutes', lower(free) + interval '5 minutes' - interval '1 microsecond', timestamptz 'epoch') AS aligned (start_at)
 		WHERE m.clinic_id = @clinic_id AND m.status = 'active' AND (@staff_id::uuid IS NULL OR m.staff_id = @staff_id)
 		  AND upper(free) >= aligned.start_at + interval '10 minutes'
-		ORDER BY aligned.start_at, m.staff_id`, buildAvailabilityArgs(ctx, window, subjects))
+		ORDER BY aligned.start_at, m.staff_id`, buildAvailabilityArgs(ctx, window, participants))
 }
 
 // ListFreeIntervals returns the staff's remaining free time on a clinic date.
@@ -74,7 +74,7 @@ func (h *Handler) ListFreeIntervals(ctx context.Context, request api.ListFreeInt
 		request.Params.Date.Time, auth.GetPrincipal(ctx).ClinicTimezone).Scan(&day.start, &day.end); err != nil {
 		return nil, err
 	}
-	intervals, err := h.queryFreeIntervals(ctx, day, participants{staffID: request.Params.StaffID})
+	intervals, err := h.queryFreeIntervals(ctx, day, participantIDs{staffID: request.Params.StaffID})
 	return api.ListFreeIntervals200JSONResponse(intervals), err
 }
 
@@ -82,7 +82,7 @@ func (h *Handler) ListFreeIntervals(ctx context.Context, request api.ListFreeInt
 func (h *Handler) ListAvailableSlots(ctx context.Context, request api.ListAvailableSlotsRequestObject) (api.ListAvailableSlotsResponseObject, error) {
 	params := request.Params
 	intervals, err := h.queryFreeIntervals(ctx, period{params.From, params.From.AddDate(0, 0, slotSearchDays)},
-		participants{&params.StaffID, params.CustomerID, params.ExcludedAppointmentID})
+		participantIDs{&params.StaffID, params.CustomerID, params.ExcludedAppointmentID})
 	if err != nil {
 		return nil, err
 	}

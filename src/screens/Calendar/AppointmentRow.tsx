@@ -14,7 +14,7 @@ interface AppointmentRowProps {
   onPress(appointmentId: string): void;
 }
 
-export const AppointmentRow = memo(function AppointmentRow({
+export const AppointmentRow = memo(function AppointmentRowContent({
   appointment,
   onPress,
 }: AppointmentRowProps) {

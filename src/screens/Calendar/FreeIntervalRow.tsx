@@ -21,7 +21,7 @@ interface FreeIntervalRowProps {
   onPress(slot: Slot): void;
 }
 
-export const FreeIntervalRow = memo(function FreeIntervalRow({
+export const FreeIntervalRow = memo(function FreeIntervalRowContent({
   interval: { staff_id, start_at, end_at },
   staffName,
   onPress,

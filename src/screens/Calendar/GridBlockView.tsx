@@ -17,7 +17,7 @@ type GridBlockViewProps = GridBlock & {
 };
 
 /** An appointment or a personal event. The block's fields are separate props, so a live update renders only changed blocks. */
-export const GridBlockView = memo(function GridBlockView({
+export const GridBlockView = memo(function GridBlockViewContent({
   scale,
   onOpenAppointment,
   ...block

@@ -38,7 +38,7 @@ function describeDay(date: IsoDate, day: CalendarDay | undefined): string {
     .join(', ');
 }
 
-export const MonthCell = memo(function MonthCell({
+export const MonthCell = memo(function MonthCellContent({
   date,
   day,
   maxCount,

@@ -20,7 +20,7 @@ interface StaffColumnProps {
   actions: EditorActions;
 }
 
-export const StaffColumn = memo(function StaffColumn({
+export const StaffColumn = memo(function StaffColumnContent({
   column: { staffId, staffName, isActive, blocks },
   date,
   isBookable,
