@@ -68,6 +68,16 @@ test('time in the background counts as idle', async () => {
   expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });
 
+test('setting the clock back does not delay the lock', async () => {
+  await renderGuardedField();
+  await advanceMinutes(4);
+
+  jest.setSystemTime(Date.now() - 4 * millisecondsInMinute);
+  await advanceMinutes(1);
+
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+});
+
 test('the lock consumes the back button', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderLockScreen();

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { LockScreen } from './LockScreen';
 import { useIdleLock } from './useIdleLock';
 import { ActivityContext } from '../../components/ActivityContext';
 import { useAppSelector } from '../../store/hooks';
 
-/**
- * Replaces `children` with the lock screen while the app is locked. They stay mounted, so typed text
- * survives; `display: none` removes them from view, keyboard focus and the accessibility tree.
- */
+/** Hides `children` behind the lock screen while the app is locked. They stay mounted, so typed text survives. */
 export function LockGuard({ children }: { children: ReactNode }) {
   const reason = useAppSelector(state => state.lock.reason);
   const recordActivity = useIdleLock();
@@ -23,6 +20,7 @@ export function LockGuard({ children }: { children: ReactNode }) {
     <>
       <View
         collapsable={false}
+        aria-hidden={reason !== null}
         onStartShouldSetResponderCapture={observeTouch}
         onTouchMove={recordActivity}
         style={reason === null ? styles.visible : styles.hidden}
@@ -36,5 +34,10 @@ export function LockGuard({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
-  hidden: { display: 'none' },
+  // On iOS, Fabric destroys the native views under `display: none`, and with them the navigation
+  // controllers and scroll offsets. Android keeps them, and needs it to refuse keyboard focus.
+  hidden: Platform.select<ViewStyle>({
+    ios: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 });

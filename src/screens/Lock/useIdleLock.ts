@@ -5,8 +5,29 @@ import { AppState } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { appLocked, selectIsLocked } from '../../store/lockSlice';
 
+/** React Native provides this global, but its types omit it. */
+declare const performance: { now(): number };
+
 const IDLE_TIMEOUT_MS = 5 * millisecondsInMinute;
 const CHECK_INTERVAL_MS = 1_000;
+
+/** The wall clock can be set back, and the monotonic clock can stop while the device sleeps. */
+interface Timestamp {
+  wallClockMs: number;
+  monotonicMs: number;
+}
+
+function getTimestamp(): Timestamp {
+  return { wallClockMs: Date.now(), monotonicMs: performance.now() };
+}
+
+function measureElapsedMs(start: Timestamp): number {
+  const now = getTimestamp();
+  return Math.max(
+    Math.abs(now.wallClockMs - start.wallClockMs),
+    now.monotonicMs - start.monotonicMs,
+  );
+}
 
 /**
  * Locks the app after IDLE_TIMEOUT_MS, and returns the function that records activity.
@@ -16,13 +37,12 @@ export function useIdleLock(): () => void {
   const dispatch = useAppDispatch();
   const isLocked = useAppSelector(selectIsLocked);
   /** Null while locked. */
-  const lastActivityAt = useRef<number | null>(null);
+  const lastActivityAt = useRef<Timestamp | null>(null);
 
   const lockIfIdle = useCallback(() => {
-    // The absolute value also locks when the device's clock is set back.
     if (
       lastActivityAt.current !== null &&
-      Math.abs(Date.now() - lastActivityAt.current) >= IDLE_TIMEOUT_MS
+      measureElapsedMs(lastActivityAt.current) >= IDLE_TIMEOUT_MS
     ) {
       dispatch(appLocked('idle'));
     }
@@ -32,7 +52,7 @@ export function useIdleLock(): () => void {
     if (isLocked) {
       return;
     }
-    lastActivityAt.current = Date.now();
+    lastActivityAt.current = getTimestamp();
     const timer = setInterval(lockIfIdle, CHECK_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', lockIfIdle);
     return () => {
@@ -44,6 +64,6 @@ export function useIdleLock(): () => void {
 
   return useCallback(() => {
     lockIfIdle();
-    lastActivityAt.current &&= Date.now();
+    lastActivityAt.current &&= getTimestamp();
   }, [lockIfIdle]);
 }
