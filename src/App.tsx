@@ -10,6 +10,7 @@ import { OverlayHost } from './components/OverlayHost';
 import { RecoveryView } from './components/RecoveryView';
 import { i18n } from './i18n';
 import { AppRoutes } from './routes/AppRoutes';
+import { RecoveryBoundary } from './routes/RecoveryBoundary';
 import {
   type AppServices,
   AppServicesContext,
@@ -60,11 +61,11 @@ function RuntimeLoader({ device }: { device: DeviceServices }) {
   return (
     runtime && (
       <AppProviders runtime={runtime}>
-        <ErrorBoundary FallbackComponent={RecoveryView}>
+        <RecoveryBoundary>
           <OverlayHost>
             <AppRoutes />
           </OverlayHost>
-        </ErrorBoundary>
+        </RecoveryBoundary>
       </AppProviders>
     )
   );

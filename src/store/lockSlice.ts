@@ -28,6 +28,7 @@ export const lockSlice = createSlice({
     appLocked(state, { payload: reason }: PayloadAction<'idle' | 'manual'>) {
       state.reason ??= reason;
     },
+    lockReset: () => initialState,
     lockRestrictionChanged(state, { payload }: PayloadAction<boolean>) {
       state.isRestricted = payload;
     },
@@ -50,7 +51,8 @@ export const lockSlice = createSlice({
       ),
 });
 
-export const { appLocked, lockRestrictionChanged } = lockSlice.actions;
+export const { appLocked, lockReset, lockRestrictionChanged } =
+  lockSlice.actions;
 
 export const selectIsLocked = (state: RootState) => state.lock.reason !== null;
 export const selectIsLockRestricted = (state: RootState) =>
