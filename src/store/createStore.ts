@@ -1,4 +1,9 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import {
+  configureStore,
+  createListenerMiddleware,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { type Persistor, persistStore } from 'redux-persist';
 
@@ -16,17 +21,30 @@ import {
 import type { RootState } from './types';
 import { api } from '../services/api';
 import type { AppServices } from '../services/AppServices';
+import { eraseCredentials } from '../services/storage/eraseDeviceData';
 import { streamEventReceived } from '../services/stream/eventStream';
 
-/** An open stream keeps the data current without any request, so its events count as contact. */
-function createStreamContactMiddleware() {
-  const listeners = createListenerMiddleware<RootState>();
+function createOfflineLifetimeMiddleware() {
+  const listeners = createListenerMiddleware<
+    RootState,
+    ThunkDispatch<RootState, AppServices, UnknownAction>
+  >();
+  // An open stream keeps the data current without any request, so its events count as contact.
   listeners.startListening({
     actionCreator: streamEventReceived,
     effect(_action, { dispatch, getState }) {
       const staffId = getState().session.activeStaffId;
       if (staffId !== null) {
         dispatch(sessionContacted({ staffId, deviceTime: Date.now() }));
+      }
+    },
+  });
+  // A tablet on a counter can stay in the foreground for longer than the offline lifetime.
+  listeners.startListening({
+    actionCreator: clockUpdated,
+    async effect(_action, { dispatch, getState }) {
+      if (getState().connection.isOffline) {
+        await dispatch(discardExpiredData());
       }
     },
   });
@@ -42,7 +60,7 @@ function configureAppStore(services: AppServices) {
         // Both development checks walk the whole API cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, createStreamContactMiddleware()),
+      }).concat(api.middleware, createOfflineLifetimeMiddleware()),
   });
 }
 
@@ -54,6 +72,7 @@ export async function createStore(services: AppServices): Promise<AppStore> {
   await persistSessions(store, services.encryptedStorage);
   if (!selectHasSessions(store.getState())) {
     await services.cache.eraseEntries();
+    await eraseCredentials(services.device.keychain);
   }
   const persistor = await new Promise<Persistor>(resolve => {
     const restoringPersistor = persistStore(store, null, () =>

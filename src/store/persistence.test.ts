@@ -1,8 +1,14 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { AppState } from 'react-native';
 
+import { startClock } from './clockSlice';
+import { serverUnreachable } from './connectionSlice';
 import { recordChartOpened } from './recentCustomersSlice';
-import { returnToDeviceGate, startSession } from './sessionSlice';
+import {
+  returnToDeviceGate,
+  selectHasSessions,
+  startSession,
+} from './sessionSlice';
 import { FakeBackend } from '../../dev/testing/FakeBackend';
 import { createFakeDeviceServices } from '../../dev/testing/fakeDeviceServices';
 import {
@@ -91,6 +97,17 @@ describe('the cache', () => {
     jest.setSystemTime(Date.now() + 12 * millisecondsInHour);
 
     jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+    expect(getCachedCustomers(runtime)).toEqual([]);
+  });
+
+  test('expires while the app stays offline in the foreground', async () => {
+    const runtime = await createUsedRuntime();
+    runtime.store.dispatch(serverUnreachable());
+    runtime.store.dispatch(startClock());
+    jest.setSystemTime(Date.now() + 12 * millisecondsInHour);
+
+    await jest.advanceTimersByTimeAsync(1_000);
 
     expect(getCachedCustomers(runtime)).toEqual([]);
   });
@@ -212,4 +229,36 @@ describe('start-up', () => {
       );
     },
   );
+});
+
+describe('an unreadable session', () => {
+  test('that does not decrypt starts signed out, without tokens', async () => {
+    const { device, profile } = await createUsedRuntime();
+    await device.keyValueStorage.setItem('session', 'corrupt');
+
+    const { store, services } = await loadRuntime(device);
+
+    expect(selectHasSessions(store.getState())).toBe(false);
+    expect(await services.tokenStore.getTokens(profile.staff_id)).toBeNull();
+  });
+
+  test('of another shape starts signed out', async () => {
+    const { device, services } = await createUsedRuntime();
+    await services.encryptedStorage.setItem('session', '{"profiles":[]}');
+
+    const { store } = await loadRuntime(device);
+
+    expect(selectHasSessions(store.getState())).toBe(false);
+  });
+
+  test('keeps drafts', async () => {
+    const { device } = await createUsedRuntime();
+    await device.keyValueStorage.setItem('session', 'corrupt');
+
+    const { services } = await loadRuntime(device);
+
+    expect(await services.encryptedStorage.getItem('draft.1')).toBe(
+      'Unsaved note',
+    );
+  });
 });

@@ -6,12 +6,15 @@ import { rootReducer } from './rootReducer';
 import {
   cacheDiscarded,
   deviceRevoked,
+  sessionContactExpired,
   sessionsRestored,
+  type SessionState,
 } from './sessionSlice';
 import type { AppThunk, RootState } from './types';
-import { api } from '../services/api';
+import { api, schemas } from '../services/api';
 import type { StringStorage } from '../services/device/DeviceServices';
 import { type Cache, isPastOfflineLifetime } from '../services/storage/cache';
+import { parseJson } from '../utils/parseJson';
 
 /** The slices that stay readable offline after a restart. All users of the device share them. */
 const CACHED_SLICES: (keyof RootState)[] = [
@@ -21,6 +24,16 @@ const CACHED_SLICES: (keyof RootState)[] = [
 ];
 const CACHE_WRITE_INTERVAL_MS = 1_000;
 const SESSION_KEY = 'session';
+
+const sessionSchema: z.ZodType<SessionState> = z.object({
+  approvedClinicName: z.string().nullable(),
+  profilesByStaffId: z.record(z.string(), schemas.GetProfileResponse),
+  contactTimesByStaffId: z.record(z.string(), z.number()),
+  lastContactAt: z.number().nullable(),
+  activeStaffId: z.string().nullable(),
+  endReason: z.string().nullable(),
+  endedStaffName: z.string().nullable(),
+});
 
 /** A slice that is absent from the state restarts from its initial state. */
 function reduceWithResets(
@@ -60,24 +73,34 @@ export function createPersistedReducer(cache: Cache) {
 
 /** Discards data that is older than the offline lifetime, in memory and on the device. */
 export function discardExpiredData(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { cache }) => {
-    const { lastContactAt } = getState().session;
+  return async (dispatch, getState, { cache, imageCache }) => {
+    const { contactTimesByStaffId, lastContactAt } = getState().session;
+    for (const [staffId, time] of Object.entries(contactTimesByStaffId)) {
+      if (isPastOfflineLifetime(time)) {
+        dispatch(sessionContactExpired(staffId));
+      }
+    }
     if (lastContactAt !== null && isPastOfflineLifetime(lastContactAt)) {
       dispatch(cacheDiscarded());
       dispatch(api.util.resetApiState());
+      imageCache.clear();
     }
     await cache.removeExpiredEntries();
   };
 }
 
-/** Restores the session slice and saves each change. Unlike the cache, it has no expiry or throttle. */
+/**
+ * Restores the session slice and saves each change. Unlike the cache, it has no expiry or throttle.
+ * If the stored value is unreadable, the app starts signed out.
+ */
 export async function persistSessions(
   store: Store<RootState>,
   storage: StringStorage,
 ): Promise<void> {
   const json = await storage.getItem(SESSION_KEY);
-  if (json !== null) {
-    store.dispatch(sessionsRestored(JSON.parse(json)));
+  const storedSession = parseJson(json, sessionSchema);
+  if (storedSession) {
+    store.dispatch(sessionsRestored(storedSession));
   }
   let savedSession = store.getState().session;
   store.subscribe(() => {

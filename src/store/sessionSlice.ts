@@ -76,6 +76,10 @@ export const sessionSlice = createSlice({
         state.lastContactAt = deviceTime;
       }
     },
+    /** Without its contact time, a session cannot regain offline unlocking by a clock change. */
+    sessionContactExpired(state, { payload: staffId }: PayloadAction<string>) {
+      delete state.contactTimesByStaffId[staffId];
+    },
     profileReceived(state, { payload: profile }: PayloadAction<Profile>) {
       if (profile.staff_id in state.profilesByStaffId) {
         state.profilesByStaffId[profile.staff_id] = profile;
@@ -111,6 +115,7 @@ export const {
   sessionStarted,
   sessionUnlocked,
   sessionContacted,
+  sessionContactExpired,
   profileReceived,
   sessionEnded,
   cacheDiscarded,

@@ -68,6 +68,33 @@ test('the verifier expires 12 hours after the last contact, despite offline unlo
   });
 });
 
+test('setting the clock back does not restore an expired verifier', async () => {
+  const { services } = await createOfflineRuntime();
+  const contactTime = Date.now();
+  jest.setSystemTime(contactTime + 12 * millisecondsInHour);
+  await loadRuntime(services.device);
+
+  jest.setSystemTime(contactTime);
+  const { store } = await loadRuntime(services.device);
+
+  await expect(store.dispatch(checkPin(staffId, PIN, false))).rejects.toEqual({
+    code: 'offline_unlock_unavailable',
+  });
+});
+
+test('an unreadable PIN record leaves the check to the server', async () => {
+  const { store, backend, services } = await createTestRuntime();
+  await services.device.keychain.setItem(`pin.${staffId}`, 'corrupt');
+  backend.setResponse(VERIFY_ROUTE, {
+    is_correct: true,
+    remaining_attempt_count: 5,
+  });
+
+  const outcome = await store.dispatch(checkPin(staffId, PIN, false));
+
+  expect(outcome.isCorrect).toBe(true);
+});
+
 test('five wrong PINs offline, across a restart, end the session', async () => {
   const runtime = await createOfflineRuntime();
   await submitWrongPins(runtime, 3);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parseJson } from '../../utils/parseJson';
 import type { StringStorage } from '../device/DeviceServices';
 
 const tokensSchema = z.object({
@@ -23,10 +24,7 @@ export function createTokenStore(keychain: StringStorage): TokenStore {
     async getTokens(staffId) {
       if (!tokensByStaffId.has(staffId)) {
         const json = await keychain.getItem(buildKey(staffId));
-        tokensByStaffId.set(
-          staffId,
-          json === null ? null : tokensSchema.parse(JSON.parse(json)),
-        );
+        tokensByStaffId.set(staffId, parseJson(json, tokensSchema));
       }
       return tokensByStaffId.get(staffId) ?? null;
     },

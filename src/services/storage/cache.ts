@@ -3,6 +3,7 @@ import type { ZodType } from 'zod';
 
 import type { Cipher } from './cipher';
 import { decryptText, encryptText } from './encryptedStorage';
+import { parseJson } from '../../utils/parseJson';
 import type { StringStorage } from '../device/DeviceServices';
 
 const KEY_PREFIX = 'cache.';
@@ -31,7 +32,7 @@ export interface Cache {
   enableWrites(): void;
 }
 
-/** A `deviceTime` in the future counts as expired, so setting the clock back extends nothing. */
+/** A `deviceTime` in the future counts as expired, because it means that the clock was set back. */
 export function isPastOfflineLifetime(deviceTime: number): boolean {
   const ageMs = Date.now() - deviceTime;
   return !(
@@ -71,13 +72,13 @@ export function createCache(storage: StringStorage, cipher: Cipher): Cache {
         return null;
       }
       const { savedAt, ciphertext } = entry;
-      try {
-        const json = decryptText(cipher, ciphertext, `${savedAt}:${key}`);
-        return { value: schema.parse(JSON.parse(json)), savedAt };
-      } catch {
+      const json = decryptText(cipher, ciphertext, `${savedAt}:${key}`);
+      const value = parseJson(json, schema);
+      if (value === null) {
         await removeEntry(key);
         return null;
       }
+      return { value, savedAt };
     },
     async writeEntry(key, value) {
       if (!isWritable) {

@@ -11,17 +11,22 @@ export function encryptText(
   return base64.encode(cipher.encrypt(utf8.decode(text), context));
 }
 
+/** Returns null if `ciphertext` is corrupt, or was encrypted with another key or `context`. */
 export function decryptText(
   cipher: Cipher,
   ciphertext: string,
   context: string,
-): string {
-  return utf8.encode(cipher.decrypt(base64.decode(ciphertext), context));
+): string | null {
+  try {
+    return utf8.encode(cipher.decrypt(base64.decode(ciphertext), context));
+  } catch {
+    return null;
+  }
 }
 
 /**
  * Encrypts values, but not keys: a key may hold IDs, never a name. Keep a value under 700 kB,
- * which is 1 MB once encoded.
+ * which is 1 MB once encoded. A value that does not decrypt reads as absent.
  */
 export function createEncryptedStorage(
   storage: StringStorage,

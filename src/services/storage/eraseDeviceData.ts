@@ -18,6 +18,11 @@ async function removeItems(
   );
 }
 
+/** Erases every staff member's tokens and PIN record. */
+export function eraseCredentials(keychain: StringStorage): Promise<void> {
+  return removeItems(keychain, [DEVICE_SECRET_KEY, DATA_KEY_NAME]);
+}
+
 /**
  * Erases everything except the device secret. The data key is replaced first and the key check
  * written last, so an interrupted run leaves no readable data and repeats at the next start.
@@ -27,7 +32,7 @@ async function eraseDeviceData(
   cipher: Cipher,
 ): Promise<void> {
   await cipher.replaceKey();
-  await removeItems(keychain, [DEVICE_SECRET_KEY, DATA_KEY_NAME]);
+  await eraseCredentials(keychain);
   await removeItems(keyValueStorage);
   await Promise.all(
     (await files.listFiles()).map(name => files.deleteFile(name)),
@@ -53,15 +58,6 @@ export function createDeviceEraser(
   };
 }
 
-function isKeyCheckValid(cipher: Cipher, keyCheck: string): boolean {
-  try {
-    decryptText(cipher, keyCheck, KEY_CHECK_KEY);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /**
  * A restored backup has storage without its keychain, and an iOS reinstall has a keychain without
  * its storage. Both start as a fresh install. A read failure rejects and erases nothing.
@@ -71,7 +67,10 @@ export async function eraseOrphanedData(
   cipher: Cipher,
 ): Promise<void> {
   const keyCheck = await device.keyValueStorage.getItem(KEY_CHECK_KEY);
-  if (keyCheck === null || !isKeyCheckValid(cipher, keyCheck)) {
+  if (
+    keyCheck === null ||
+    decryptText(cipher, keyCheck, KEY_CHECK_KEY) === null
+  ) {
     await eraseDeviceData(device, cipher);
   }
 }

@@ -4,6 +4,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { hex } from '@scure/base';
 import { z } from 'zod';
 
+import { parseJson } from '../../utils/parseJson';
 import type { StringStorage } from '../device/DeviceServices';
 
 /**
@@ -46,9 +47,7 @@ export async function loadPinRecord(
   staffId: string,
 ): Promise<PinRecord> {
   const json = await keychain.getItem(buildKey(staffId));
-  return json === null
-    ? { verifier: null, failureCount: 0 }
-    : recordSchema.parse(JSON.parse(json));
+  return parseJson(json, recordSchema) ?? { verifier: null, failureCount: 0 };
 }
 
 export function savePinRecord(
