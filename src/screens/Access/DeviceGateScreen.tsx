@@ -8,7 +8,11 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
-import { toApiError, useGetDeviceRegistrationQuery } from '../../services/api';
+import {
+  api,
+  toApiError,
+  useGetDeviceRegistrationQuery,
+} from '../../services/api';
 import { useAppServices } from '../../services/AppServices';
 import { useAppDispatch } from '../../store/hooks';
 import { deviceApproved, eraseRevokedDevice } from '../../store/sessionSlice';
@@ -47,6 +51,14 @@ export function DeviceGateScreen() {
       dispatch(eraseRevokedDevice());
     }
   }, [dispatch, status]);
+
+  // A cached approval would reopen the app if the device returns here after a revocation.
+  useEffect(
+    () => () => {
+      dispatch(api.util.resetApiState());
+    },
+    [dispatch],
+  );
 
   const shownStatus = status === 'approved' ? undefined : status;
   const textKey = `access.gate.${shownStatus ?? 'checking'}` as const;
