@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { VIEWPORTS } from './environment';
 import { logins } from '../../dev/logins';
 
 export async function submitSignIn(
@@ -34,12 +33,8 @@ export async function choosePin(page: Page, pin = logins.pin): Promise<void> {
   await waitForApp(page);
 }
 
-/** Locks through the navigation bar's button or, on a phone, the account dialog. */
 export async function lockApp(page: Page): Promise<void> {
-  if (page.viewportSize()?.width === VIEWPORTS.phone.width) {
-    await page.getByRole('button', { name: /^Account/ }).tap();
-  }
-  await page.getByRole('button', { name: /^Lock\b/ }).tap();
+  await page.getByRole('button', { name: 'Lock', exact: true }).tap();
 }
 
 export async function unlockApp(page: Page): Promise<void> {

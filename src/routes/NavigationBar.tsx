@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NavigationItem } from './NavigationItem';
@@ -19,6 +19,7 @@ import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
 import { getInitials } from '../utils/names';
 
 const RAIL_WIDTH = 88;
+const MIN_BOTTOM_ITEM_WIDTH = 53;
 
 const TABS: { name: TabName; icon: IconName }[] = [
   { name: 'Today', icon: 'view-column-outline' },
@@ -43,6 +44,10 @@ export function NavigationBar({
   const canAdminister = usePermission('administer');
   const pendingRequestCount = usePendingRequestCount();
   const [isAccountOpen, setIsAccountOpen] = useState(false);
+  const tabs = TABS.filter(tab => tab.name !== 'Admin' || canAdminister);
+  // The two further items are Lock and the account, whose dialog always offers Lock.
+  const hasLockItem =
+    useWindowDimensions().width >= (tabs.length + 2) * MIN_BOTTOM_ITEM_WIDTH;
 
   const barStyle = isWide
     ? [
@@ -70,29 +75,28 @@ export function NavigationBar({
           role="tablist"
           style={isWide ? styles.railTabs : styles.bottomTabs}
         >
-          {TABS.filter(tab => tab.name !== 'Admin' || canAdminister).map(
-            tab => (
-              <NavigationItem
-                key={tab.name}
-                label={t(`common.tabs.${tab.name}`)}
-                icon={tab.icon}
-                selected={tab.name === activeTab}
-                badgeCount={tab.name === 'Admin' ? pendingRequestCount : 0}
-                onPress={() =>
-                  navigation.navigate(
-                    'Tabs',
-                    { screen: tab.name },
-                    { pop: true },
-                  )
-                }
-              />
-            ),
-          )}
+          {tabs.map(tab => (
+            <NavigationItem
+              key={tab.name}
+              label={t(`common.tabs.${tab.name}`)}
+              icon={tab.icon}
+              selected={tab.name === activeTab}
+              badgeCount={tab.name === 'Admin' ? pendingRequestCount : 0}
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: tab.name }, { pop: true })
+              }
+            />
+          ))}
         </View>
         {isWide && <PendingUploadsIndicator />}
-        {/* A phone's bar has no room for it, so there the account dialog offers Lock. */}
-        {!isCompact && (
-          <View style={isWide ? styles.railLock : styles.bottomLock}>
+        {hasLockItem && (
+          <View
+            style={
+              isWide
+                ? styles.railLock
+                : [styles.bottomLock, !isCompact && styles.tabletLock]
+            }
+          >
             <NavigationItem
               label={t('lock.lockNow')}
               icon="lock-outline"
@@ -140,10 +144,10 @@ const styles = StyleSheet.create({
   bottomTabs: { flex: 1, flexDirection: 'row' },
   railLock: { alignSelf: 'stretch', marginBottom: spacing.sm },
   bottomLock: {
-    width: RAIL_WIDTH,
     borderLeftWidth: 1,
     borderColor: colors.divider,
   },
+  tabletLock: { width: RAIL_WIDTH },
   account: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { colors, radius, spacing } from '../styles';
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../styles';
 
 interface NavigationItemProps {
   label: string;
@@ -55,7 +55,7 @@ export function NavigationItem({
 const styles = StyleSheet.create({
   item: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
   indicator: {
-    width: 52,
+    width: MIN_TOUCH_SIZE,
     height: 34,
     alignItems: 'center',
     justifyContent: 'center',
