@@ -123,3 +123,19 @@ test('admin in a new clinic', async ({ clinic, openDevice }) => {
     await captureScreen(page, `admin-${fileName}`);
   }
 });
+
+test('admin offline', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'dana');
+  await openAdminSection(page, 'Rooms');
+  const row = page.getByRole('button', { name: /^Lounge/ });
+  await expect(row).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline. Showing data').last()).toBeVisible();
+  await row.tap();
+  await captureScreen(page, 'admin-offline-editor');
+
+  await tapDialogButton(page, 'Cancel');
+  await openAdminSection(page, 'Audit log');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'admin-offline');
+});

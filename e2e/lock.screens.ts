@@ -1,4 +1,12 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { captureScreen } from './support/captureScreen';
+import {
+  getButton,
+  insertTemplates,
+  openDocuments,
+  startSigning,
+} from './support/consent';
 import { expect, test } from './support/fixtures';
 import {
   enterPin,
@@ -6,6 +14,7 @@ import {
   signInAsSomeoneElse,
   submitSignIn,
 } from './support/signIn';
+import { blockServer } from './support/storedData';
 
 test('lock screen', async ({ demoClinic, openDevice }) => {
   const page = await openDevice(demoClinic, 'priya');
@@ -40,4 +49,40 @@ test('offline banner', async ({ demoClinic, openDevice }) => {
   await page.context().setOffline(true);
   await expect(page.getByText('Offline. Showing data from')).toBeVisible();
   await captureScreen(page, 'offline-banner');
+});
+
+test('lock screen with a long clinic name, offline past 12 hours', async ({
+  clinic,
+  openDevice,
+}) => {
+  await clinic.query('UPDATE clinics SET name = $2 WHERE id = $1', [
+    clinic.id,
+    'The Upper Riverside Dermatology and Aesthetic Surgery Center',
+  ]);
+  const page = await openDevice(clinic, 'leo');
+  await blockServer(page);
+  await page.clock.setSystemTime(Date.now() + 13 * millisecondsInHour);
+  await page.reload();
+  await enterPin(page);
+  await expect(page.getByText('Your PIN works offline only')).toBeVisible();
+  await captureScreen(page, 'lock-offline-expired');
+});
+
+test('PIN challenge', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer('Mira Holt');
+  await insertTemplates(clinic);
+  const page = await openDevice(clinic, 'priya');
+  await openDocuments(page, 'Mira Holt');
+  await startSigning(page);
+  await getButton(page, 'Staff only').tap();
+  await enterPin(page, '135790');
+  await expect(page.getByText('Wrong PIN')).toBeVisible();
+  await captureScreen(page, 'pin-challenge');
+
+  await getButton(page, 'Forgot PIN?').tap();
+  await captureScreen(page, 'pin-challenge-password');
+
+  await page.clock.setSystemTime(Date.now() + 6 * millisecondsInMinute);
+  await expect(page.getByText('Enter your PIN')).toBeVisible();
+  await captureScreen(page, 'lock-signing-mode');
 });
