@@ -73,3 +73,9 @@ CREATE TABLE procedure_records (
 CREATE INDEX ON procedure_records (customer_id, performed_at, id);
 CREATE TRIGGER copy_clinic_id BEFORE INSERT ON procedure_records FOR EACH ROW EXECUTE FUNCTION copy_clinic_id();
 CALL track_changes('procedure_records', 'procedure_record');
+
+-- Limits the audit entries for reading notes and procedure records to one per reader, device,
+-- customer and 15-minute interval, because an open chart refetches after every change.
+CREATE UNIQUE INDEX audit_log_clinical_reads
+  ON audit_log (customer_id, staff_id, device_id, date_bin('15 minutes', occurred_at, timestamptz '2000-01-01Z'))
+  WHERE entity = 'clinical_records';

@@ -41,8 +41,13 @@ func (h *Handler) ListChartNotes(ctx context.Context, request api.ListChartNotes
 		Cursor:     request.Params.Cursor,
 		GetSortKey: func(note api.ChartNote) (time.Time, string) { return note.CreatedAt, note.ID.String() },
 	})
-	if err == nil && len(notes) == 0 {
+	if err != nil {
+		return nil, err
+	}
+	if len(notes) == 0 {
 		err = h.requireRow(ctx, "customers", request.ID)
+	} else {
+		err = h.recordRead(ctx, "chart_notes", notes[0].ID)
 	}
 	return api.ListChartNotes200JSONResponse{Items: notes, NextCursor: nextCursor}, err
 }
@@ -50,7 +55,10 @@ func (h *Handler) ListChartNotes(ctx context.Context, request api.ListChartNotes
 // GetChartNote returns one of the clinic's notes.
 func (h *Handler) GetChartNote(ctx context.Context, request api.GetChartNoteRequestObject) (api.GetChartNoteResponseObject, error) {
 	note, err := postgres.QueryOne[api.ChartNote](ctx, h.Pool, selectNoteByID, auth.GetPrincipal(ctx).ClinicID, request.ID)
-	return api.GetChartNote200JSONResponse(note), err
+	if err != nil {
+		return nil, err
+	}
+	return api.GetChartNote200JSONResponse(note), h.recordRead(ctx, "chart_notes", note.ID)
 }
 
 // CreateChartNote stores a note by the principal. A foreign key keeps an addendum on its original's chart.
@@ -115,8 +123,13 @@ func (h *Handler) ListChartNoteVersions(ctx context.Context, request api.ListCha
 			return version.WrittenAt, strconv.FormatInt(version.ID, 10)
 		},
 	})
-	if err == nil && len(versions) == 0 {
+	if err != nil {
+		return nil, err
+	}
+	if len(versions) == 0 {
 		err = h.requireRow(ctx, "chart_notes", request.ID)
+	} else {
+		err = h.recordRead(ctx, "chart_notes", request.ID)
 	}
 	return api.ListChartNoteVersions200JSONResponse{Items: versions, NextCursor: nextCursor}, err
 }

@@ -34,8 +34,13 @@ func (h *Handler) ListProcedureRecords(ctx context.Context, request api.ListProc
 		Cursor:     request.Params.Cursor,
 		GetSortKey: func(record api.ProcedureRecord) (time.Time, string) { return record.PerformedAt, record.ID.String() },
 	})
-	if err == nil && len(records) == 0 {
+	if err != nil {
+		return nil, err
+	}
+	if len(records) == 0 {
 		err = h.requireRow(ctx, "customers", request.ID)
+	} else {
+		err = h.recordRead(ctx, "procedure_records", records[0].ID)
 	}
 	return api.ListProcedureRecords200JSONResponse{Items: records, NextCursor: nextCursor}, err
 }
@@ -45,7 +50,10 @@ func (h *Handler) GetProcedureRecord(ctx context.Context, request api.GetProcedu
 	record, err := postgres.QueryOne[api.ProcedureRecord](ctx, h.Pool, `
 		SELECT `+procedureColumns+` FROM procedure_records record WHERE clinic_id = $1 AND id = $2`,
 		auth.GetPrincipal(ctx).ClinicID, request.ID)
-	return api.GetProcedureRecord200JSONResponse(record), err
+	if err != nil {
+		return nil, err
+	}
+	return api.GetProcedureRecord200JSONResponse(record), h.recordRead(ctx, "procedure_records", record.ID)
 }
 
 // CreateProcedureRecord stores a procedure. Foreign keys keep its visit and performer within the chart and clinic.

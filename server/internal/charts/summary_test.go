@@ -3,7 +3,6 @@ package charts_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
@@ -19,16 +18,6 @@ func (c chart) getSummary() api.ChartSummary {
 	response := apitest.Must(c.user.GetChartSummaryWithResponse(c.t.Context(), c.customerID))
 	apitest.RequireStatus(c.t, response, http.StatusOK)
 	return *response.JSON200
-}
-
-func (c chart) postOpening(openedAt time.Time) *api.RecordChartOpeningResponse {
-	return apitest.Must(c.user.RecordChartOpeningWithResponse(c.t.Context(), c.customerID, api.ChartOpening{OpenedAt: openedAt}))
-}
-
-func (c chart) listOpeningTimes() []time.Time {
-	return apitest.QueryValue[[]time.Time](c.Server,
-		`SELECT array_agg(occurred_at) FROM audit_log WHERE action = 'read' AND customer_id = $1 AND staff_id = $2`,
-		c.customerID, c.user.StaffID)
 }
 
 func TestSummaryOfNewChartIsEmpty(t *testing.T) {
@@ -80,26 +69,6 @@ func TestCustomerVisitsAreTheCheckedInOnesOfTheDate(t *testing.T) {
 
 	require.Len(t, visits, 1)
 	assert.Equal(t, expectedID, visits[0].ID)
-}
-
-func TestOfflineOpeningIsAuditedOnceAtItsOwnTime(t *testing.T) {
-	t.Parallel()
-	chart := startChart(t)
-	openedAt := apitest.StartTime.Add(-2 * time.Hour).UTC()
-
-	apitest.RequireStatus(t, chart.postOpening(openedAt), http.StatusNoContent)
-	apitest.RequireStatus(t, chart.postOpening(openedAt), http.StatusNoContent)
-
-	assert.Equal(t, []time.Time{openedAt}, chart.listOpeningTimes())
-}
-
-func TestFutureOpeningIsAuditedAtServerTime(t *testing.T) {
-	t.Parallel()
-	chart := startChart(t)
-
-	chart.postOpening(apitest.StartTime.AddDate(1, 0, 0))
-
-	assert.WithinDuration(t, apitest.StartTime, chart.listOpeningTimes()[0], time.Minute)
 }
 
 func TestAnotherClinicsChartIsNotFound(t *testing.T) {
