@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { buildDraftKey, type NoteDraft } from './noteDrafts';
+import { NoteErrorNotice } from './NoteErrorNotice';
 import { useNoteForm } from './useNoteForm';
 import { useStoredDraft } from './useStoredDraft';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { InputBox } from '../../../components/InputBox';
 import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
@@ -19,13 +19,16 @@ interface ComposerFormProps {
   customerId: string;
   draftKey: string;
   draft: NoteDraft | null;
-  onSaved(): void;
+  /** Starts another note, which is blank without `draft`. */
+  onReset(draft: NoteDraft | null): void;
 }
 
-function ComposerForm(props: ComposerFormProps) {
+function ComposerForm({ onReset, ...props }: ComposerFormProps) {
   const { t } = useTranslation();
-  const { bodyField, saveAction, error, draftHint, reloadNote } =
-    useNoteForm(props);
+  const { bodyField, saveAction, error, draftHint, reloadNote } = useNoteForm({
+    ...props,
+    onSaved: () => onReset(null),
+  });
   const { error: bodyError, ...inputProps } = bodyField;
   return (
     <Card style={styles.card}>
@@ -36,10 +39,14 @@ function ComposerForm(props: ComposerFormProps) {
         isInvalid={Boolean(bodyError)}
       />
       {bodyError && <Notice message={bodyError} />}
-      <ErrorNotice
+      <NoteErrorNotice
         error={error}
         onRetry={saveAction.onPress}
         onReload={reloadNote}
+        lateEditAction={{
+          label: t('chart.notes.useAsNewNote'),
+          onPress: () => onReset({ body: bodyField.value }),
+        }}
       />
       <OfflineNotice />
       <View style={styles.footer}>
@@ -56,18 +63,25 @@ function ComposerForm(props: ComposerFormProps) {
   );
 }
 
-/** The form for a new note. Each saved note remounts it, which gives the next note a new ID. */
+/** The form for a new note. Each reset remounts it, which gives the next note a new ID. */
 export function NoteComposer({ customerId }: { customerId: string }) {
   const draftKey = buildDraftKey(useProfile().staff_id, customerId);
-  const draft = useStoredDraft(draftKey);
-  const [savedCount, setSavedCount] = useState(0);
-  return draft === undefined ? null : (
+  const storedDraft = useStoredDraft(draftKey);
+  const [resetCount, setResetCount] = useState(0);
+  const [resetDraft, setResetDraft] = useState<NoteDraft | null>(null);
+
+  function resetForm(draft: NoteDraft | null) {
+    setResetDraft(draft);
+    setResetCount(resetCount + 1);
+  }
+
+  return storedDraft === undefined ? null : (
     <ComposerForm
-      key={savedCount}
+      key={resetCount}
       customerId={customerId}
       draftKey={draftKey}
-      draft={savedCount === 0 ? draft : null}
-      onSaved={() => setSavedCount(savedCount + 1)}
+      draft={resetCount === 0 ? storedDraft : resetDraft}
+      onReset={resetForm}
     />
   );
 }

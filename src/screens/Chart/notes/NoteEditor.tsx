@@ -2,19 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildDraftKey, type NoteDraft, removeDraft } from './noteDrafts';
+import { NoteErrorNotice } from './NoteErrorNotice';
 import { NoteQuote } from './NoteQuote';
 import { useNoteForm } from './useNoteForm';
 import { useStoredDraft } from './useStoredDraft';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
-import {
-  type ChartNote,
-  getErrorMessage,
-  useGetChartNoteQuery,
-} from '../../../services/api';
+import { type ChartNote, useGetChartNoteQuery } from '../../../services/api';
 import { useAppServices } from '../../../services/AppServices';
 import { useProfile } from '../../../store/hooks';
 import { joinFacts } from '../chartText';
@@ -85,22 +80,15 @@ function NoteSheet({
       }}
       notice={
         <>
-          {error?.code === 'note_edit_period_ended' ? (
-            <Notice
-              tone="warning"
-              message={getErrorMessage(error)}
-              action={{
-                label: t('chart.notes.useAsAddendum'),
-                onPress: () => onUseAsAddendum(bodyField.value),
-              }}
-            />
-          ) : (
-            <ErrorNotice
-              error={error}
-              onRetry={saveAction.onPress}
-              onReload={reloadNote}
-            />
-          )}
+          <NoteErrorNotice
+            error={error}
+            onRetry={saveAction.onPress}
+            onReload={reloadNote}
+            lateEditAction={{
+              label: t('chart.notes.useAsAddendum'),
+              onPress: () => onUseAsAddendum(bodyField.value),
+            }}
+          />
           <OfflineNotice />
         </>
       }
@@ -141,7 +129,7 @@ export function NoteEditor(props: NoteEditorProps) {
   return storedDraft === undefined ? null : (
     <NoteSheet
       {...props}
-      key={String(isAddendum)}
+      key={addendumDraft ? 'converted' : 'stored'}
       isAddendum={isAddendum}
       draftKey={draftKey}
       draft={addendumDraft ?? storedDraft}

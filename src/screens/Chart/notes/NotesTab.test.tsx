@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildDraftKey, writeDraft } from './noteDrafts';
 import { NotesTab } from './NotesTab';
 import { FakeBackend } from '../../../../dev/testing/FakeBackend';
 import { createFakeDeviceServices } from '../../../../dev/testing/fakeDeviceServices';
@@ -10,10 +11,14 @@ import {
   setChartResponses,
 } from '../../../../dev/testing/fixtures/chart';
 import { buildProfile } from '../../../../dev/testing/fixtures/session';
-import { renderWithApp } from '../../../../dev/testing/renderWithApp';
+import {
+  createTestRuntime,
+  renderWithApp,
+} from '../../../../dev/testing/renderWithApp';
 
 const customer = buildChartCustomer();
 const NOTES_PATH = `/customers/${customer.id}/notes`;
+const NOTE_PATH = `/notes/${buildChartNote().id}`;
 
 async function renderNotes(note = buildChartNote(), profile = CLINICIAN) {
   const backend = new FakeBackend();
@@ -26,6 +31,24 @@ async function renderNotes(note = buildChartNote(), profile = CLINICIAN) {
   });
   await screen.findByText(note.body);
   return { ...rendered, device };
+}
+
+/** Renders a chart that lists buildChartNote(), with a draft of that note whose response was lost. */
+async function renderUnconfirmedDraft(body: string) {
+  const note = buildChartNote();
+  const backend = new FakeBackend();
+  const device = createFakeDeviceServices(backend);
+  const options = { backend, device, profile: CLINICIAN };
+  const { services } = await createTestRuntime(options);
+  await writeDraft(
+    services.encryptedStorage,
+    buildDraftKey(CLINICIAN.staff_id, customer.id),
+    { body, newNoteId: note.id },
+  );
+  setChartResponses(backend, customer, [note]);
+  backend.setError(`POST ${NOTES_PATH}`, 409, 'already_exists');
+  backend.setResponse(`GET ${NOTE_PATH}`, note);
+  return renderWithApp(<NotesTab customerId={customer.id} />, options);
 }
 
 async function pressButton(name: string | RegExp) {
@@ -88,11 +111,7 @@ test('a saved note leaves no draft', async () => {
 
 test('an edit that misses the edit period continues as an addendum', async () => {
   const { backend } = await renderNotes();
-  backend.setError(
-    `PUT /notes/${buildChartNote().id}`,
-    409,
-    'note_edit_period_ended',
-  );
+  backend.setError(`PUT ${NOTE_PATH}`, 409, 'note_edit_period_ended');
   await pressButton(/^Edit note/);
   await typeText('Note', 'Right cheek.');
   await pressButton('Save note');
@@ -102,4 +121,41 @@ test('an edit that misses the edit period continues as an addendum', async () =>
   expect(await screen.findByLabelText('Addendum')).toHaveDisplayValue(
     'Right cheek.',
   );
+});
+
+test('a restored draft that was already stored is cleared', async () => {
+  await renderUnconfirmedDraft(buildChartNote().body);
+
+  await screen.findByText('Note saved');
+
+  expect(screen.getByLabelText('New note')).toHaveDisplayValue('');
+});
+
+test('a restored draft is saved with the ID of its first attempt', async () => {
+  const { backend } = await renderUnconfirmedDraft('Healing well. No redness.');
+
+  await pressButton('Save note');
+
+  await screen.findByText(/already saved/);
+  expect(backend.getRequests(`POST ${NOTES_PATH}`)[0]?.body).toMatchObject({
+    id: buildChartNote().id,
+  });
+});
+
+test('a restored draft past its note’s edit period continues as a new note', async () => {
+  const { backend } = await renderUnconfirmedDraft('No redness.');
+  backend.setError(`PUT ${NOTE_PATH}`, 409, 'note_edit_period_ended');
+  await pressButton('Save note');
+  await screen.findByText(/already saved/);
+  await pressButton('Save note');
+  backend.setResponse(`POST ${NOTES_PATH}`, buildChartNote());
+
+  await pressButton('Use as new note');
+  await pressButton('Save note');
+
+  await screen.findByText('Note saved');
+  expect(backend.getRequests(`POST ${NOTES_PATH}`)[1]?.body).toMatchObject({
+    id: expect.not.stringMatching(buildChartNote().id),
+    body: 'No redness.',
+  });
 });

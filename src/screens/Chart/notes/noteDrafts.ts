@@ -7,6 +7,8 @@ const KEY_PREFIX = 'draft.note.';
 
 export interface NoteDraft {
   body: string;
+  /** The ID that a new note or addendum is saved with, so that a repeated save adds no duplicate. */
+  newNoteId?: string;
   /** For an edit, the note's `updated_at` when the edit began. */
   baseUpdatedAt?: string;
 }

@@ -1,10 +1,12 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 
 import { type NoteDraft, removeDraft, writeDraft } from './noteDrafts';
 import { getFieldError } from '../../../components/formFields';
 import {
+  api,
   type ChartNote,
   type ChartNoteDetails,
   schemas,
@@ -14,7 +16,11 @@ import {
 } from '../../../services/api';
 import { useSaveRecord } from '../../../services/api/useSaveRecord';
 import { useAppServices } from '../../../services/AppServices';
-import { useAppDispatch, useIsOffline } from '../../../store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useIsOffline,
+} from '../../../store/hooks';
 import { showToast } from '../../../store/toastSlice';
 import { validateWithSchema } from '../../../utils/validation';
 
@@ -44,6 +50,7 @@ export function useNoteForm({
   const [updateNote] = useUpdateChartNoteMutation();
   const [fetchNote] = useLazyGetChartNoteQuery();
   const [hasDraftFailed, setHasDraftFailed] = useState(false);
+  const [newNoteId] = useState(() => draft?.newNoteId ?? generateUuid());
   // A resumed edit keeps its original updated_at, so it cannot overwrite a change made since.
   const baseUpdatedAt = draft?.baseUpdatedAt ?? editedNote?.updated_at;
 
@@ -55,6 +62,7 @@ export function useNoteForm({
       ...editedNote,
       updated_at: baseUpdatedAt ?? editedNote.updated_at,
     },
+    newRecordId: newNoteId,
     toFormValues: ({ body }) => ({ body }),
     createRecord: (id, { body }) =>
       createNote({
@@ -75,25 +83,54 @@ export function useNoteForm({
     initialValues: { body: draft?.body ?? storedBody },
     validate: values => validateWithSchema(schemas.UpdateChartNoteBody, values),
     async onSubmit(values) {
+      // An unchanged draft may not hold newNoteId yet.
+      await storeDraft(values.body);
       if (await saveRecord(values)) {
-        await removeDraft(encryptedStorage, draftKey);
-        dispatch(showToast({ message: t('chart.notes.saved') }));
-        onSaved();
+        await finishSave();
       }
     },
   });
 
-  function changeBody(body: string) {
-    form.setFieldValue('body', body);
+  function storeDraft(body: string) {
     const storageResult =
       body === storedBody
         ? removeDraft(encryptedStorage, draftKey)
-        : writeDraft(encryptedStorage, draftKey, { body, baseUpdatedAt });
-    storageResult.then(
+        : writeDraft(encryptedStorage, draftKey, {
+            body,
+            newNoteId,
+            baseUpdatedAt,
+          });
+    return storageResult.then(
       () => setHasDraftFailed(false),
       () => setHasDraftFailed(true),
     );
   }
+
+  function changeBody(body: string) {
+    form.setFieldValue('body', body);
+    storeDraft(body);
+  }
+
+  async function finishSave() {
+    await removeDraft(encryptedStorage, draftKey);
+    dispatch(showToast({ message: t('chart.notes.saved') }));
+    onSaved();
+  }
+
+  // The response to a save can be lost. The note's appearance in the list then confirms the save.
+  const isListed = useAppSelector(state =>
+    api.endpoints.listChartNotes
+      .select({ id: customerId })(state)
+      .data?.items.some(
+        note => note.id === newNoteId && note.body === form.values.body.trim(),
+      ),
+  );
+  const confirmSave = useEffectEvent(finishSave);
+  useEffect(() => {
+    if (isListed && !form.isSubmitting) {
+      confirmSave();
+    }
+  }, [isListed, form.isSubmitting]);
 
   const isDirty = form.values.body !== storedBody;
   const draftHint = hasDraftFailed
