@@ -1,4 +1,4 @@
-import { type ComponentRef, useEffect, useRef } from 'react';
+import { type ComponentRef, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -28,12 +28,12 @@ interface ChartTabStripProps {
 export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
   const { t } = useTranslation();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const offsetsRef = useRef<Partial<Record<ChartTab, number>>>({});
+  const [offsets, setOffsets] = useState<Partial<Record<ChartTab, number>>>({});
+  const offset = offsets[selectedTab] ?? 0;
 
   useEffect(() => {
-    const offset = offsetsRef.current[selectedTab] ?? 0;
     scrollRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
-  }, [selectedTab]);
+  }, [offset]);
 
   return (
     <ScrollView
@@ -54,9 +54,9 @@ export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
             role="tab"
             aria-selected={tab === selectedTab}
             onPress={() => onSelect(tab)}
-            onLayout={({ nativeEvent }) => {
-              offsetsRef.current[tab] = nativeEvent.layout.x;
-            }}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets(previous => ({ ...previous, [tab]: layout.x }))
+            }
             style={styles.tab}
           >
             <Text

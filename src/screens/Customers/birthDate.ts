@@ -1,6 +1,7 @@
 import { format, isValid, parse, parseISO } from 'date-fns';
 
 import { type IsoDate, toIsoDate } from '../../utils/dates';
+import { normalizeDateText } from '../../utils/normalizeDateText';
 
 const MIN_BIRTH_DATE = '1900-01-01';
 
@@ -15,21 +16,11 @@ const DATE_FORMATS = [
   { shape: /^[a-z]{3} \d\d? \d{4}$/, pattern: 'MMM d yyyy' },
 ];
 
-export type BirthDateError = 'format' | 'nonexistent' | 'tooEarly' | 'future';
+type BirthDateError = 'format' | 'nonexistent' | 'tooEarly' | 'future';
 
 type ParsedBirthDate =
   | { date: IsoDate | null; error?: undefined }
   | { date: null; error: BirthDateError };
-
-function normalizeDateText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/(\d)(st|nd|rd|th)\b/g, '$1')
-    .replace(/([a-z]{3})[a-z]*/g, ' $1 ')
-    .replace(/[^a-z\d]+/g, ' ')
-    .trim();
-}
 
 /** Parses a typed birth date. Blank text is a null date and no error. */
 export function parseBirthDate(text: string, today: IsoDate): ParsedBirthDate {

@@ -1,6 +1,7 @@
 import { endOfMonth, isValid, parse } from 'date-fns';
 
 import { type IsoDate, toIsoDate } from '../../../utils/dates';
+import { normalizeDateText } from '../../../utils/normalizeDateText';
 
 /** Spellings once separators are single spaces. 03/04/2028 is absent: its order is ambiguous. */
 const EXPIRY_FORMATS = [
@@ -14,12 +15,7 @@ const EXPIRY_FORMATS = [
 
 /** Parses an expiry as packages print it. A month without a day means its last day. */
 export function parseExpiryInput(text: string): IsoDate | null {
-  const normalizedText = text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/([a-z]{3})[a-z]*/g, ' $1 ')
-    .replace(/[^a-z\d]+/g, ' ')
-    .trim();
+  const normalizedText = normalizeDateText(text);
   const format = EXPIRY_FORMATS.find(({ shape }) => shape.test(normalizedText));
   const date = format && parse(normalizedText, format.pattern, new Date());
   if (!date || !isValid(date)) {
