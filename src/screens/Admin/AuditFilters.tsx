@@ -85,7 +85,10 @@ export function AuditFilters({ filter, onChange }: AuditFiltersProps) {
           isScrollable={false}
           onClose={closePicker}
         >
-          <CustomerPicker onSelect={customer => applyFilter({ customer })} />
+          <CustomerPicker
+            canCreate={false}
+            onSelect={customer => applyFilter({ customer })}
+          />
         </Sheet>
       )}
       {pickerName === 'staffId' && (

@@ -4,12 +4,16 @@ import { CustomerEditor } from './CustomerEditor';
 import { FakeBackend } from '../../../dev/testing/FakeBackend';
 import { buildCustomer } from '../../../dev/testing/fixtures/customers';
 import { renderWithApp } from '../../../dev/testing/renderWithApp';
+import type { Customer } from '../../services/api';
 
 const customer = buildCustomer();
 const GET_ROUTE = `GET /customers/${customer.id}`;
 const PUT_ROUTE = `PUT /customers/${customer.id}`;
 
-async function renderEditor(props, duplicates = []) {
+async function renderEditor(
+  props: { customer?: Customer; searchText?: string },
+  duplicates: Customer[] = [],
+) {
   const backend = new FakeBackend();
   backend.setResponse('POST /customer-duplicates', duplicates);
   backend.setResponse('POST /customers', customer);
@@ -23,13 +27,13 @@ async function renderEditor(props, duplicates = []) {
     backend,
     onSaved,
     user,
-    pressButton: async name =>
+    pressButton: async (name: string) =>
       user.press(await screen.findByRole('button', { name })),
     waitForSave: () => waitFor(() => expect(onSaved).toHaveBeenCalled()),
   };
 }
 
-function fillField(label, text) {
+function fillField(label: string | RegExp, text: string) {
   return fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
@@ -71,6 +75,25 @@ test('reloading after a stale save shows the new values and keeps edits to other
   const { body, headers } = backend.getRequests(PUT_ROUTE)[1];
   expect(body).toMatchObject({ phone: '555-0199', memo: 'Prefers mornings' });
   expect(headers['If-Unmodified-Since']).toBe(latest.updated_at);
+});
+
+test('reloading shows an alert that saving would replace', async () => {
+  const { backend, pressButton } = await renderEditor({
+    customer: { ...customer, alerts: ['Latex'] },
+  });
+  backend.setError(PUT_ROUTE, 409, 'stale');
+  backend.setResponse(GET_ROUTE, {
+    ...customer,
+    alerts: ['Latex', 'Warfarin'],
+  });
+  await fillField('Alert 1', 'Allergy: latex');
+  await pressButton('Save');
+
+  await pressButton('Reload');
+
+  expect(
+    await screen.findByText(/Allergies and other risks: Latex; Warfarin/),
+  ).toBeOnTheScreen();
 });
 
 test('an update that timed out but was stored counts as saved', async () => {

@@ -3,6 +3,7 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConflictNotice } from './ConflictNotice';
 import { CustomerFields } from './CustomerFields';
 import {
   buildNewFormValues,
@@ -98,6 +99,7 @@ export function CustomerEditor({
           )
         }
       >
+        <ConflictNotice form={form} openedValues={initialValues} />
         <CustomerFields form={form} />
       </Sheet>
       {saver.duplicates.length > 0 && (

@@ -12,11 +12,16 @@ import { useIsOffline } from '../../store/hooks';
 import { spacing } from '../../styles';
 
 interface CustomerPickerProps {
+  /** False where only an existing customer makes sense, as in a filter. */
+  canCreate?: boolean;
   onSelect(customer: CustomerSummary): void;
 }
 
 /** Finds or creates a customer. It scrolls by itself, so its Sheet needs `isScrollable={false}`. */
-export function CustomerPicker({ onSelect }: CustomerPickerProps) {
+export function CustomerPicker({
+  canCreate = true,
+  onSelect,
+}: CustomerPickerProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [text, setText] = useState('');
@@ -35,9 +40,9 @@ export function CustomerPicker({ onSelect }: CustomerPickerProps) {
       <CustomerResults
         search={search}
         onSelect={onSelect}
-        onCreate={() => setIsCreating(true)}
+        onCreate={canCreate ? () => setIsCreating(true) : undefined}
       />
-      {!showsEmptyState && (
+      {canCreate && !showsEmptyState && (
         <Button
           variant="tonal"
           icon="plus"

@@ -14,7 +14,7 @@ import { colors, spacing } from '../../styles';
 interface CustomerResultsProps {
   search: CustomerSearch;
   onSelect(customer: CustomerSummary): void;
-  onCreate(): void;
+  onCreate?(): void;
 }
 
 export function CustomerResults({
@@ -36,18 +36,20 @@ export function CustomerResults({
   const emptyState = (
     <StateView
       icon="account-multiple-outline"
-      title={t('customers.search.emptyTitle')}
+      title={t(`customers.search.${onCreate ? 'emptyTitle' : 'notFoundTitle'}`)}
       message={
         source === 'matches'
           ? t('customers.search.noMatchMessage', { query })
-          : t('customers.search.emptyMessage')
+          : onCreate && t('customers.search.emptyMessage')
       }
-      action={{
-        label: t('customers.newCustomer'),
-        icon: 'plus',
-        onPress: onCreate,
-        disabled: isOffline,
-      }}
+      action={
+        onCreate && {
+          label: t('customers.newCustomer'),
+          icon: 'plus',
+          onPress: onCreate,
+          disabled: isOffline,
+        }
+      }
     />
   );
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { CustomersScreen } from './CustomersScreen';
 import { FakeBackend } from '../../../dev/testing/FakeBackend';
@@ -40,3 +40,45 @@ test('the recent list shows a name that changed after the chart was opened', asy
 
   expect(await screen.findByText('Mira Lane')).toBeOnTheScreen();
 });
+
+test.each(['holt mira', '555-0123', '#10482'])(
+  'offline, "%s" finds a recently opened chart',
+  async query => {
+    const backend = new FakeBackend();
+    backend.setResponder('GET /customers', () => 'offline');
+    backend.setResponder('GET /customer-summaries', () => 'offline');
+    const { store } = await renderWithApp(<CustomersScreen />, { backend });
+    await screen.findByText('You’re offline');
+    await act(() => {
+      store.dispatch(
+        recordChartOpened(
+          buildCustomer({
+            name: 'Mira Holt',
+            chart_no: '10482',
+            phone: '(201) 555-0123',
+          }),
+        ),
+      );
+      store.dispatch(
+        recordChartOpened(
+          buildCustomer({
+            id: '00000000-0000-4000-8000-0000000000b3',
+            name: 'Owen Price',
+            phone: '',
+            chart_no: '20001',
+          }),
+        ),
+      );
+    });
+
+    await fireEvent.changeText(
+      screen.getByLabelText('Name, phone or chart number'),
+      query,
+    );
+
+    await screen.findByText('Among recently opened charts');
+    expect(screen.getAllByRole('button', { name: /, #/ })).toEqual([
+      screen.getByRole('button', { name: /^Mira Holt/ }),
+    ]);
+  },
+);

@@ -3,17 +3,19 @@ import { useEffect, useState } from 'react';
 
 import {
   type CustomerSearchResult,
+  type CustomerSummary,
   useListCustomerSummariesQuery,
   useSearchCustomersQuery,
 } from '../../services/api';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useIsOffline } from '../../store/hooks';
+import { isNameMatch } from '../../utils/names';
 
 const TYPING_DELAY_MS = 120;
 
 export interface CustomerSearch {
   /** The text that was last sent. */
   query: string;
-  source: 'recent' | 'all' | 'matches';
+  source: 'recent' | 'recentMatches' | 'all' | 'matches';
   /** Undefined while there is nothing to show but `error` or a spinner. */
   result: CustomerSearchResult | undefined;
   error?: unknown;
@@ -29,12 +31,26 @@ function useDebouncedText(text: string): string {
   return debouncedText;
 }
 
-/** Searches for `text`. A blank one lists the recently opened charts, or else all customers. */
+function isCustomerMatch(customer: CustomerSummary, query: string): boolean {
+  const isNumber = /^[\d\s()+.#-]+$/.test(query);
+  const digits = query.replace(/\D/g, '');
+  return (
+    isNameMatch(customer.name, query) ||
+    isNameMatch(customer.chart_no, query.replace('#', '')) ||
+    (isNumber && customer.phone.replace(/\D/g, '').includes(digits))
+  );
+}
+
+/**
+ * Searches for `text`. A blank one lists the recently opened charts, or else all customers.
+ * Offline, it searches the recently opened charts, which are the ones stored on the device.
+ */
 export function useCustomerSearch(text: string): CustomerSearch {
   const query = useDebouncedText(text.trim());
   const recentCustomers = useAppSelector(
     state => state.recentCustomers.customers,
   );
+  const isOffline = useIsOffline();
   const showsRecent = query === '' && recentCustomers.length > 0;
 
   // recentCustomersSlice stores the response. Sorting keeps the cache key when only the order changes.
@@ -55,6 +71,17 @@ export function useCustomerSearch(text: string): CustomerSearch {
       source: 'recent',
       result: { customers: recentCustomers, has_more: false },
       refetch: recentQuery.refetch,
+    };
+  }
+  const recentMatches = isOffline
+    ? recentCustomers.filter(customer => isCustomerMatch(customer, query))
+    : [];
+  if (recentMatches.length > 0) {
+    return {
+      query,
+      source: 'recentMatches',
+      result: { customers: recentMatches, has_more: false },
+      refetch: search.refetch,
     };
   }
   // The previous rows stay while the next ones load, but a previous "no match" does not.

@@ -1,4 +1,5 @@
 import type { Visit, VisitStatus } from '../../services/api';
+import { isNameMatch, splitIntoWords } from '../../utils/names';
 
 export const VISIT_STATUSES: VisitStatus[] = [
   'expected',
@@ -18,36 +19,11 @@ export interface BoardFilter {
 
 export const EMPTY_FILTER: BoardFilter = { staffId: null, name: null };
 
-/** Latin letters that Unicode does not decompose into a base letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
-  ł: 'l',
-  ø: 'o',
-  đ: 'd',
-  ı: 'i',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-};
-
-/** Splits a name into words, ignoring case, accents and punctuation. */
-function splitIntoWords(name: string): string[] {
-  return name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.]/g, '')
-    .replace(/[łøđıßæœ]/g, letter => PLAIN_LETTERS[letter] ?? letter)
-    .split(/[\s,-]+/)
-    .filter(word => word !== '');
-}
-
 export function filterVisits(visits: Visit[], filter: BoardFilter): Visit[] {
-  const queryWords = splitIntoWords(filter.name ?? '');
   return visits.filter(
     visit =>
       (filter.staffId === null || visit.staff_id === filter.staffId) &&
-      queryWords.every(word =>
-        splitIntoWords(visit.customer_name).join('').includes(word),
-      ),
+      isNameMatch(visit.customer_name, filter.name ?? ''),
   );
 }
 
