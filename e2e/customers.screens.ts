@@ -1,10 +1,14 @@
 import { captureScreen } from './support/captureScreen';
+import { openChart } from './support/chart';
 import { expect, test } from './support/fixtures';
+import { blockServer } from './support/storedData';
+
+const SEARCH_LABEL = 'Name, phone or chart number';
 
 test('customer search', async ({ demoClinic, openDevice }) => {
   const page = await openDevice(demoClinic, 'leo');
   await page.getByRole('tab', { name: 'Customers' }).tap();
-  await page.getByLabel('Name, phone or chart number').fill('kim');
+  await page.getByLabel(SEARCH_LABEL).fill('kim');
   await expect(page.getByText(/^\d+ matches$/)).toBeVisible();
   await captureScreen(page, 'customers-results');
 });
@@ -35,4 +39,26 @@ test('new customer', async ({ clinic, openDevice }) => {
     page.getByRole('button', { name: 'Create anyway' }),
   ).toBeVisible();
   await captureScreen(page, 'customer-duplicates');
+});
+
+test('recently opened charts', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'leo');
+  await openChart(page, 'Minji Kim', '10001');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByLabel(SEARCH_LABEL).fill('');
+  await expect(page.getByText('Recently opened')).toBeVisible();
+  await captureScreen(page, 'customers-recent');
+
+  await blockServer(page);
+  await page.getByLabel(SEARCH_LABEL).fill('minji');
+  await expect(page.getByText('Among recently opened')).toBeVisible();
+  await captureScreen(page, 'customers-offline');
+});
+
+test('search timeout', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic, 'leo');
+  await page.route('**/api/customers?*', () => undefined);
+  await page.getByRole('tab', { name: 'Customers' }).tap();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'customers-timeout');
 });

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { Clinic } from './Clinic';
+
 /** Opens a chart from the search results, or offline from the recently opened charts. */
 export async function openChart(
   page: Page,
@@ -35,4 +37,29 @@ export async function waitForStoredChart(page: Page): Promise<void> {
       Date.now() - chartSavedAt > 3_000
     );
   });
+}
+
+export function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+export async function insertNote(
+  clinic: Clinic,
+  customerId: string,
+  body: string,
+  createdAt = '2027-01-05T09:00:00-05:00',
+) {
+  await clinic.query(
+    `INSERT INTO chart_notes (customer_id, author_id, body, created_at)
+     SELECT $1, id, $2, $3 FROM staff WHERE auth_subject = 'hana'`,
+    [customerId, body, createdAt],
+  );
+}
+
+/** Inserts today's walk-in, in progress with a dermal filler. */
+export async function insertVisit(clinic: Clinic, customerId: string) {
+  await clinic.query(
+    `INSERT INTO visits (customer_id, date, status, procedure_type) VALUES ($1, '2027-01-12', 'in_progress', 'Dermal filler')`,
+    [customerId],
+  );
 }
