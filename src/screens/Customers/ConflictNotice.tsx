@@ -12,15 +12,15 @@ function formatAlerts(alerts: string[] | null): string {
   return alerts.join('; ') || i18n.t('customers.alerts.noneKnown');
 }
 
-/** Returns each field's text by the translation key of its label. */
+/** Returns each field's text by its label. */
 function formatFields(values: CustomerFormValues): Record<string, string> {
   return {
-    'customers.fields.name': values.name,
-    'customers.fields.birthDate': values.birth_date,
-    'customers.fields.phone': values.phone,
-    'customers.fields.sex': i18n.t(`customers.sexes.${values.sex}`),
-    'customers.alerts.label': formatAlerts(values.alerts),
-    'customers.fields.memo': values.memo,
+    [i18n.t('customers.fields.name')]: values.name,
+    [i18n.t('customers.fields.birthDate')]: values.birth_date,
+    [i18n.t('customers.fields.phone')]: values.phone,
+    [i18n.t('customers.fields.sex')]: i18n.t(`customers.sexes.${values.sex}`),
+    [i18n.t('customers.alerts.label')]: formatAlerts(values.alerts),
+    [i18n.t('customers.fields.memo')]: values.memo,
   };
 }
 
@@ -37,11 +37,12 @@ export function ConflictNotice({ form, openedValues }: ConflictNoticeProps) {
   const typedTexts = formatFields(form.values);
   const lines = Object.entries(formatFields(form.initialValues))
     .filter(
-      ([key, text]) => text !== openedTexts[key] && text !== typedTexts[key],
+      ([label, text]) =>
+        text !== openedTexts[label] && text !== typedTexts[label],
     )
-    .map(([key, text]) =>
+    .map(([label, text]) =>
       t('customers.conflict.field', {
-        label: t(key),
+        label,
         text: text || t('customers.conflict.blank'),
       }),
     );
