@@ -4,6 +4,7 @@ import (
 	"bufio"
 	"encoding/json"
 	"errors"
+	"fmt"
 	"net/http"
 	"net/http/httptest"
 	"os/exec"
@@ -15,14 +16,18 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dayward/dev/fakes"
+	"dayward/internal/app"
 	"dayward/internal/groupware"
+	"dayward/internal/postgres"
 )
 
 // Binary is the production binary and the environment that it runs in.
 type Binary struct {
-	Path string
-	Env  []string
-	t    testing.TB
+	Path   string
+	Env    []string
+	SMTP   *SMTPServer
+	config app.Config
+	t      testing.TB
 }
 
 // Process is a running `dayward serve`.
@@ -31,21 +36,36 @@ type Process struct {
 	URL string
 }
 
-// BuildBinary compiles cmd/dayward into a directory outside the checkout, and configures it with
-// databaseURL and a loopback groupware that accepts the test logins.
+// BuildBinary is CompileBinary followed by ConfigureBinary.
 func BuildBinary(t testing.TB, databaseURL string) *Binary {
 	t.Helper()
-	path := filepath.Join(t.TempDir(), "dayward")
-	output, err := exec.CommandContext(t.Context(), "go", "build", "-o", path, "dayward/cmd/dayward").CombinedOutput()
-	require.NoError(t, err, "%s", output)
+	path, err := CompileBinary(t.TempDir())
+	require.NoError(t, err)
+	return ConfigureBinary(t, path, databaseURL)
+}
 
+// CompileBinary builds cmd/dayward into directory, and returns its path.
+func CompileBinary(directory string) (string, error) {
+	path := filepath.Join(directory, "dayward")
+	if output, err := exec.Command("go", "build", "-o", path, "dayward/cmd/dayward").CombinedOutput(); err != nil {
+		return "", fmt.Errorf("build cmd/dayward: %w: %s", err, output)
+	}
+	return path, nil
+}
+
+// ConfigureBinary gives the binary at path databaseURL, a temporary media directory, an SMTP server
+// and a loopback groupware that accepts the test logins.
+func ConfigureBinary(t testing.TB, path, databaseURL string) *Binary {
+	t.Helper()
 	groupwareServer := httptest.NewServer(http.HandlerFunc(serveFakeGroupware))
 	t.Cleanup(groupwareServer.Close)
-	smtpConfig := StartSMTPServer(t).Config
-	return &Binary{Path: path, t: t, Env: []string{
-		"DATABASE_URL=" + databaseURL,
-		"TOKEN_SECRET=" + strings.Repeat("s", 32),
-		"MEDIA_DIRECTORY=" + t.TempDir(),
+	smtpServer := StartSMTPServer(t)
+	smtpConfig := smtpServer.Config
+	config := app.Config{DatabaseURL: databaseURL, TokenSecret: strings.Repeat("s", 32), MediaDirectory: t.TempDir()}
+	return &Binary{Path: path, SMTP: smtpServer, config: config, t: t, Env: []string{
+		"DATABASE_URL=" + config.DatabaseURL,
+		"TOKEN_SECRET=" + config.TokenSecret,
+		"MEDIA_DIRECTORY=" + config.MediaDirectory,
 		"LISTEN_ADDRESS=127.0.0.1:0",
 		"GROUPWARE_URL=" + groupwareServer.URL,
 		"GROUPWARE_API_KEY=test",
@@ -83,6 +103,13 @@ func (b *Binary) StartProcess() *Process {
 		}
 	}()
 	return &Process{Cmd: command, URL: entry.URL}
+}
+
+// ConnectToProcess returns the Server through which a test calls process. It has no Clock or Groupware.
+func (b *Binary) ConnectToProcess(process *Process) *Server {
+	pool := Must(postgres.Connect(b.t.Context(), b.config.DatabaseURL))
+	b.t.Cleanup(pool.Close)
+	return &Server{URL: process.URL, Config: b.config, Pool: pool, t: b.t}
 }
 
 func serveFakeGroupware(w http.ResponseWriter, r *http.Request) {

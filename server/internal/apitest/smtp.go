@@ -72,6 +72,9 @@ func (s *SMTPServer) WaitForMail(recipient string) ReceivedMail {
 	}
 }
 
+// CountUnreadMail returns how many received messages WaitForMail has not consumed.
+func (s *SMTPServer) CountUnreadMail() int { return len(s.received) }
+
 type smtpSession struct {
 	server    *SMTPServer
 	recipient string
