@@ -14,6 +14,7 @@ import (
 	"dayward/internal/auth"
 	"dayward/internal/ratelimit"
 	"dayward/internal/stream"
+	"dayward/internal/validation"
 )
 
 const maxJSONBodyBytes = 1 << 20
@@ -80,7 +81,7 @@ func (o operationRouter) HandleFunc(pattern string, handler func(http.ResponseWr
 		if r.Body != http.NoBody {
 			r.Body = http.MaxBytesReader(w, r.Body, int64(bodyLimitBytes))
 		}
-		if err := validateRequest(r, route, isUpload); err != nil {
+		if err := validation.ValidateRequest(r, route, isUpload); err != nil {
 			o.services.writeError(w, r, err)
 			return
 		}

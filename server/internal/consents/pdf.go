@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"crypto/sha256"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
@@ -20,6 +19,7 @@ import (
 	"dayward/internal/audit"
 	"dayward/internal/auth"
 	"dayward/internal/postgres"
+	"dayward/internal/validation"
 )
 
 var (
@@ -93,8 +93,8 @@ func readSignedUpload(reader *multipart.Reader) (signature api.ConsentSignature,
 	if err != nil {
 		return signature, nil, err
 	}
-	if json.Unmarshal(signatureJSON, &signature) != nil {
-		return signature, nil, apierror.NewInvalidFields(map[string]string{"signature": "format"})
+	if signature, err = validation.DecodePart[api.ConsentSignature]("signature", "ConsentSignature", signatureJSON); err != nil {
+		return signature, nil, err
 	}
 	if pdf, err = readNextPart(reader, "pdf"); err != nil {
 		return signature, nil, err

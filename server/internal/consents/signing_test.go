@@ -97,7 +97,7 @@ func TestUploadRejectsInvalidSignature(t *testing.T) {
 	}{
 		"one check of two":  {func(s *api.ConsentSignature) { s.CheckedItems = []int{0} }, "checks_missing"},
 		"one check twice":   {func(s *api.ConsentSignature) { s.CheckedItems = []int{0, 0} }, "checks_missing"},
-		"cleared signature": {func(s *api.ConsentSignature) { s.Strokes = nil }, "signature_missing"},
+		"cleared signature": {func(s *api.ConsentSignature) { s.Strokes = [][][]int{} }, "signature_missing"},
 		"single dot":        {func(s *api.ConsentSignature) { s.Strokes = [][][]int{{{5, 5}, {7, 6}}} }, "signature_missing"},
 		"distant dots":      {func(s *api.ConsentSignature) { s.Strokes = [][][]int{{{5, 5}}, {{900, 600}}} }, "signature_missing"},
 		"point off canvas":  {func(s *api.ConsentSignature) { s.Strokes = [][][]int{{{5, 5}, {5000, 5}}} }, "invalid_request"},

@@ -2,7 +2,6 @@ package photos
 
 import (
 	"crypto/sha256"
-	"encoding/json"
 	"errors"
 	"image/jpeg"
 	"io"
@@ -10,10 +9,10 @@ import (
 	"net/http"
 	"os"
 
-	"dayward"
 	"dayward/internal/api"
 	"dayward/internal/apierror"
 	"dayward/internal/objectstore"
+	"dayward/internal/validation"
 )
 
 const maxDetailsBytes = 64 << 10
@@ -60,12 +59,7 @@ func discardParts(parts *multipart.Reader) {
 	}
 }
 
-// readDetailsPart also validates the part, because the router leaves an upload's body unread.
 func readDetailsPart(parts *multipart.Reader) (details api.NewPhoto, err error) {
-	spec, err := dayward.LoadOpenAPI()
-	if err != nil {
-		return details, err
-	}
 	part, err := openPart(parts, "details", maxDetailsBytes)
 	if err != nil {
 		return details, err
@@ -74,14 +68,7 @@ func readDetailsPart(parts *multipart.Reader) (details api.NewPhoto, err error) 
 	if err != nil {
 		return details, classifyBodyError(err, "details")
 	}
-	var value any
-	if err := errors.Join(json.Unmarshal(content, &value), json.Unmarshal(content, &details)); err != nil {
-		return details, classifyBodyError(err, "details")
-	}
-	if err := spec.Components.Schemas["NewPhoto"].Value.VisitJSON(value); err != nil {
-		return details, classifyBodyError(err, "details")
-	}
-	return details, nil
+	return validation.DecodePart[api.NewPhoto]("details", "NewPhoto", content)
 }
 
 // storeJPEGPart streams the next part to key, checks it and returns its SHA-256.

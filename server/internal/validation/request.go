@@ -1,7 +1,11 @@
-package app
+// Package validation checks requests against openapi.yaml, and for values that cannot be stored.
+package validation
 
 import (
+	"bytes"
 	"errors"
+	"io"
+	"mime"
 	"net/http"
 	"slices"
 	"strings"
@@ -13,17 +17,39 @@ import (
 	"dayward/internal/apierror"
 )
 
+const jsonMediaType = "application/json"
+
 var errPreconditionRequired = apierror.New(http.StatusPreconditionRequired, "precondition_required", "If-Unmodified-Since is required")
 
-// validateRequest checks r against its operation. An upload's body is left unread for streaming.
-func validateRequest(r *http.Request, route *routers.Route, isUpload bool) error {
+// ValidateRequest checks r against its operation, and replaces a JSON body with its normalized form.
+// An upload's body is left unread for streaming; its handler calls DecodePart.
+func ValidateRequest(r *http.Request, route *routers.Route, isUpload bool) error {
+	if err := validateParameters(r, route); err != nil {
+		return err
+	}
+	if route.Operation.RequestBody == nil || isUpload {
+		return nil
+	}
+	content, err := io.ReadAll(r.Body)
+	if err != nil {
+		return convertValidationError(err, "body")
+	}
+	if mediaType, _, _ := mime.ParseMediaType(r.Header.Get("Content-Type")); mediaType != jsonMediaType {
+		return newFormatError("body")
+	}
+	content, err = normalizeJSON(content, route.Operation.RequestBody.Value.Content[jsonMediaType].Schema.Value, "body")
+	r.Body = io.NopCloser(bytes.NewReader(content))
+	return err
+}
+
+// validateParameters avoids openapi3filter.ValidateRequest, which buffers the whole body to check security.
+func validateParameters(r *http.Request, route *routers.Route) error {
 	input := &openapi3filter.RequestValidationInput{
 		Request:    r,
 		Route:      route,
 		PathParams: map[string]string{},
-		Options:    &openapi3filter.Options{SkipSettingDefaults: true},
+		Options:    &openapi3filter.Options{SkipSettingDefaults: true, SchemaValidationOptions: schemaOptions},
 	}
-	// ValidateRequest would buffer the whole body to check security, which the router has done.
 	for _, reference := range slices.Concat(route.PathItem.Parameters, route.Operation.Parameters) {
 		parameter := reference.Value
 		input.PathParams[parameter.Name] = r.PathValue(parameter.Name)
@@ -34,13 +60,11 @@ func validateRequest(r *http.Request, route *routers.Route, isUpload bool) error
 			return convertValidationError(err, parameter.Name)
 		}
 	}
-	if route.Operation.RequestBody == nil || isUpload {
-		return nil
-	}
-	if err := openapi3filter.ValidateRequestBody(r.Context(), input, route.Operation.RequestBody.Value); err != nil {
-		return convertValidationError(err, "body")
-	}
 	return nil
+}
+
+func newFormatError(field string) error {
+	return apierror.NewInvalidFields(map[string]string{field: "format"})
 }
 
 // convertValidationError names the field and the failed keyword. It drops the validator's
