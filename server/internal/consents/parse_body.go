@@ -5,6 +5,7 @@ import (
 	"strconv"
 	"strings"
 
+	"github.com/microcosm-cc/bluemonday"
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
 
@@ -15,6 +16,9 @@ import (
 var markupPattern = regexp.MustCompile(`(?is)</?([a-z][\w:-]*)` +
 	`(?:\s+(?:[\w:-]+\s*=\s*(?:"[^"]*"|'[^']*'|[^\s<>"']+)|checked|compact|disabled|hidden|noshade|nowrap|open|readonly|required|selected))*\s*/?>` +
 	`|<!--.*?-->|<(?:!doctype|!\[if|!\[endif|\?xml)[^<>]*>|<`)
+
+// flatteningPolicy keeps the text and only those elements that cannot nest.
+var flatteningPolicy = bluemonday.NewPolicy().AllowElements("p", "br").AddSpaceWhenStrippingTag(true)
 
 // escapeLiteralBrackets escapes each "<" that starts no HTML markup. The HTML parser would
 // otherwise read "a<b" or "<initials>" as a tag and drop its text.
@@ -33,12 +37,17 @@ func escapeLiteralBrackets(bodyHTML string) string {
 // parseBodyHTML converts any HTML to blocks, keeping all of its visible text.
 // A block is bold only if all of its text is.
 func parseBodyHTML(bodyHTML string) ([]api.ConsentBlock, error) {
-	document, err := html.ParseWithOptions(strings.NewReader(escapeLiteralBrackets(bodyHTML)), html.ParseOptionEnableScripting(false))
+	escapedHTML := escapeLiteralBrackets(bodyHTML)
+	document, err := html.ParseWithOptions(strings.NewReader(escapedHTML), html.ParseOptionEnableScripting(false))
+	if err != nil {
+		// The parser refuses more than 512 open elements, which unclosed tags can reach.
+		document, err = html.Parse(strings.NewReader(flatteningPolicy.Sanitize(escapedHTML)))
+	}
 	if err != nil {
 		return nil, err
 	}
 	// A body without any tag is plain text, whose line feeds are significant.
-	isPlainText := !strings.Contains(escapeLiteralBrackets(bodyHTML), "<")
+	isPlainText := !strings.Contains(escapedHTML, "<")
 	collector := blockCollector{blocks: []api.ConsentBlock{}}
 	collector.visitNode(document, textStyle{kind: api.ConsentBlockKindParagraph, keepsLineFeeds: isPlainText})
 	collector.endBlock()
