@@ -18,7 +18,6 @@ import (
 	"dayward/dev/fakes"
 	"dayward/internal/app"
 	"dayward/internal/groupware"
-	"dayward/internal/postgres"
 )
 
 // Binary is the production binary and the environment that it runs in.
@@ -107,9 +106,9 @@ func (b *Binary) StartProcess() *Process {
 
 // ConnectToProcess returns the Server through which a test calls process. It has no Clock or Groupware.
 func (b *Binary) ConnectToProcess(process *Process) *Server {
-	pool := Must(postgres.Connect(b.t.Context(), b.config.DatabaseURL))
-	b.t.Cleanup(pool.Close)
-	return &Server{URL: process.URL, Config: b.config, Pool: pool, t: b.t}
+	server := AttachServer(b.t, process.URL, b.config.DatabaseURL)
+	server.Config = b.config
+	return server
 }
 
 func serveFakeGroupware(w http.ResponseWriter, r *http.Request) {

@@ -16,6 +16,8 @@ import (
 const (
 	waitTimeout  = time.Minute
 	pollInterval = 20 * time.Millisecond
+	// serverApplicationName identifies the server's connections in pg_stat_activity.
+	serverApplicationName = "dayward_under_test"
 )
 
 var binaryPath string
@@ -40,8 +42,15 @@ type deployment struct {
 
 func startDeployment(t *testing.T) *deployment {
 	t.Helper()
-	binary := apitest.ConfigureBinary(t, binaryPath, apitest.CreateDatabase(t))
+	binary := configureBinary(t, apitest.CreateDatabase(t))
 	return newDeployment(t, binary, binary.StartProcess())
+}
+
+func configureBinary(t *testing.T, databaseURL string) *apitest.Binary {
+	t.Helper()
+	binary := apitest.ConfigureBinary(t, binaryPath, databaseURL)
+	binary.Env = append(binary.Env, "PGAPPNAME="+serverApplicationName)
+	return binary
 }
 
 func newDeployment(t *testing.T, binary *apitest.Binary, process *apitest.Process) *deployment {

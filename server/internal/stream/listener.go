@@ -74,6 +74,8 @@ func (l *Listener) HandleNotification(ctx context.Context, notification *pgconn.
 
 // HandleBacklog runs after each connect. LISTEN replays nothing, so every client must refetch.
 func (l *Listener) HandleBacklog(context.Context, string, *pgx.Conn) error {
+	// Whatever ended the LISTEN connection has probably ended the pool's too.
+	l.Pool.Reset()
 	l.Hub.resyncAll()
 	return nil
 }
