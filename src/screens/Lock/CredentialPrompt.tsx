@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,8 @@ import { PromptHeading } from './PromptHeading';
 import { Button } from '../../components/Button';
 import { getErrorMessage, type Profile } from '../../services/api';
 import { useAppDispatch } from '../../store/hooks';
+
+const VERIFIED_PASSWORD_LIFETIME_MS = 2 * millisecondsInMinute;
 
 type Step =
   | { name: 'pin' }
@@ -42,6 +45,17 @@ export function CredentialPrompt({
       : { name: 'password', cause: 'withoutPin' },
   );
   const [errorMessage, setErrorMessage] = useState<string>();
+
+  // The idle timer is stopped under the lock, and a verified password lets anyone choose the PIN.
+  useEffect(() => {
+    if (step.name === 'newPin') {
+      const timer = setTimeout(
+        () => setStep({ name: 'pin' }),
+        VERIFIED_PASSWORD_LIFETIME_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [step.name]);
 
   // A slow check must not unlock after its prompt was cancelled or another person was chosen.
   const isMounted = useRef(false);

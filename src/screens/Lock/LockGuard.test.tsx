@@ -98,6 +98,19 @@ test('a member without a PIN unlocks with the password', async () => {
   expect(await screen.findByLabelText('Note')).toBeOnTheScreen();
 });
 
+test('an abandoned PIN replacement returns to the PIN prompt', async () => {
+  const { backend, user } = await renderLockScreen();
+  backend.setResponder('POST /auth/password/verify', () => ({ status: 204 }));
+  await user.press(screen.getByRole('button', { name: 'Forgot PIN?' }));
+  await user.type(screen.getByLabelText('Password'), 'secret');
+  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await screen.findByText('Choose a PIN');
+
+  await advanceMinutes(2);
+
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+});
+
 describe('a restricted lock', () => {
   async function renderRestrictedLock() {
     const runtime = await renderLockScreen();
