@@ -1,6 +1,7 @@
-import { type ReactNode, use } from 'react';
+import { type ReactNode, use, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   type StyleProp,
@@ -29,6 +30,10 @@ export function Overlay({ onClose, style, children }: OverlayProps) {
   // An overlay that opens under the lock has the latest back button listener.
   const isLocked = useAppSelector(selectIsLocked);
   const isCovered = useIsOverlayCovered();
+
+  // A field under the overlay would keep the keyboard open. This runs before any child's autoFocus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <AccessibilityLayer isCovered={isCovered}>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from './Button';
 import { OverlayHost } from './OverlayHost';
@@ -36,6 +37,14 @@ test('an open sheet hides the screen from screen readers', async () => {
 
   expect(screen.getByText('Sheet content')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+test('opening a sheet dismisses the keyboard', async () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+  await openSheet();
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });
 
 test('closing the sheet exposes the screen again', async () => {

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 /** Has VoiceOver read `message` when it changes. iOS has no live regions, which do this on Android. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message !== undefined && Platform.OS === 'ios') {
+    if (message && Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);
