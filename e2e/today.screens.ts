@@ -8,6 +8,7 @@ import {
 } from './support/board';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
+import { signIn } from './support/signIn';
 
 function isPhone(): boolean {
   return test.info().project.metadata.size === 'phone';
@@ -79,7 +80,10 @@ test('search, another date and a walk-in', async ({
   await page.getByRole('textbox', { name: 'Find by name' }).fill('alvarez');
   await expect(page.getByText('Marcus Webb')).toBeHidden();
   await captureScreen(page, 'today-search');
-  await page.getByRole('button', { name: 'Close search' }).tap();
+  await page.getByRole('textbox', { name: 'Find by name' }).fill('zzz');
+  await expect(page.getByText('No one matches')).toBeVisible();
+  await captureScreen(page, 'today-no-matches');
+  await page.getByRole('button', { name: 'Show everyone' }).tap();
 
   await tapHeaderControl(page, 'Walk-in');
   await page.getByLabel('Name, phone or chart number').fill('marcus webb');
@@ -88,6 +92,7 @@ test('search, another date and a walk-in', async ({
   await closeDialog(page);
 
   await page.getByRole('button', { name: /Open another date/ }).tap();
+  await captureScreen(page, 'today-date-picker');
   await chooseOption(page, '13');
   await expect(getRegion(page, 'Expected')).toBeVisible();
   await captureScreen(page, 'today-other-date');
@@ -128,4 +133,18 @@ test('empty, long names, dragging and offline', async ({
   await showColumn(page, 'Expected');
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await captureScreen(page, 'today-offline');
+});
+
+test('loading and timeout', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic);
+  // Never answered, so the request runs into the app's timeout.
+  await page.route('**/board?*', () => {});
+  await signIn(page, 'leo');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await captureScreen(page, 'today-loading');
+
+  await expect(page.getByText('This is taking too long')).toBeVisible({
+    timeout: 20_000,
+  });
+  await captureScreen(page, 'today-timeout');
 });

@@ -69,6 +69,9 @@ function getPalette(variant: ButtonVariant, disabled: boolean) {
   if (!disabled) {
     return palette;
   }
+  if (variant === 'onBand') {
+    return { ...palette, foreground: colors.brand };
+  }
   const background =
     palette.background === colors.transparent
       ? colors.transparent

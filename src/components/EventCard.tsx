@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ScheduleEvent } from '../services/api';
 import { useClinicTimezone } from '../store/hooks';
@@ -7,12 +7,17 @@ import { eventKindTones, radius, spacing, tones } from '../styles';
 import { Text } from './Text';
 import { formatEventPeriod } from '../utils/formatEventPeriod';
 
-export function EventCard({ event }: { event: ScheduleEvent }) {
+interface EventCardProps {
+  event: ScheduleEvent;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function EventCard({ event, style }: EventCardProps) {
   const { t } = useTranslation();
   const timezone = useClinicTimezone();
   const { foreground, background } = tones[eventKindTones[event.kind]];
   return (
-    <View style={[styles.card, { backgroundColor: background }]}>
+    <View style={[styles.card, { backgroundColor: background }, style]}>
       <Text variant="captionStrong" color={foreground}>
         {formatEventPeriod(event, timezone)}
       </Text>

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AverageWait } from './AverageWait';
 import type { BoardData } from './useBoard';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EventCard } from '../../components/EventCard';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -72,11 +73,13 @@ export function EventRow({ board }: { board: BoardData }) {
     >
       <AverageWait board={board} hasChart={false} style={styles.rowItem} />
       {board.events.map(event => (
-        <View key={event.id} style={styles.rowItem}>
-          <EventCard event={event} />
-        </View>
+        <EventCard key={event.id} event={event} style={styles.rowItem} />
       ))}
-      {board.isLoaded && board.events.length === 0 && <EmptyEvents />}
+      {board.isLoaded && board.events.length === 0 && (
+        <Card style={styles.emptyRow}>
+          <EmptyEvents />
+        </Card>
+      )}
     </ScrollView>
   );
 }
@@ -106,7 +109,15 @@ const styles = StyleSheet.create({
   sidebar: { width: ITEM_WIDTH },
   sidebarEvents: { gap: spacing.sm, paddingVertical: spacing.lg },
   row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { alignItems: 'center', gap: 10, paddingBottom: 10 },
-  rowItem: { width: 187 },
+  rowContent: { flexGrow: 1, gap: 10, paddingBottom: 10 },
+  rowItem: { width: 187, justifyContent: 'center' },
+  emptyRow: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   sheetEvents: { gap: spacing.sm },
 });

@@ -65,7 +65,9 @@ export function RoomTile({ board, room }: RoomTileProps) {
       ))}
       {occupantCount > occupants.length && (
         <Text variant="caption" color={colors.textSecondary}>
-          {t('today.rooms.hidden', { count: occupantCount - occupants.length })}
+          {t('today.hiddenByFilter', {
+            count: occupantCount - occupants.length,
+          })}
         </Text>
       )}
     </DropTarget>

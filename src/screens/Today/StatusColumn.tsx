@@ -22,22 +22,26 @@ import { colors, radius, spacing } from '../../styles';
 /** In list heights. The default of 21 would mount every card of a busy day. */
 const RENDER_WINDOW_SIZE = 5;
 
-function EmptyColumn({
-  status,
-  isToday,
-}: {
+interface StatusColumnProps {
+  board: BoardData;
   status: VisitStatus;
-  isToday: boolean;
-}) {
+}
+
+function EmptyColumn({ board, status }: StatusColumnProps) {
   const { t } = useTranslation();
   const { openDialog } = useBoardActions();
   const isOffline = useIsOffline();
+  const hiddenCount = board.allVisits.filter(
+    visit => visit.status === status,
+  ).length;
   return (
     <View style={styles.empty}>
       <Text variant="caption" color={colors.textSecondary} style={styles.hint}>
-        {t(`today.emptyColumns.${status}`)}
+        {hiddenCount > 0
+          ? t('today.hiddenByFilter', { count: hiddenCount })
+          : t(`today.emptyColumns.${status}`)}
       </Text>
-      {status === 'expected' && (
+      {hiddenCount === 0 && status === 'expected' && (
         <Button
           variant="text"
           label={t('today.book')}
@@ -45,7 +49,7 @@ function EmptyColumn({
           onPress={() => openDialog({ kind: 'newAppointment' })}
         />
       )}
-      {status === 'waiting' && isToday && (
+      {hiddenCount === 0 && status === 'waiting' && board.isToday && (
         <Button
           variant="text"
           label={t('today.addWalkIn')}
@@ -57,13 +61,7 @@ function EmptyColumn({
   );
 }
 
-export function StatusColumn({
-  board,
-  status,
-}: {
-  board: BoardData;
-  status: VisitStatus;
-}) {
+export function StatusColumn({ board, status }: StatusColumnProps) {
   const { t } = useTranslation();
   const { moveToStatus } = useBoardActions();
   const refreshProps = usePullToRefresh(board.query.refetch);
@@ -87,9 +85,7 @@ export function StatusColumn({
             hasNamesake={board.namesakeIds.has(item.customer_id)}
           />
         )}
-        ListEmptyComponent={
-          <EmptyColumn status={status} isToday={board.isToday} />
-        }
+        ListEmptyComponent={<EmptyColumn board={board} status={status} />}
         windowSize={RENDER_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -89,6 +89,33 @@ test('a filter does not make an occupied room look free', async () => {
   expect(screen.queryByText('Free')).toBeNull();
 });
 
+test('a filter does not make a column look empty', async () => {
+  const { user } = await renderBoard([
+    buildWaitingVisit(),
+    buildVisit({ id: buildId(2), customer_name: 'Zed Okafor' }),
+  ]);
+
+  await user.press(screen.getByRole('button', { name: 'Find by name' }));
+  await user.type(screen.getByLabelText('Find by name'), 'zed');
+
+  expect(
+    withinRegion('Waiting').getByText('1 hidden by the filter'),
+  ).toBeOnTheScreen();
+});
+
+test('a board opened on tomorrow follows the date once it is today', async () => {
+  const { user, setClock } = await renderBoard([buildVisit()]);
+  await user.press(screen.getByRole('button', { name: /Open another date/ }));
+  await user.press(
+    screen.getByRole('radio', { name: 'Wednesday, 13 January' }),
+  );
+
+  await setClock(AFTER_MIDNIGHT);
+  await setClock('2027-01-14T00:01:00-05:00');
+
+  expect(await screen.findByText('Thursday, 14 January')).toBeOnTheScreen();
+});
+
 test('at midnight the board moves to the new date and marks who is still here', async () => {
   const { backend, setClock } = await renderBoard([buildWaitingVisit()]);
   backend.setResponse(

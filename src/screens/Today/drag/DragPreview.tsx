@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { Avatar } from '../../../components/Avatar';
@@ -18,6 +18,14 @@ interface DragPreviewProps {
 
 export function DragPreview({ name, targetLabel, position }: DragPreviewProps) {
   const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
+  const margin = WIDTH / 2 + spacing.sm;
+  const visibleRange = [margin, windowWidth - margin];
+  const translateX = position.x.interpolate({
+    inputRange: visibleRange,
+    outputRange: visibleRange,
+    extrapolate: 'clamp',
+  });
   return (
     <Portal>
       <View style={styles.layer}>
@@ -26,7 +34,8 @@ export function DragPreview({ name, targetLabel, position }: DragPreviewProps) {
             styles.preview,
             {
               transform: [
-                ...position.getTranslateTransform(),
+                { translateX },
+                { translateY: position.y },
                 { rotate: '-2deg' },
               ],
             },
