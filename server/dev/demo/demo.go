@@ -13,6 +13,7 @@ import (
 
 	"dayward/dev/fakes"
 	"dayward/internal/app"
+	"dayward/internal/objectstore"
 	"dayward/internal/postgres"
 )
 
@@ -35,6 +36,11 @@ func SeedIfEmpty(ctx context.Context, config app.Config, now time.Time) error {
 	if err := postgres.Migrate(ctx, pool); err != nil {
 		return err
 	}
+	objects, err := objectstore.Open(config.MediaDirectory)
+	if err != nil {
+		return err
+	}
+	defer objects.Close()
 	// A plain transaction, so that the audit log attributes the data to the desktop program.
 	return pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) error {
 		var hasClinic bool
@@ -51,7 +57,10 @@ func SeedIfEmpty(ctx context.Context, config app.Config, now time.Time) error {
 		if err := runScripts(ctx, tx, clinicID, now); err != nil {
 			return err
 		}
-		return insertPhotos(ctx, tx, config.MediaDirectory, clinicID, now)
+		if err := signConsentDraft(ctx, tx, objects); err != nil {
+			return err
+		}
+		return insertPhotos(ctx, tx, objects, clinicID, now)
 	})
 }
 

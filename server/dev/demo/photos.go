@@ -32,12 +32,7 @@ var demoPhotos = []struct {
 }
 
 // insertPhotos gives Minji Kim (chart 10001) a series of drawn photos.
-func insertPhotos(ctx context.Context, tx pgx.Tx, mediaDirectory string, clinicID uuid.UUID, now time.Time) error {
-	objects, err := objectstore.Open(mediaDirectory)
-	if err != nil {
-		return err
-	}
-	defer objects.Close()
+func insertPhotos(ctx context.Context, tx pgx.Tx, objects *objectstore.Store, clinicID uuid.UUID, now time.Time) error {
 	for index, photo := range demoPhotos {
 		imageKey, thumbnailKey := fmt.Sprintf("demo/%d.jpg", index), fmt.Sprintf("demo/%d.thumb.jpg", index)
 		for key, heightPixels := range map[string]int{imageKey: 1200, thumbnailKey: 400} {
