@@ -47,6 +47,12 @@ export class PageFlow {
     );
   }
 
+  /** Returns the height that writeParagraph uses. */
+  measureParagraph(text: string, style: TextStyle, indent: number): number {
+    const lines = this.wrapLines(text, style, CONTENT_WIDTH - indent);
+    return lines.length * style.size * LINE_HEIGHT_RATIO;
+  }
+
   writeParagraph(
     text: string,
     style: TextStyle,

@@ -84,6 +84,15 @@ test('a long text continues over numbered pages without losing a word', async ()
   expect(text).toMatch(/Page (\d) of \1/);
 });
 
+test('the ticked checks move to the page of the signature', async () => {
+  const text = await extractText({
+    blocks: [{ kind: 'paragraph', text: 'Line\n'.repeat(26), bold: false }],
+  });
+
+  const [, secondPage] = text.split('\f');
+  expect(secondPage).toMatch(/^Confirmed by the signer\n.*\nSignature\n/s);
+});
+
 test('an unprintable character fails the build', async () => {
   await expect(buildPdf({ customer_name: 'ليلى' })).rejects.toThrow('U+644');
 });

@@ -7,6 +7,7 @@ import {
   drawHeading,
   drawRule,
   drawSignature,
+  measureCheckedItems,
   TEXT_STYLES,
 } from './drawConsentParts';
 import { CONTENT_WIDTH, MARGIN, PageFlow } from './PageFlow';
@@ -115,11 +116,16 @@ export async function buildConsentPdf(
   drawFields(flow, headerFields);
   drawRule(flow);
   snapshot.blocks.forEach(block => drawBlock(flow, block));
-  if (snapshot.required_checks.length > 0) {
+  const checks = snapshot.required_checks.filter((_check, index) =>
+    signature.checked_items.includes(index),
+  );
+  if (checks.length > 0) {
+    // A signature alone on a page could be attached to any text.
+    flow.reserveHeight(
+      measureCheckedItems(flow, checks) + SIGNATURE_SECTION_HEIGHT,
+    );
     drawHeading(flow, labels.checks);
-    snapshot.required_checks
-      .filter((_check, index) => signature.checked_items.includes(index))
-      .forEach(check => drawCheckedItem(flow, check));
+    checks.forEach(check => drawCheckedItem(flow, check));
   }
   flow.reserveHeight(SIGNATURE_SECTION_HEIGHT);
   drawHeading(flow, labels.signature);

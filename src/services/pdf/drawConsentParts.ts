@@ -87,6 +87,17 @@ export function drawBlock(flow: PageFlow, block: ConsentBlock): void {
   }
 }
 
+/** Returns an upper bound of the height of `texts` as checked items under a heading. */
+export function measureCheckedItems(flow: PageFlow, texts: string[]): number {
+  return texts.reduce(
+    (height, text) =>
+      height +
+      flow.measureParagraph(text, TEXT_STYLES.body, LIST_INDENT) +
+      PARAGRAPH_GAP / 2,
+    HEADING_KEEP_HEIGHT,
+  );
+}
+
 export function drawCheckedItem(flow: PageFlow, text: string): void {
   flow.writeParagraph(text, TEXT_STYLES.body, {
     indent: LIST_INDENT,
