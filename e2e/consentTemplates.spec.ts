@@ -43,7 +43,7 @@ test('an administrator writes a template without seeing HTML', async ({
 test.describe('an existing template', () => {
   test.beforeEach(({ clinic }) => insertTemplates(clinic));
 
-  test('an edit raises the version', async ({ clinic, openDevice }) => {
+  test('an edit increments the version', async ({ clinic, openDevice }) => {
     const page = await openDevice(clinic, 'dana');
     await openTemplate(page);
     await getButton(page, 'Edit').tap();
@@ -52,6 +52,30 @@ test.describe('an existing template', () => {
     await getButton(page, 'Save').tap();
 
     await expect(page.getByText('Version 2', { exact: true })).toBeVisible();
+  });
+
+  test('saving without an edit keeps the desktop program’s HTML', async ({
+    clinic,
+    openDevice,
+  }) => {
+    const bodyHtml = '<p>Avoid the <b>sun</b>.</p>';
+    await clinic.query(
+      'UPDATE consent_templates SET body_html = $2 WHERE clinic_id = $1',
+      [clinic.id, bodyHtml],
+    );
+    const page = await openDevice(clinic, 'dana');
+    await openTemplate(page);
+    await getButton(page, 'Edit').tap();
+
+    await getButton(page, 'Save').tap();
+
+    await expect(getButton(page, 'Deactivate')).toBeVisible();
+    expect(
+      await clinic.query(
+        'SELECT DISTINCT body_html FROM consent_templates WHERE clinic_id = $1',
+        [clinic.id],
+      ),
+    ).toEqual([{ body_html: bodyHtml }]);
   });
 
   test('saving names a character that cannot be printed', async ({

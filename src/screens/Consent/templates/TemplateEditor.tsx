@@ -65,7 +65,8 @@ export function TemplateEditor({ template, onClose }: TemplateEditorProps) {
       isDirty={form.dirty}
       action={{
         label: t('common.save'),
-        onPress: form.submitForm,
+        // Saving unchanged text would rewrite the desktop program's HTML and increment the version.
+        onPress: template && !form.dirty ? onClose : form.submitForm,
         disabled: isOffline,
         loading: form.isSubmitting,
       }}

@@ -1,3 +1,5 @@
+import type { ZodType } from 'zod';
+
 import { i18n } from '../../../i18n';
 import { type ConsentTemplateDetails, schemas } from '../../../services/api';
 import { validateWithSchema } from '../../../utils/validation';
@@ -39,18 +41,18 @@ export function listTemplateTexts({
 }
 
 /** Blank entries are valid, because they are not saved. */
-export function validateBlockText(text: string): string | undefined {
-  const schema = shape.blocks.element.shape.text;
+function validateEntry(schema: ZodType, text: string): string | undefined {
   return text.trim() === ''
     ? undefined
     : Object.values(validateWithSchema(schema, text))[0];
 }
 
+export function validateBlockText(text: string): string | undefined {
+  return validateEntry(shape.blocks.element.shape.text, text);
+}
+
 export function validateCheckText(text: string): string | undefined {
-  const schema = shape.required_checks.element;
-  return text.trim() === ''
-    ? undefined
-    : Object.values(validateWithSchema(schema, text))[0];
+  return validateEntry(shape.required_checks.element, text);
 }
 
 export function validateTemplate(
