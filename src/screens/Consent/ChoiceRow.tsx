@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { scaleTypography } from './scaleTypography';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, radius, spacing, typography } from '../../styles';
+import { colors, radius, spacing } from '../../styles';
 
 const ICONS = {
   checkbox: { selected: 'checkbox-marked', empty: 'checkbox-blank-outline' },
@@ -26,10 +27,6 @@ export function ChoiceRow({
   onPress,
   textScale = 1,
 }: ChoiceRowProps) {
-  const size = {
-    fontSize: typography.body.fontSize * textScale,
-    lineHeight: typography.body.lineHeight * textScale,
-  };
   return (
     <Touchable
       role={role}
@@ -44,7 +41,9 @@ export function ChoiceRow({
         size={Math.round(24 * textScale)}
         color={isSelected ? colors.primary : colors.textSecondary}
       />
-      <Text style={[styles.label, size]}>{label}</Text>
+      <Text style={[styles.label, scaleTypography('body', textScale)]}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -1,15 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { scaleTypography } from './scaleTypography';
 import { Text } from '../../components/Text';
 import type { ConsentBlock } from '../../services/api';
-import { fontFamilies, spacing, typography } from '../../styles';
-
-/** Returns the font size and line height of consent text, multiplied by `textScale`. */
-export function scaleConsentText(textScale: number) {
-  const { fontSize, lineHeight } = typography.consent;
-  return { fontSize: fontSize * textScale, lineHeight: lineHeight * textScale };
-}
+import { fontFamilies, spacing } from '../../styles';
 
 /** The text scale for sheets, where staff read a form. */
 export const SHEET_TEXT_SCALE = 0.85;
@@ -23,7 +18,7 @@ export const ConsentText = memo(function ConsentTextView({
   blocks,
   textScale,
 }: ConsentTextProps) {
-  const size = scaleConsentText(textScale);
+  const size = scaleTypography('consent', textScale);
   return (
     <View>
       {blocks.map(({ kind, text, bold }, index) => (

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { scaleTypography } from './scaleTypography';
 import { Text } from '../../components/Text';
-import { colors, radius, spacing, typography } from '../../styles';
+import { colors, radius, spacing } from '../../styles';
 
 interface FieldSummaryProps {
   fields: { label: string; value: string }[];
@@ -10,18 +11,21 @@ interface FieldSummaryProps {
 
 /** Labelled, read-only values on a tinted box. */
 export function FieldSummary({ fields, textScale = 1 }: FieldSummaryProps) {
-  const valueSize = {
-    fontSize: typography.cardTitle.fontSize * textScale,
-    lineHeight: typography.cardTitle.lineHeight * textScale,
-  };
   return (
     <View style={styles.box}>
       {fields.map(({ label, value }) => (
         <View key={label} style={styles.field}>
-          <Text variant="caption" color={colors.textSecondary}>
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            style={scaleTypography('caption', textScale)}
+          >
             {label}
           </Text>
-          <Text variant="cardTitle" style={valueSize}>
+          <Text
+            variant="cardTitle"
+            style={scaleTypography('cardTitle', textScale)}
+          >
             {value}
           </Text>
         </View>

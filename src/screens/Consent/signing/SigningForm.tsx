@@ -13,6 +13,7 @@ import { formatIsoDate } from '../../../utils/dates';
 import { ConsentText } from '../ConsentText';
 import { FieldSummary } from '../FieldSummary';
 import { formatName } from '../formatting';
+import { scaleTypography } from '../scaleTypography';
 
 const PANEL_WIDTH = 440;
 
@@ -42,7 +43,11 @@ export function SigningForm({ snapshot, textScale }: SigningFormProps) {
   ];
   const document = (
     <View style={styles.document}>
-      <Text variant="title" role="heading">
+      <Text
+        variant="title"
+        role="heading"
+        style={scaleTypography('title', textScale)}
+      >
         {snapshot.title}
       </Text>
       <FieldSummary fields={fields} textScale={textScale} />

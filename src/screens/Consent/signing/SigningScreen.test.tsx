@@ -83,6 +83,15 @@ test('a failure to build the PDF keeps the ticks and strokes for another attempt
   expect(getButton('Sign')).toBeEnabled();
 });
 
+test('signing mode cannot be left while the PDF is being saved', async () => {
+  const { services } = await renderSigning();
+  services.device.documents.readPdfFont.mockReturnValue(new Promise(() => {}));
+
+  await fireEvent.press(getButton('Sign'));
+
+  expect(getButton('Staff only')).toBeDisabled();
+});
+
 test('the back button does nothing', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   addEventListener.mockClear();

@@ -21,7 +21,8 @@ const LARGE_TEXT_SCALE = 1.4;
 export function SigningScreen({ draft }: { draft: ConsentDraft }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isSigned = useAppSelector(state => state.signing.phase === 'signed');
+  const phase = useAppSelector(state => state.signing.phase);
+  const isSigned = phase === 'signed';
   const { isCompact, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
   const [isTextLarge, setIsTextLarge] = useState(false);
@@ -78,6 +79,7 @@ export function SigningScreen({ draft }: { draft: ConsentDraft }) {
               icon="lock-outline"
               iconOnly={isCompact}
               label={t('consent.signing.staffOnly')}
+              disabled={phase === 'saving'}
               onPress={() => setIsExiting(true)}
             />
           </>

@@ -7,6 +7,10 @@ import type { AppThunk } from '../../../store/types';
 import { queueConsentUpload } from '../uploads/consentUploads';
 import { savePendingConsent } from '../uploads/pendingConsentStorage';
 
+function waitForNextFrame(): Promise<void> {
+  return new Promise(resolve => requestAnimationFrame(() => resolve()));
+}
+
 /** Builds the PDF once, stores it encrypted, and queues its upload. */
 export function signConsent(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device, encryptedStorage }) => {
@@ -21,6 +25,8 @@ export function signConsent(): AppThunk<Promise<void>> {
       strokes,
     };
     dispatch(signingPhaseChanged({ draftId: id, phase: 'saving' }));
+    // With its fonts cached, the build blocks the thread for seconds, so the spinner renders first.
+    await waitForNextFrame();
     try {
       const pdf = await buildConsentPdf(device.documents, {
         id,

@@ -1,0 +1,70 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { StartConsentSheet } from './StartConsentSheet';
+import { FakeBackend } from '../../../../dev/testing/FakeBackend';
+import {
+  buildConsentDraft,
+  buildConsentSnapshot,
+  buildConsentTemplate,
+} from '../../../../dev/testing/fixtures/consent';
+import { buildCustomer } from '../../../../dev/testing/fixtures/customers';
+import { renderWithApp } from '../../../../dev/testing/renderWithApp';
+import { selectIsSigning } from '../../../store/signingSlice';
+
+async function renderSheet({
+  templates = [buildConsentTemplate()],
+  snapshot = buildConsentSnapshot(),
+} = {}) {
+  const customer = buildCustomer();
+  const backend = new FakeBackend();
+  backend.setResponse(`GET /customers/${customer.id}`, customer);
+  backend.setResponse('GET /consent-templates', templates);
+  backend.setResponse('POST /consents', buildConsentDraft(snapshot));
+  return renderWithApp(
+    <StartConsentSheet
+      customerId={customer.id}
+      procedureName="Laser toning"
+      onClose={jest.fn()}
+    />,
+    { backend },
+  );
+}
+
+async function pressControl(role: string, name: string) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+test('choosing a form enters signing mode', async () => {
+  const { store } = await renderSheet();
+
+  await pressControl('radio', 'Laser treatment consent');
+  await pressControl('button', 'Start signing');
+
+  await waitFor(() => expect(selectIsSigning(store.getState())).toBe(true));
+});
+
+test('a form must be chosen', async () => {
+  await renderSheet();
+
+  await pressControl('button', 'Start signing');
+
+  expect(await screen.findByText('Choose a form.')).toBeOnTheScreen();
+});
+
+test('a deactivated template is not offered', async () => {
+  await renderSheet({ templates: [buildConsentTemplate({ active: false })] });
+
+  expect(await screen.findByText('No consent templates yet')).toBeOnTheScreen();
+});
+
+test('a form with an unprintable character does not enter signing mode', async () => {
+  const { store } = await renderSheet({
+    snapshot: buildConsentSnapshot({ title: 'Risks 😀' }),
+  });
+
+  await pressControl('radio', 'Laser treatment consent');
+  await pressControl('button', 'Start signing');
+
+  expect(await screen.findByText(/can’t print: 😀/)).toBeOnTheScreen();
+  expect(selectIsSigning(store.getState())).toBe(false);
+});
