@@ -5,6 +5,7 @@ import type { Clinic } from './support/Clinic';
 import {
   completeForm,
   drawSignature,
+  failUploads,
   fillStartSheet,
   getButton,
   getSignaturePad,
@@ -80,9 +81,7 @@ test('a failed upload survives a restart and gives one document', async ({
   clinic,
   customerName,
 }) => {
-  await tablet.route('**/pdf', route =>
-    route.fulfill({ status: 503, json: { code: 'storage_unavailable' } }),
-  );
+  await failUploads(tablet);
   await startSigning(tablet);
   await completeForm(tablet);
   await getButton(tablet, 'Sign').tap();

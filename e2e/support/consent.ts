@@ -78,6 +78,12 @@ export async function completeForm(page: Page): Promise<void> {
   await drawSignature(page);
 }
 
+export async function failUploads(page: Page): Promise<void> {
+  await page.route('**/pdf', route =>
+    route.fulfill({ status: 503, json: { code: 'storage_unavailable' } }),
+  );
+}
+
 export async function leaveSigningMode(page: Page): Promise<void> {
   await getButton(page, 'Staff only').tap();
   await enterPin(page);
