@@ -150,6 +150,25 @@ test('a chart stays readable offline after a restart, unvisited tabs included', 
   await expect(page.getByText('Consultation · Dr. Hana Seo')).toBeVisible();
 });
 
+test('a chart is marked as a saved copy until the connection returns', async ({
+  clinic,
+  openDevice,
+}) => {
+  await clinic.insertCustomer(NAME);
+  const page = await openDevice(clinic, 'hana');
+  await openChart(page, NAME);
+  await waitForStoredChart(page);
+  const unblockServer = await blockServer(page);
+  await restartApp(page);
+  await openChart(page, NAME, '');
+  const notice = page.getByText(/^Showing the copy saved on this device/);
+  await expect(notice).toBeVisible();
+
+  await unblockServer();
+
+  await expect(notice).toBeHidden();
+});
+
 test('an offline opening is audited when the connection returns', async ({
   clinic,
   openDevice,

@@ -33,10 +33,14 @@ async function storeChart(
   await store.dispatch(storeSnapshot(selectSnapshot(store.getState(), id)!));
 }
 
+/** Restores the chart while its requests are still running, as happens when it opens offline. */
 async function restoreOffline({ backend, store }: TestRuntime, id: string) {
-  backend.setResponder(`GET /customers/${id}/notes`, () => 'offline');
+  backend.requests.forEach(({ route }) =>
+    backend.setResponder(route, () => new Promise(() => undefined)),
+  );
   store.dispatch(api.util.resetApiState());
   store.dispatch(serverUnreachable());
+  store.dispatch(subscribeToChart(id));
   await store.dispatch(restoreSnapshot(id));
   return api.endpoints.listChartNotes.select({ id })(store.getState()).data;
 }

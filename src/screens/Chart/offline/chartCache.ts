@@ -29,19 +29,18 @@ function selectQuery(state: RootState, name: EndpointName, id: string) {
   return api.endpoints[name].select({ id })(state);
 }
 
-function fetchQuery(
+function subscribeToQuery(
   name: EndpointName,
   id: string,
-  options?: { subscribe: boolean; forceRefetch: boolean },
 ): AppThunk<{ unsubscribe(): void }> {
-  return api.endpoints[name].initiate({ id }, options);
+  return api.endpoints[name].initiate({ id });
 }
 
 /** Loads every tab's first page and keeps it live. Returns the function that stops it. */
 export function subscribeToChart(customerId: string): AppThunk<() => void> {
   return dispatch => {
     const subscriptions = ENDPOINT_NAMES.map(name =>
-      dispatch(fetchQuery(name, customerId)),
+      dispatch(subscribeToQuery(name, customerId)),
     );
     return () => subscriptions.forEach(entry => entry.unsubscribe());
   };
@@ -130,7 +129,7 @@ export function storeSnapshot(
 }
 
 /**
- * Fills the unavailable queries from the stored snapshot, so that tabs need no offline code.
+ * Fills the unavailable queries of subscribeToChart from the stored snapshot, so that tabs need no offline code.
  * Resolves to the server's time when the snapshot was stored, or undefined if there is none.
  */
 export function restoreSnapshot(
@@ -152,12 +151,8 @@ export function restoreSnapshot(
           arg: { id: customerId },
           value: entry.value[endpointName],
         })),
-      ),
-    );
-    // The refetch takes the entries out of the success state, so they are not stored again as new.
-    names.forEach(name =>
-      dispatch(
-        fetchQuery(name, customerId, { subscribe: false, forceRefetch: true }),
+        // The queries stay pending or failed, so selectSnapshot does not take this data for new.
+        { keepRequestState: true },
       ),
     );
     return entry.savedAt + getState().clock.offsetMs;
