@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from './support/captureScreen';
-import { openChart, selectChartTab, waitForStoredChart } from './support/chart';
+import {
+  openChart,
+  selectChartTab,
+  tapButton,
+  waitForStoredChart,
+} from './support/chart';
 import { expect, test } from './support/fixtures';
 import { restartApp } from './support/signIn';
 import { blockServer } from './support/storedData';
@@ -111,4 +116,27 @@ test('offline chart', async ({ demoClinic, openDevice }) => {
   await openChart(page, 'Minji Kim', '');
   await expect(page.getByText('Third treatment')).toBeVisible();
   await captureScreen(page, 'chart-offline');
+});
+
+test('customer changed and deleted elsewhere', async ({
+  clinic,
+  openDevice,
+}) => {
+  const customerId = await clinic.insertCustomer('Mira Holt');
+  const page = await openDevice(clinic, 'leo');
+  await openChart(page, 'Mira Holt');
+  await tapButton(page, 'Edit details');
+  await page.getByRole('radio', { name: 'None known' }).tap();
+  await clinic.query(
+    `UPDATE customers SET alerts = '{"Allergy: latex"}' WHERE id = $1`,
+    [customerId],
+  );
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Reload');
+  await expect(page.getByText(/^Saving will replace/)).toBeVisible();
+  await captureScreen(page, 'customer-editor-conflict');
+
+  await clinic.query('DELETE FROM customers WHERE id = $1', [customerId]);
+  await expect(page.getByText('This record no longer exists.')).toBeVisible();
+  await captureScreen(page, 'chart-deleted');
 });

@@ -5,7 +5,7 @@ import { AppointmentsTab } from './AppointmentsTab';
 import { ChartHeader } from './ChartHeader';
 import { scrollStyles } from './ChartList';
 import { type ChartTab, ChartTabStrip } from './ChartTabStrip';
-import { GlanceCard } from './GlanceCard';
+import { SummaryCard } from './SummaryCard';
 import { InfoTab } from './InfoTab';
 import { NotesTab } from './notes/NotesTab';
 import { queueChartOpening } from './offline/chartOpenings';
@@ -45,14 +45,19 @@ export function ChartContent({
     dispatch(recordChartOpened(customer));
   }, [dispatch, customer]);
 
+  const isMedium = !isCompact && !isWide;
   const sidebarCards = (
-    <>
-      <GlanceCard customerId={customer.id} />
-      <LatestPhotos
-        customer={customer}
-        onSeeAll={() => onSelectTab('photos')}
-      />
-    </>
+    <View style={[styles.cards, isMedium && styles.cardRow]}>
+      <View style={isMedium && styles.fill}>
+        <SummaryCard customerId={customer.id} />
+      </View>
+      <View style={isMedium && styles.fill}>
+        <LatestPhotos
+          customer={customer}
+          onSeeAll={() => onSelectTab('photos')}
+        />
+      </View>
+    </View>
   );
   const contentByTab: Record<ChartTab, ReactNode> = {
     info: (
@@ -74,7 +79,7 @@ export function ChartContent({
         <ChartTabStrip selectedTab={selectedTab} onSelect={onSelectTab} />
       </Card>
       <View style={styles.body}>
-        <View style={styles.tabContent}>{contentByTab[selectedTab]}</View>
+        <View style={styles.fill}>{contentByTab[selectedTab]}</View>
         {isWide && selectedTab !== 'photos' && (
           <ScrollView
             tabIndex={0}
@@ -93,6 +98,8 @@ const styles = StyleSheet.create({
   header: { marginTop: spacing.xl, marginBottom: spacing.md, padding: 0 },
   compactHeader: { marginTop: spacing.sm },
   body: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-  tabContent: { flex: 1 },
+  fill: { flex: 1 },
+  cards: { gap: spacing.md },
+  cardRow: { flexDirection: 'row' },
   sidebar: { flexGrow: 0, width: SIDEBAR_WIDTH },
 });

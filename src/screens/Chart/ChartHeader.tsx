@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AlertBadges } from './AlertBadges';
 import { ChartActions } from './ChartActions';
@@ -13,6 +13,9 @@ import { type Customer, useGetChartSummaryQuery } from '../../services/api';
 import { useClinicToday } from '../../store/hooks';
 import { colors, spacing, useLayout, visitStatusTones } from '../../styles';
 import { formatIsoDate } from '../../utils/dates';
+
+/** The length that fits beside the actions on a phone, at the default font scale. */
+const MAX_SHORT_NAME_LENGTH = 24;
 
 export function BackButton() {
   const { t } = useTranslation();
@@ -47,8 +50,11 @@ function VisitBadge({ customerId }: { customerId: string }) {
 /** The customer's identity, today's visit and alerts, which stay in view on every tab. */
 export function ChartHeader({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const isNameLong = customer.name.length * fontScale > MAX_SHORT_NAME_LENGTH;
   const today = useClinicToday();
+  const areBadgesBesideName = isWide && !isNameLong;
   const { birth_date: birthDate, sex } = customer;
   const age = birthDate && String(getAge(birthDate, today));
   const sexAndAge =
@@ -68,7 +74,7 @@ export function ChartHeader({ customer }: { customer: Customer }) {
   );
   const name = (
     <Text
-      variant={isCompact ? 'section' : 'title'}
+      variant={isCompact || isNameLong ? 'section' : 'title'}
       role="heading"
       numberOfLines={2}
       style={styles.name}
@@ -87,10 +93,11 @@ export function ChartHeader({ customer }: { customer: Customer }) {
     <View style={styles.compactHeader}>
       <View style={styles.row}>
         <BackButton />
-        <View style={styles.fill}>{name}</View>
+        <View style={styles.fill}>{!isNameLong && name}</View>
         <ChartActions customer={customer} />
       </View>
       <View style={styles.compactDetails}>
+        {isNameLong && name}
         {identifiers}
         <View style={styles.badges}>{badges}</View>
       </View>
@@ -99,12 +106,13 @@ export function ChartHeader({ customer }: { customer: Customer }) {
     <View style={[styles.row, styles.header]}>
       <BackButton />
       <Avatar name={customer.name} size={56} />
-      <View style={styles.fill}>
+      <View style={styles.details}>
         <View style={styles.badges}>
           {name}
-          {badges}
+          {areBadgesBesideName && badges}
         </View>
         {identifiers}
+        {!areBadgesBesideName && <View style={styles.badges}>{badges}</View>}
       </View>
       <ChartActions customer={customer} />
     </View>
@@ -125,11 +133,12 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   compactDetails: {
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingLeft: spacing.lg,
     paddingTop: spacing.xs,
   },
   fill: { flex: 1 },
+  details: { flex: 1, gap: 2 },
   name: { flexShrink: 1 },
   badges: {
     flexDirection: 'row',

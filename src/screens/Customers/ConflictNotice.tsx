@@ -5,6 +5,15 @@ import type { CustomerFormValues } from './customerForm';
 import { Notice } from '../../components/Notice';
 import { i18n } from '../../i18n';
 
+/** The notice is pinned above the sheet's buttons, so a long memo must not fill the screen. */
+const MAX_TEXT_LENGTH = 200;
+
+function truncateText(text: string): string {
+  return text.length > MAX_TEXT_LENGTH
+    ? `${text.slice(0, MAX_TEXT_LENGTH)}…`
+    : text;
+}
+
 function formatAlerts(alerts: string[] | null): string {
   if (alerts === null) {
     return i18n.t('customers.alerts.notAsked');
@@ -43,7 +52,7 @@ export function ConflictNotice({ form, openedValues }: ConflictNoticeProps) {
     .map(([label, text]) =>
       t('customers.conflict.field', {
         label,
-        text: text || t('customers.conflict.blank'),
+        text: truncateText(text) || t('customers.conflict.blank'),
       }),
     );
   return lines.length === 0 ? null : (

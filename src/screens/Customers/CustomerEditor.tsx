@@ -91,15 +91,17 @@ export function CustomerEditor({
           isOffline ? (
             <OfflineNotice />
           ) : (
-            <ErrorNotice
-              error={saver.error}
-              onRetry={form.submitForm}
-              onReload={() => saver.reloadCustomer(form)}
-            />
+            <>
+              <ConflictNotice form={form} openedValues={initialValues} />
+              <ErrorNotice
+                error={saver.error}
+                onRetry={form.submitForm}
+                onReload={() => saver.reloadCustomer(form)}
+              />
+            </>
           )
         }
       >
-        <ConflictNotice form={form} openedValues={initialValues} />
         <CustomerFields form={form} />
       </Sheet>
       {saver.duplicates.length > 0 && (

@@ -10,13 +10,13 @@ import { Text } from '../../components/Text';
 import { type ChartSummary, useGetChartSummaryQuery } from '../../services/api';
 import { colors, radius, spacing } from '../../styles';
 
-interface GlanceRowProps {
+interface SummaryRowProps {
   icon: IconName;
   title: string;
   caption: string;
 }
 
-function GlanceRow({ icon, title, caption }: GlanceRowProps) {
+function SummaryRow({ icon, title, caption }: SummaryRowProps) {
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
@@ -32,7 +32,7 @@ function GlanceRow({ icon, title, caption }: GlanceRowProps) {
   );
 }
 
-function GlanceRows({ summary }: { summary: ChartSummary }) {
+function SummaryRows({ summary }: { summary: ChartSummary }) {
   const { t } = useTranslation();
   const formatInstant = useFormatInstant();
   const {
@@ -42,48 +42,48 @@ function GlanceRows({ summary }: { summary: ChartSummary }) {
   } = summary;
   return (
     <>
-      <GlanceRow
+      <SummaryRow
         icon="calendar-outline"
         title={
           appointment
             ? formatInstant(appointment.occurs_at, 'short')
-            : t('chart.glance.noAppointment')
+            : t('chart.summary.noAppointment')
         }
-        caption={t('chart.glance.nextAppointment')}
+        caption={t('chart.summary.nextAppointment')}
       />
-      <GlanceRow
+      <SummaryRow
         icon="needle"
-        title={procedure?.name ?? t('chart.glance.noProcedure')}
+        title={procedure?.name ?? t('chart.summary.noProcedure')}
         caption={joinFacts(
-          t('chart.glance.lastProcedure'),
+          t('chart.summary.lastProcedure'),
           procedure && formatInstant(procedure.occurs_at),
         )}
       />
-      <GlanceRow
+      <SummaryRow
         icon="file-sign"
-        title={consent?.name ?? t('chart.glance.noConsent')}
+        title={consent?.name ?? t('chart.summary.noConsent')}
         caption={
           consent
-            ? t('chart.glance.signed', {
+            ? t('chart.summary.signed', {
                 time: formatInstant(consent.occurs_at),
               })
-            : t('chart.glance.lastConsent')
+            : t('chart.summary.lastConsent')
         }
       />
     </>
   );
 }
 
-export function GlanceCard({ customerId }: { customerId: string }) {
+export function SummaryCard({ customerId }: { customerId: string }) {
   const { t } = useTranslation();
   const query = useGetChartSummaryQuery({ id: customerId });
   return (
     <Card style={styles.card}>
       <Text variant="cardTitle" role="heading">
-        {t('chart.glance.title')}
+        {t('chart.summary.title')}
       </Text>
       {query.currentData ? (
-        <GlanceRows summary={query.currentData} />
+        <SummaryRows summary={query.currentData} />
       ) : (
         <QueryFallback query={query} />
       )}
