@@ -15,10 +15,7 @@ interface CustomerRowProps {
   onPress(customer: CustomerSummary): void;
 }
 
-export const CustomerRow = memo(function CustomerRow({
-  customer,
-  onPress,
-}: CustomerRowProps) {
+export const CustomerRow = memo(({ customer, onPress }: CustomerRowProps) => {
   return (
     <View>
       <Touchable
