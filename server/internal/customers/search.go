@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"dayward/internal/api"
 	"dayward/internal/auth"
@@ -25,22 +26,39 @@ func (h *Handler) SearchCustomers(ctx context.Context, request api.SearchCustome
 	args := query.buildArgs()
 	args["clinic_id"] = auth.GetPrincipal(ctx).ClinicID
 
-	customers, foundIDs := []api.CustomerSummary{}, []uuid.UUID{}
-	for _, tier := range query.listTiers() {
-		args["found_ids"] = foundIDs
-		matches, err := postgres.QueryAll[api.CustomerSummary](ctx, h.Pool, tier.buildSQL(), tier.getExecMode(), args)
-		if err != nil {
+	customers, isFound := []api.CustomerSummary{}, map[uuid.UUID]bool{}
+	for tiers := query.listTiers(); len(tiers) > 0 && len(customers) <= maxSearchResults; {
+		var matches []api.CustomerSummary
+		if matches, tiers, err = h.queryNextTiers(ctx, tiers, args); err != nil {
 			return nil, err
 		}
-		customers = append(customers, matches...)
-		if len(customers) > maxSearchResults {
-			return api.SearchCustomers200JSONResponse{Customers: customers[:maxSearchResults], HasMore: true}, nil
-		}
 		for _, match := range matches {
-			foundIDs = append(foundIDs, match.ID)
+			if !isFound[match.ID] {
+				isFound[match.ID] = true
+				customers = append(customers, match)
+			}
 		}
 	}
-	return api.SearchCustomers200JSONResponse{Customers: customers}, nil
+	return api.SearchCustomers200JSONResponse{
+		Customers: customers[:min(len(customers), maxSearchResults)], HasMore: len(customers) > maxSearchResults,
+	}, nil
+}
+
+// queryNextTiers makes one round trip: for all the leading btree lookups, or else for the first tier.
+func (h *Handler) queryNextTiers(ctx context.Context, tiers []searchTier, args pgx.NamedArgs) (matches []api.CustomerSummary, remaining []searchTier, err error) {
+	if first := tiers[0]; !first.isBtreeLookup {
+		matches, err = postgres.QueryAll[api.CustomerSummary](ctx, h.Pool, first.buildSQL(), first.getExecMode(), args)
+		return matches, tiers[1:], err
+	}
+	batch := &pgx.Batch{}
+	for remaining = tiers; len(remaining) > 0 && remaining[0].isBtreeLookup; remaining = remaining[1:] {
+		batch.Queue(remaining[0].buildSQL(), args).Query(func(rows pgx.Rows) (err error) {
+			matches, err = pgx.AppendRows(matches, rows, pgx.RowToStructByName[api.CustomerSummary])
+			return err
+		})
+	}
+	err = h.Pool.SendBatch(ctx, batch).Close()
+	return matches, remaining, err
 }
 
 // parseSearchQuery normalizes input with the function that normalizes the stored names.

@@ -5,6 +5,8 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5"
+
+	"dayward/internal/postgres"
 )
 
 const (
@@ -24,14 +26,17 @@ type searchTier struct {
 	// needsCustomPlan is true if the best plan depends on how common the searched text is. The other
 	// tiers are prepared statements, which spares a planning time longer than their execution.
 	needsCustomPlan bool
+	// isBtreeLookup is true if the tier costs less than a round trip however many customers match.
+	isBtreeLookup bool
 }
 
 // buildPrefixTier matches the rows whose expression starts with prefix. Unlike LIKE, a range can use
 // the btree in a generic plan. U+10FFFF is the highest code point.
 func buildPrefixTier(expression, prefix string) searchTier {
 	return searchTier{
-		condition:  fmt.Sprintf(`%[1]s >= %[2]s AND %[1]s < %[2]s || U&'\+10FFFF'`, expression, prefix),
-		indexOrder: expression,
+		condition:     fmt.Sprintf(`%[1]s >= %[2]s AND %[1]s < %[2]s || U&'\+10FFFF'`, expression, postgres.HideFromPlanner(prefix+`::text`)),
+		indexOrder:    expression,
+		isBtreeLookup: true,
 	}
 }
 
@@ -42,12 +47,12 @@ const isSameName = `sort_characters(search_name) = sort_characters(@text)
 
 var (
 	exactNumberTier = searchTier{condition: `(search_chart_no IN (@compact_text, 'dw' || @compact_text)
-		OR reverse(search_phone) = reverse(@compact_text))`}
+		OR reverse(search_phone) = reverse(@compact_text))`, isBtreeLookup: true}
 	phoneSuffixTier     = buildPrefixTier(`reverse(search_phone)`, `reverse(right(@compact_text, @digit_count))`)
 	chartNoPrefixTier   = buildPrefixTier(`search_chart_no`, `@compact_text`)
 	numberSubstringTier = searchTier{condition: `search_phone || ' ' || search_chart_no LIKE '%' || @compact_text || '%'`, needsCustomPlan: true}
 
-	exactNameTier  = searchTier{condition: `(` + isSameName + ` OR search_chart_no = @compact_text)`}
+	exactNameTier  = searchTier{condition: `(` + isSameName + ` OR search_chart_no = @compact_text)`, isBtreeLookup: true}
 	namePrefixTier = buildPrefixTier(`remove_spaces(search_name)`, `@compact_text`)
 	wordPrefixTier = searchTier{condition: `list_name_grams(search_name) @> (@prefix_grams::text[] || @grams::text[])
 		AND ' ' || search_name LIKE ALL (@word_prefix_patterns)`}
@@ -60,7 +65,7 @@ var (
 func (t searchTier) buildSQL() string {
 	// One row beyond the maximum shows that there are more. A constant limit allows a generic plan.
 	limit := fmt.Sprintf(` LIMIT %d`, maxSearchResults+1)
-	matches := `FROM customers WHERE clinic_id = @clinic_id AND id <> ALL (@found_ids) AND ` + t.condition
+	matches := `FROM customers WHERE clinic_id = @clinic_id AND ` + t.condition
 	if t.indexOrder != "" {
 		return `SELECT ` + summaryColumns + ` ` + matches + ` ORDER BY ` + t.indexOrder + limit
 	}

@@ -103,6 +103,18 @@ func TestSearchKeepsExactMatchFirstWhenResultsAreTruncated(t *testing.T) {
 	assert.Equal(t, "Ann Lee", result.Customers[0].Name)
 }
 
+func TestSearchCountsCustomerOnceWhenSeveralTiersMatch(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	clinic.Exec(`INSERT INTO customers (clinic_id, name) SELECT $1, 'Kim' FROM generate_series(1, 49)`, clinic.ID)
+	clinic.InsertCustomer("Akim Bello")
+
+	result := searchCustomers(t, clinic.SignIn(apitest.Nurse), "kim")
+
+	assert.Equal(t, []string{"Kim", "Akim Bello"}, listNames(result.Customers[48:]))
+	assert.False(t, result.HasMore)
+}
+
 func TestBlankSearchListsOnlyOwnClinicByName(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.StartClinic(t)
