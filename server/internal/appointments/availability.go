@@ -30,6 +30,12 @@ type participantIDs struct {
 // occupiesTimeSQL is the condition that appointment a counts against availability.
 const occupiesTimeSQL = `a.status IN ('booked', 'arrived') AND a.id IS DISTINCT FROM @excluded_appointment_id`
 
+// The bounds of the window that buildAvailabilityArgs supplies.
+var (
+	windowStartSQL = postgres.HideFromPlanner(`@start_at::timestamptz`)
+	windowEndSQL   = postgres.HideFromPlanner(`@end_at::timestamptz`)
+)
+
 func buildAvailabilityArgs(ctx context.Context, window period, participants participantIDs) pgx.NamedArgs {
 	principal := auth.GetPrincipal(ctx)
 	return pgx.NamedArgs{
@@ -77,11 +83,11 @@ func queryOverlaps(ctx context.Context, db postgres.Querier, requested period, p
 		  a.id, s.display_name AS staff_name, c.name AS title, a.start_at, `+endAtSQL+` AS end_at, false AS all_day
 		FROM appointments a JOIN customers c ON c.id = a.customer_id JOIN staff s ON s.id = a.staff_id
 		WHERE a.clinic_id = @clinic_id AND (a.staff_id = @staff_id OR a.customer_id = @customer_id)
-		  AND `+occupiesTimeSQL+` AND `+buildOverlapSQL("@start_at::timestamptz", "@end_at")+`
+		  AND `+occupiesTimeSQL+` AND `+buildOverlapSQL(windowStartSQL, windowEndSQL)+`
 		UNION ALL
 		SELECT 'personal_event', e.id, s.display_name, e.title, e.start_at, e.end_at, e.all_day
 		FROM schedule_events e JOIN staff s ON s.id = e.owner_staff_id
 		WHERE e.clinic_id = @clinic_id AND e.kind = 'personal' AND e.owner_staff_id = @staff_id
-		  AND @start_at < e.end_at AND @end_at > e.start_at
+		  AND `+windowStartSQL+` < e.end_at AND `+windowEndSQL+` > e.start_at
 		ORDER BY start_at, id`, buildAvailabilityArgs(ctx, requested, participants))
 }

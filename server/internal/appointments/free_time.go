@@ -11,12 +11,15 @@ import (
 )
 
 const (
-	maxSlotCount   = 4
-	slotSearchDays = 60
-	slotStep       = 30 * time.Minute
+	maxSlotCount = 4
+	slotStep     = 30 * time.Minute
 	// searchAlignment rounds up the start of a search, so that 10:42 offers 10:45.
 	searchAlignment = 15 * time.Minute
 )
+
+// slotSearchDayCounts are the lengths of the windows that a slot search tries in turn. The cost grows
+// with the window, and most searches end within the first.
+var slotSearchDayCounts = []int{4, 60}
 
 // selectOpenTime selects a multirange of the opening hours on the dates from @start_at to @end_at.
 // An interval that daylight saving skips entirely is empty.
@@ -51,10 +54,10 @@ func (h *Handler) queryFreeIntervals(ctx context.Context, window period, partici
 		  SELECT a.staff_id, a.customer_id = @customer_id AS blocks_all_staff, tstzrange(a.start_at, `+endAtSQL+`) AS period
 		  FROM appointments a
 		  WHERE a.clinic_id = @clinic_id AND (@staff_id::uuid IS NULL OR a.staff_id = @staff_id OR a.customer_id = @customer_id)
-		    AND `+occupiesTimeSQL+` AND `+buildOverlapSQL("@start_at::timestamptz", "@end_at")+`
+		    AND `+occupiesTimeSQL+` AND `+buildOverlapSQL(windowStartSQL, windowEndSQL)+`
 		  UNION ALL
 		  SELECT owner_staff_id, kind <> 'personal', tstzrange(start_at, end_at)
-		  FROM schedule_events WHERE clinic_id = @clinic_id AND @start_at < end_at AND @end_at > start_at
+		  FROM schedule_events WHERE clinic_id = @clinic_id AND `+windowStartSQL+` < end_at AND `+windowEndSQL+` > start_at
 		)
 		SELECT m.staff_id, aligned.start_at, upper(free) AS end_at
 		FROM memberships m,
@@ -81,18 +84,27 @@ func (h *Handler) ListFreeIntervals(ctx context.Context, request api.ListFreeInt
 // ListAvailableSlots returns the next start times at which an appointment fits.
 func (h *Handler) ListAvailableSlots(ctx context.Context, request api.ListAvailableSlotsRequestObject) (api.ListAvailableSlotsResponseObject, error) {
 	params := request.Params
-	intervals, err := h.queryFreeIntervals(ctx, period{params.From, params.From.AddDate(0, 0, slotSearchDays)},
-		participantIDs{&params.StaffID, params.CustomerID, params.ExcludedAppointmentID})
-	if err != nil {
-		return nil, err
+	var slots api.ListAvailableSlots200JSONResponse
+	for _, dayCount := range slotSearchDayCounts {
+		intervals, err := h.queryFreeIntervals(ctx, period{params.From, params.From.AddDate(0, 0, dayCount)},
+			participantIDs{&params.StaffID, params.CustomerID, params.ExcludedAppointmentID})
+		if err != nil {
+			return nil, err
+		}
+		if slots = listFirstSlots(intervals, time.Duration(params.DurationMin)*time.Minute); len(slots) == maxSlotCount {
+			break
+		}
 	}
-	duration := time.Duration(params.DurationMin) * time.Minute
-	slots := api.ListAvailableSlots200JSONResponse{}
+	return slots, nil
+}
+
+func listFirstSlots(intervals []api.FreeInterval, duration time.Duration) []time.Time {
+	slots := []time.Time{}
 	for _, interval := range intervals {
 		lastStart := interval.EndAt.Add(-duration)
 		for start := interval.StartAt; !start.After(lastStart) && len(slots) < maxSlotCount; start = start.Add(slotStep) {
 			slots = append(slots, start)
 		}
 	}
-	return slots, nil
+	return slots
 }

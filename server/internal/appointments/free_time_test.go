@@ -24,6 +24,16 @@ func TestAvailableSlotsSkipAbsenceAndContinueNextDay(t *testing.T) {
 	assert.Equal(t, []string{"2027-01-27 16:00", "2027-01-27 16:30", "2027-01-27 17:00", "2027-01-28 09:00"}, mapSlice(slots, formatClinicTime))
 }
 
+func TestAvailableSlotsContinueIntoLaterWeeks(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.Exec(`INSERT INTO opening_hours (clinic_id, iso_weekday, opens_at, closes_at) VALUES ($1, 3, '09:00', '10:00')`, f.ID)
+
+	slots := f.listSlots(api.ListAvailableSlotsParams{From: parseClinicTime("2027-01-27 00:00"), DurationMin: 60})
+
+	assert.Equal(t, []string{"2027-01-27 09:00", "2027-02-03 09:00", "2027-02-10 09:00", "2027-02-17 09:00"}, mapSlice(slots, formatClinicTime))
+}
+
 func TestAvailableSlotsStartAtNextQuarterHour(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
