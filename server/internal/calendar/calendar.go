@@ -23,6 +23,11 @@ func (h *Handler) ListCalendarDays(ctx context.Context, request api.ListCalendar
 	principal := auth.GetPrincipal(ctx)
 	month := request.Params.Month.Time
 	firstDate := month.AddDate(0, 0, 1-month.Day())
+	// Each variant gets its own reusable plan, which "@staff_id IS NULL OR" would prevent.
+	staffCondition := ``
+	if request.Params.StaffID != nil {
+		staffCondition = ` AND a.staff_id = @staff_id`
+	}
 	days, err := postgres.QueryAll[api.CalendarDay](ctx, h.Pool, `
 		WITH days AS (
 			SELECT midnight::date AS date, midnight AT TIME ZONE @timezone AS start_at,
@@ -35,7 +40,7 @@ func (h *Handler) ListCalendarDays(ctx context.Context, request api.ListCalendar
 		SELECT d.date,
 			(SELECT count(*) FROM appointments a
 			 WHERE a.clinic_id = @clinic_id AND a.start_at >= d.start_at AND a.start_at < d.end_at
-			   AND a.status <> 'cancelled' AND (@staff_id::uuid IS NULL OR a.staff_id = @staff_id)) AS appointment_count,
+			   AND a.status <> 'cancelled'`+staffCondition+`) AS appointment_count,
 			EXISTS (SELECT FROM events e
 			 WHERE e.kind = 'director_absence' AND e.start_at < d.end_at AND e.end_at > d.start_at) AS has_director_absence,
 			ARRAY(SELECT e.title FROM events e

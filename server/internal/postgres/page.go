@@ -3,6 +3,7 @@ package postgres
 import (
 	"context"
 	"maps"
+	"strconv"
 	"strings"
 	"time"
 
@@ -36,9 +37,10 @@ func QueryPage[T any](ctx context.Context, db Querier, query PageQuery[T]) (rows
 		return nil, nil, err
 	}
 	maps.Copy(args, query.Args)
-	// The extra row reveals whether a next page exists.
-	args["page_limit"] = PageSize + 1
-	rows, err = QueryAll[T](ctx, db, query.SQL, args)
+	// The extra row reveals whether a next page exists. With a parameter as the limit, PostgreSQL
+	// would plan the statement on every call.
+	sql := strings.Replace(query.SQL, "@page_limit", strconv.Itoa(PageSize+1), 1)
+	rows, err = QueryAll[T](ctx, db, sql, args)
 	if err != nil || len(rows) <= PageSize {
 		return rows, nil, err
 	}

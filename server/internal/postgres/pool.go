@@ -4,12 +4,17 @@ package postgres
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
+
+// minDefaultPoolSize raises pgx's default of one connection per core. A connection that waits for
+// a commit or a lock uses no core, and reads and live events must not queue behind a few of those.
+const minDefaultPoolSize = 10
 
 // Connect opens a pool and verifies that the database is reachable.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
@@ -22,6 +27,9 @@ func ConnectWithTracer(ctx context.Context, databaseURL string, tracer pgx.Query
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = max(config.MaxConns, minDefaultPoolSize)
+	}
 	config.ConnConfig.Tracer = tracer
 	// The default of 4 assumes spinning disks and makes the planner scan whole tables in joins.
 	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
@@ -30,6 +38,7 @@ func ConnectWithTracer(ctx context.Context, databaseURL string, tracer pgx.Query
 		conn.TypeMap().RegisterType(&pgtype.Type{
 			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
+		conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
