@@ -1,10 +1,12 @@
 import { captureScreen } from './support/captureScreen';
+import { selectChartTab } from './support/chart';
 import { expect, test } from './support/fixtures';
 import {
   addFromLibrary,
   attachCamera,
   denyCamera,
   getButton,
+  insertProcedureRecords,
   openPhotosTab,
 } from './support/photos';
 
@@ -88,4 +90,20 @@ test('empty, denied and upload states', async ({ clinic, openDevice }) => {
 
   await getButton(page, /^2 photos to upload/).tap();
   await captureScreen(page, 'photos-uploads');
+});
+
+test('attachments of a procedure record', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer('Mira Holt');
+  await insertProcedureRecords(clinic, ['demo/0.jpg', 'scans/Referral.png']);
+  const page = await openDevice(clinic, 'priya');
+  await openPhotosTab(page, 'Mira Holt');
+  await selectChartTab(page, 'Procedures and materials');
+  await getButton(page, 'Attach photos').tap();
+  await addFromLibrary(page, ['tan']);
+  await expect(getButton(page, /^Done, /).first()).toBeVisible();
+  await captureScreen(page, 'photos-attachments');
+
+  await getButton(page, 'Referral.png').tap();
+  await expect(page.getByText('This file is missing')).toBeVisible();
+  await captureScreen(page, 'photos-attachment-missing');
 });

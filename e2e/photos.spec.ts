@@ -10,6 +10,7 @@ import {
   denyCamera,
   drawJpeg,
   getButton,
+  insertProcedureRecords,
   openPhotosTab,
   readDeviceFiles,
 } from './support/photos';
@@ -253,11 +254,7 @@ test('a pinch zooms the photo', async ({ page }) => {
 });
 
 test('a procedure record takes an attachment', async ({ page, clinic }) => {
-  await clinic.query(
-    `INSERT INTO procedure_records (customer_id, name, performed_by)
-     SELECT customers.id, 'Laser toning', director_staff_id FROM customers JOIN clinics ON clinics.id = clinic_id WHERE clinic_id = $1`,
-    [clinic.id],
-  );
+  await insertProcedureRecords(clinic);
   await selectChartTab(page, 'Procedures and materials');
   await getButton(page, 'Attach photos').tap();
 
@@ -271,6 +268,19 @@ test('a procedure record takes an attachment', async ({ page, clinic }) => {
       [clinic.id],
     ),
   ).toEqual([{ attachment_keys: [photo.object_key] }]);
+});
+
+test('an image that the desktop program attached opens', async ({
+  page,
+  clinic,
+}) => {
+  await insertProcedureRecords(clinic, ['demo/0.jpg']);
+  await selectChartTab(page, 'Procedures and materials');
+
+  await getButton(page, '0.jpg').tap();
+
+  const viewer = page.getByRole('dialog', { name: '0.jpg' });
+  await expect.poll(() => getImageSize(viewer)).toMatch(/x1200$/);
 });
 
 baseTest(

@@ -1693,6 +1693,35 @@ paths:
       security:
         - accessToken: []
           deviceCode: []
+  /procedure-records/{id}/attachments/content:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: downloadProcedureAttachment
+      tags:
+        - photo
+      summary: Download an image in a procedure record's `attachment_keys`. The audit log records it.
+      description: 'Errors: 404 `photo_file_missing`, 422 `unsupported_attachment`.'
+      parameters:
+        - name: key
+          in: query
+          required: true
+          schema:
+            type: string
+      responses:
+        '200':
+          description: A JPEG or PNG of up to 10 MiB.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+      security:
+        - accessToken: []
+          deviceCode: []
   /photos:
     servers: []
     post:

@@ -19,6 +19,7 @@ export function buildFakeJpeg(content: string): string {
 export class FakeImageServices implements ImageServices {
   isCameraAllowed = true;
   hasCamera = true;
+  isCameraRunning = false;
   /** The number of images that the user picks, or a denial of access. */
   pickerResult: number | 'denied' = 1;
   readonly temporaryUris = new Set<string>();
@@ -62,6 +63,12 @@ function createCameraView(images: FakeImageServices) {
     useImperativeHandle(ref, () => ({
       capturePhoto: async () => images.createTemporaryImage(),
     }));
+    useEffect(() => {
+      images.isCameraRunning = true;
+      return () => {
+        images.isCameraRunning = false;
+      };
+    }, []);
     useEffect(() => {
       if (images.hasCamera) {
         onReady();

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { openChart, selectChartTab } from './chart';
+import type { Clinic } from './Clinic';
 import { readStoredData } from './storedData';
 
 export async function openPhotosTab(
@@ -10,6 +11,19 @@ export async function openPhotosTab(
 ): Promise<void> {
   await openChart(page, name, searchText);
   await selectChartTab(page, 'Photos');
+}
+
+/** Gives each customer of `clinic` a procedure record, as the desktop program would. */
+export async function insertProcedureRecords(
+  clinic: Clinic,
+  attachmentKeys: string[] = [],
+): Promise<void> {
+  await clinic.query(
+    `INSERT INTO procedure_records (customer_id, name, performed_by, attachment_keys)
+     SELECT customers.id, 'Laser toning', director_staff_id, $2
+     FROM customers JOIN clinics ON clinics.id = clinic_id WHERE clinic_id = $1`,
+    [clinic.id, attachmentKeys],
+  );
 }
 
 export function getButton(page: Page, name: string | RegExp): Locator {

@@ -53,6 +53,22 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ProcedureAttachments' }
         default: { $ref: './common.yaml#/components/responses/Failure' }
+  /procedure-records/{id}/attachments/content:
+    parameters: [{ $ref: './common.yaml#/components/parameters/ID' }]
+    get:
+      operationId: downloadProcedureAttachment
+      tags: [photo]
+      summary: Download an image in a procedure record's `attachment_keys`. The audit log records it.
+      description: 'Errors: 404 `photo_file_missing`, 422 `unsupported_attachment`.'
+      parameters:
+        - { name: key, in: query, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: A JPEG or PNG of up to 10 MiB.
+          content:
+            application/octet-stream:
+              schema: { type: string, format: binary }
+        default: { $ref: './common.yaml#/components/responses/Failure' }
   /photos:
     post:
       operationId: uploadPhoto

@@ -6,7 +6,10 @@ import {
 
 import type { RootState } from './types';
 import type { Photo } from '../services/api/generated/endpoints';
-import type { UploadManifest } from '../services/uploads/uploadManifest';
+import type {
+  StoredUploads,
+  UploadManifest,
+} from '../services/uploads/uploadManifest';
 
 const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -26,9 +29,14 @@ export interface Upload extends UploadManifest {
 interface UploadsState {
   isRestored: boolean;
   uploadsById: Record<string, Upload>;
+  unreadableIds: StoredUploads['unreadableIds'];
 }
 
-const initialState: UploadsState = { isRestored: false, uploadsById: {} };
+const initialState: UploadsState = {
+  isRestored: false,
+  uploadsById: {},
+  unreadableIds: [],
+};
 
 const QUEUED_STATE = {
   status: 'queued',
@@ -43,9 +51,12 @@ export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState,
   reducers: {
-    uploadsRestored(state, { payload }: PayloadAction<UploadManifest[]>) {
+    uploadsRestored(state, { payload }: PayloadAction<StoredUploads>) {
       state.isRestored = true;
-      for (const manifest of payload) {
+      state.unreadableIds = payload.unreadableIds.filter(
+        id => !(id in state.uploadsById),
+      );
+      for (const manifest of payload.manifests) {
         state.uploadsById[manifest.details.id] ??= {
           ...manifest,
           ...QUEUED_STATE,
@@ -126,6 +137,9 @@ export const uploadsSlice = createSlice({
     },
     uploadRemoved(state, { payload: id }: PayloadAction<string>) {
       delete state.uploadsById[id];
+      state.unreadableIds = state.unreadableIds.filter(
+        unreadableId => unreadableId !== id,
+      );
     },
   },
 });
@@ -144,6 +158,10 @@ export const {
 
 export function selectUpload(state: RootState, id: string): Upload | undefined {
   return state.uploads.uploadsById[id];
+}
+
+export function selectUnreadableUploadIds(state: RootState): string[] {
+  return state.uploads.unreadableIds;
 }
 
 /** Oldest first. */

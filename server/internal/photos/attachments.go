@@ -33,9 +33,12 @@ func (h *Handler) GetProcedureAttachments(ctx context.Context, request api.GetPr
 	return api.GetProcedureAttachments200JSONResponse{Photos: photos, OtherKeys: otherKeys}, err
 }
 
-// attachPhoto returns pgx.ErrNoRows unless procedureRecordID belongs to the photo's customer.
+// attachPhoto returns pgx.ErrNoRows if procedureRecordID belongs to another customer. A record that
+// was deleted while the photo was queued is not an error, so the photo still reaches the chart.
 func attachPhoto(ctx context.Context, tx pgx.Tx, photo api.Photo, procedureRecordID uuid.UUID) error {
 	return tx.QueryRow(ctx, `
-		UPDATE procedure_records SET attachment_keys = array_append(attachment_keys, $3)
-		WHERE customer_id = $1 AND id = $2 RETURNING id`, photo.CustomerID, procedureRecordID, photo.ObjectKey).Scan(nil)
+		WITH attached AS (
+		  UPDATE procedure_records SET attachment_keys = array_append(attachment_keys, $3) WHERE customer_id = $1 AND id = $2)
+		SELECT WHERE NOT EXISTS (SELECT FROM procedure_records WHERE id = $2 AND customer_id <> $1)`,
+		photo.CustomerID, procedureRecordID, photo.ObjectKey).Scan()
 }

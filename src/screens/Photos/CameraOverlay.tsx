@@ -85,7 +85,7 @@ export function CameraOverlay({
         ) : (
           <>
             <View style={styles.preview}>
-              {camera.hasPermission && <CameraView {...camera.viewProps} />}
+              {camera.isActive && <CameraView {...camera.viewProps} />}
               {details.body_area.trim() !== '' && (
                 <AlignmentOverlay
                   customerId={details.customer_id}

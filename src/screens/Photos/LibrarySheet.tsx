@@ -30,6 +30,7 @@ export function LibrarySheet({
   const dispatch = useAppDispatch();
   const { device } = useAppServices();
   const [isDenied, setIsDenied] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
   useAppActivation(() => setIsDenied(false));
 
@@ -43,6 +44,7 @@ export function LibrarySheet({
     if (uris === 'denied' || uris.length === 0) {
       return;
     }
+    setIsSaving(true);
     const {
       queuedIds,
       failures: [failure],
@@ -74,17 +76,18 @@ export function LibrarySheet({
     validate: validatePhotoForm,
     onSubmit(details) {
       setFailureMessage(undefined);
-      return importPhotos(details).catch(() =>
-        setFailureMessage(t('photos.failures.picker_failed')),
-      );
+      return importPhotos(details)
+        .catch(() => setFailureMessage(t('photos.failures.picker_failed')))
+        .finally(() => setIsSaving(false));
     },
   });
 
   return (
     <Sheet
       title={t('photos.import.title')}
-      isDirty={form.dirty}
-      onClose={onClose}
+      isDirty={form.dirty && !isSaving}
+      // Closing during a save would hide its failure.
+      onClose={() => isSaving || onClose()}
       action={{
         label: t('photos.import.choose'),
         onPress: form.submitForm,

@@ -7,7 +7,10 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../store/hooks';
-import { selectPendingUploads } from '../../store/uploadsSlice';
+import {
+  selectPendingUploads,
+  selectUnreadableUploadIds,
+} from '../../store/uploadsSlice';
 import {
   MIN_TOUCH_SIZE,
   radius,
@@ -21,12 +24,17 @@ export function PendingUploadsIndicator() {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
-  const count = useAppSelector(state => selectPendingUploads(state).length);
-  const failedCount = useAppSelector(
-    state =>
-      selectPendingUploads(state).filter(({ status }) => status === 'failed')
-        .length,
-  );
+  const unreadableCount = useAppSelector(selectUnreadableUploadIds).length;
+  const count =
+    unreadableCount +
+    useAppSelector(state => selectPendingUploads(state).length);
+  const failedCount =
+    unreadableCount +
+    useAppSelector(
+      state =>
+        selectPendingUploads(state).filter(({ status }) => status === 'failed')
+          .length,
+    );
   const pending = t('photos.uploads.pending', { count });
   const label =
     failedCount > 0

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 
+import type { ImageDownload } from './useImageDownload';
 import { usePhotoImage } from './usePhotoImage';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { getErrorMessage } from '../../services/api';
 import { useAppServices } from '../../services/AppServices';
-import { colors, spacing } from '../../styles';
+import { colors, radius, spacing } from '../../styles';
 
 interface ImageLayerProps {
   uri: string;
@@ -46,12 +47,27 @@ export function Thumbnail({ photoId }: { photoId: string }) {
   );
 }
 
-/** The whole photo on a dark surface. Give it `key={photoId}` wherever the photo can change. */
+/** Give it `key={photoId}` wherever the photo can change. */
 export function FullSizeImage({ photoId }: { photoId: string }) {
-  const { t } = useTranslation();
   const { imageCache } = useAppServices();
-  const { uri, error, retry } = usePhotoImage(photoId, 'image');
-  const displayedUri = uri ?? imageCache.getImage(photoId, 'thumbnail');
+  const image = usePhotoImage(photoId, 'image');
+  return (
+    <DownloadedImage
+      {...image}
+      previewUri={imageCache.getImage(photoId, 'thumbnail')}
+    />
+  );
+}
+
+/** A whole image on a dark surface, or the progress or failure of its download. */
+export function DownloadedImage({
+  uri,
+  previewUri,
+  error,
+  retry,
+}: ImageDownload & { previewUri?: string }) {
+  const { t } = useTranslation();
+  const displayedUri = uri ?? previewUri;
   return (
     <View style={styles.layer}>
       {displayedUri && <ImageLayer uri={displayedUri} resizeMode="contain" />}
@@ -95,6 +111,7 @@ const styles = StyleSheet.create({
     maxWidth: 320,
     gap: spacing.sm,
     padding: spacing.md,
+    borderRadius: radius.control,
     backgroundColor: colors.text,
   },
   centered: { textAlign: 'center' },

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { DeletePhotoDialog } from './DeletePhotoDialog';
 import { FullScreenOverlay } from './FullScreenOverlay';
 import { PhotoEditor } from './PhotoEditor';
+import { FullSizeImage } from './PhotoImage';
 import {
   formatBodyArea,
   formatPhotoDate,
@@ -102,7 +103,9 @@ export function PhotoViewer({
           )
         }
       >
-        <ZoomableImage key={item.id} photoId={item.id} onSwipe={moveBy} />
+        <ZoomableImage key={item.id} onSwipe={moveBy}>
+          <FullSizeImage photoId={item.id} />
+        </ZoomableImage>
         {!photo && (
           <Card>
             <UploadControls photoId={item.id} onDiscarded={finishDeletion} />

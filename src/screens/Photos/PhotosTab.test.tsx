@@ -12,6 +12,7 @@ import {
 } from '../../../dev/testing/fixtures/photos';
 import { renderWithApp } from '../../../dev/testing/renderWithApp';
 import type { Photo, PhotoPage } from '../../services/api';
+import { appLocked } from '../../store/lockSlice';
 
 const LIST_ROUTE = `GET /customers/${PHOTO_CUSTOMER.id}/photos`;
 
@@ -24,13 +25,13 @@ async function renderTab(photos: Photo[] = []) {
   backend.setResponder('POST /photos', () => 'offline');
   const images = new FakeImageServices();
   const device = { ...createFakeDeviceServices(backend), images };
-  const { user } = await renderWithApp(
+  const { store, user } = await renderWithApp(
     <PhotosTab customer={PHOTO_CUSTOMER} />,
     { backend, device },
   );
   const pressButton = async (name: string | RegExp) =>
     user.press(await screen.findByRole('button', { name }));
-  return { backend, device, images, user, pressButton };
+  return { backend, device, images, store, user, pressButton };
 }
 
 describe('the camera', () => {
@@ -69,6 +70,16 @@ describe('the camera', () => {
     expect(
       await screen.findByRole('button', { name: 'Take photo' }),
     ).toBeEnabled();
+  });
+
+  it('stops while the app is locked', async () => {
+    const { images, store, pressButton } = await renderTab();
+    await pressButton('Camera');
+    await pressButton('Take photo');
+
+    await act(() => store.dispatch(appLocked('idle')));
+
+    expect(images.isCameraRunning).toBe(false);
   });
 
   it('says when the device has none', async () => {

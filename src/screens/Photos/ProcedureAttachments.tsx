@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddPhotosFlow } from './AddPhotosFlow';
+import { DesktopAttachment } from './DesktopAttachment';
 import type { PhotoCustomer, PhotoItem } from './photoItems';
 import { PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
 import { mergeItems, useQueuedItems } from './usePhotoItems';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { Text } from '../../components/Text';
 import { useGetProcedureAttachmentsQuery } from '../../services/api';
 import { useIsOffline, usePermission } from '../../store/hooks';
-import { colors, spacing } from '../../styles';
+import { spacing } from '../../styles';
 
 const TILE_WIDTH = 92;
 
@@ -37,8 +37,6 @@ export function ProcedureAttachments({
     attachments?.photos ?? [],
     useQueuedItems(customer.id, procedureRecordId),
   );
-  const otherNames =
-    attachments?.other_keys.map(key => key.split(/[\\/]/).pop()) ?? [];
   const [viewedItem, setViewedItem] = useState<PhotoItem>();
   const [isAdding, setIsAdding] = useState(false);
 
@@ -56,11 +54,13 @@ export function ProcedureAttachments({
           ))}
         </View>
       )}
-      {otherNames.length > 0 && (
-        <Text variant="caption" color={colors.textSecondary}>
-          {t('photos.attachments.otherFiles', { names: otherNames.join(', ') })}
-        </Text>
-      )}
+      {[...new Set(attachments?.other_keys)].map(key => (
+        <DesktopAttachment
+          key={key}
+          procedureRecordId={procedureRecordId}
+          attachmentKey={key}
+        />
+      ))}
       {!attachments && !isOffline && (
         <ErrorNotice error={error} onRetry={refetch} />
       )}

@@ -3,12 +3,17 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Thumbnail } from './PhotoImage';
 import { formatBodyArea } from './photoItems';
+import { UnreadableUploadsNotice } from './UnreadableUploadsNotice';
 import { UploadControls } from './UploadControls';
 import { Sheet } from '../../components/Sheet';
 import { StateView } from '../../components/StateView';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { selectPendingUploads, type Upload } from '../../store/uploadsSlice';
+import {
+  selectPendingUploads,
+  selectUnreadableUploadIds,
+  type Upload,
+} from '../../store/uploadsSlice';
 import { colors, radius, spacing } from '../../styles';
 
 function renderUpload({ item: { details, customerName } }: { item: Upload }) {
@@ -31,13 +36,14 @@ function renderUpload({ item: { details, customerName } }: { item: Upload }) {
 export function UploadsSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const uploads = useAppSelector(selectPendingUploads);
+  const unreadableIds = useAppSelector(selectUnreadableUploadIds);
   return (
     <Sheet
       title={t('photos.uploads.title')}
       isScrollable={false}
       onClose={onClose}
     >
-      {uploads.length === 0 ? (
+      {uploads.length + unreadableIds.length === 0 ? (
         <StateView
           icon="cloud-check-outline"
           tone="success"
@@ -50,6 +56,11 @@ export function UploadsSheet({ onClose }: { onClose(): void }) {
           </Text>
           <FlatList
             data={uploads}
+            ListHeaderComponent={
+              unreadableIds.length > 0 ? (
+                <UnreadableUploadsNotice photoIds={unreadableIds} />
+              ) : undefined
+            }
             keyExtractor={upload => upload.details.id}
             renderItem={renderUpload}
           />

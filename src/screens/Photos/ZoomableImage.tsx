@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import {
@@ -8,7 +8,6 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 
-import { FullSizeImage } from './PhotoImage';
 import { Button } from '../../components/Button';
 import { colors, radius, spacing } from '../../styles';
 
@@ -21,13 +20,13 @@ function clampValue(value: number, minimum: number, maximum: number): number {
 }
 
 interface ZoomableImageProps {
-  photoId: string;
   /** `step` is 1 for the next photo and -1 for the previous one. */
-  onSwipe(step: number): void;
+  onSwipe?(step: number): void;
+  children: ReactNode;
 }
 
 /** A drag pans the photo while it is zoomed, and otherwise swipes to another. */
-export function ZoomableImage({ photoId, onSwipe }: ZoomableImageProps) {
+export function ZoomableImage({ onSwipe, children }: ZoomableImageProps) {
   const { t } = useTranslation();
   const [isZoomed, setIsZoomed] = useState(false);
   const [scale] = useState(() => new Animated.Value(1));
@@ -83,7 +82,7 @@ export function ZoomableImage({ photoId, onSwipe }: ZoomableImageProps) {
       if (transform.current.scale === 1 && !wasPinched.current) {
         offset.x.setValue(0);
         if (Math.abs(translationX) > SWIPE_DISTANCE) {
-          onSwipe(-Math.sign(translationX));
+          onSwipe?.(-Math.sign(translationX));
         }
       }
     },
@@ -105,7 +104,7 @@ export function ZoomableImage({ photoId, onSwipe }: ZoomableImageProps) {
               { transform: [...offset.getTranslateTransform(), { scale }] },
             ]}
           >
-            <FullSizeImage photoId={photoId} />
+            {children}
           </Animated.View>
         </View>
       </GestureDetector>

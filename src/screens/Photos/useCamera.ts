@@ -9,7 +9,8 @@ import {
   isDiskFull,
   type PhotoBatch,
 } from '../../services/uploads/enqueuePhotos';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsLocked } from '../../store/lockSlice';
 
 export type CameraProblem = 'denied' | 'no_camera' | 'camera_failed';
 
@@ -17,6 +18,7 @@ export type CameraProblem = 'denied' | 'no_camera' | 'camera_failed';
 export function useCamera(batch: PhotoBatch) {
   const dispatch = useAppDispatch();
   const { images, files } = useAppServices().device;
+  const isLocked = useAppSelector(selectIsLocked);
   const cameraRef = useRef<CameraHandle>(null);
   const [hasPermission, setHasPermission] = useState<boolean>();
   const [cameraFailure, setCameraFailure] = useState<CameraProblem>();
@@ -32,6 +34,14 @@ export function useCamera(batch: PhotoBatch) {
       .requestCameraPermission()
       .then(setHasPermission, () => setHasPermission(false));
   }, [images]);
+
+  // The lock hides the screen without unmounting it, which would leave the camera running.
+  const isActive = hasPermission === true && !isLocked;
+  useEffect(() => {
+    if (!isActive) {
+      setIsReady(false);
+    }
+  }, [isActive]);
 
   // Requesting again here would loop on Android, whose permission dialog backgrounds the app.
   useAppActivation(async () => {
@@ -63,7 +73,7 @@ export function useCamera(batch: PhotoBatch) {
   const problem: CameraProblem | undefined =
     hasPermission === false ? 'denied' : cameraFailure;
   return {
-    hasPermission,
+    isActive,
     problem,
     isReady,
     isSaving,

@@ -72,9 +72,9 @@ export function enqueuePhotos(
         result.failures.push(
           (await isDiskFull(device.files)) ? 'disk_full' : 'unreadable_image',
         );
-      } finally {
-        await device.images.deleteTemporaryImage(uri);
       }
+      // A failure must not lose the rest of the batch. The next launch repeats the deletion.
+      await device.images.deleteTemporaryImage(uri).catch(() => undefined);
     }
     return result;
   };

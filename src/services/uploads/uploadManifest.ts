@@ -10,3 +10,9 @@ export const uploadManifestSchema = z.object({
 
 /** What the device stores about a queued photo, besides its encrypted chunks. */
 export type UploadManifest = z.infer<typeof uploadManifestSchema>;
+
+export interface StoredUploads {
+  manifests: UploadManifest[];
+  /** The photos whose manifest could not be read, decrypted or parsed. */
+  unreadableIds: string[];
+}

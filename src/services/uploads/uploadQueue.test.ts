@@ -166,6 +166,12 @@ describe('queueing', () => {
     expect(await device.files.listFiles()).toEqual([]);
   });
 
+  it('queues the whole batch when a temporary image cannot be deleted', async () => {
+    images.deleteTemporaryImage = () => Promise.reject(new Error('EBUSY'));
+
+    expect((await addPhotos(2)).queuedIds).toHaveLength(2);
+  });
+
   it('deletes leftover temporary images and chunks at launch', async () => {
     images.createTemporaryImage();
     await device.files.writeFile('upload.interrupted.image.1-of-2', 'AAAA');

@@ -1,5 +1,5 @@
 import { sendUpload } from './sendUpload';
-import { deleteOrphanChunks, loadManifests } from './uploadStorage';
+import { deleteOrphanChunks, loadStoredUploads } from './uploadStorage';
 import type { AppThunk, RootState } from '../../store/types';
 import {
   retryDelaysCleared,
@@ -46,12 +46,20 @@ export function retryUpload(id: string): AppThunk {
   };
 }
 
+/** Reads the stored queue again, and sends the photos that have become readable. */
+export function retryUnreadableUploads(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    dispatch(uploadsRestored(await loadStoredUploads(services)));
+    dispatch(processUploadQueue());
+  };
+}
+
 function restoreUploads(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     if (getState().uploads.isRestored) {
       return;
     }
-    dispatch(uploadsRestored(await loadManifests(services)));
+    dispatch(uploadsRestored(await loadStoredUploads(services)));
     await services.device.images.deleteAllTemporaryImages();
     await deleteOrphanChunks(services);
     dispatch(processUploadQueue());

@@ -2,7 +2,11 @@ import { base64 } from '@scure/base';
 
 import type { NewPhoto, PhotoVariant } from '../api';
 import type { AppServices } from '../AppServices';
-import { type UploadManifest, uploadManifestSchema } from './uploadManifest';
+import {
+  type StoredUploads,
+  type UploadManifest,
+  uploadManifestSchema,
+} from './uploadManifest';
 
 const KEY_PREFIX = 'upload.';
 /**
@@ -120,23 +124,21 @@ export async function deleteUpload(
   );
 }
 
-/** An unreadable manifest is omitted but kept with its chunks, for the next launch to try again. */
-export async function loadManifests({
+/** An unreadable manifest stays on the device with its chunks, because the failure may be transient. */
+export async function loadStoredUploads({
   encryptedStorage,
-}: AppServices): Promise<UploadManifest[]> {
+}: AppServices): Promise<StoredUploads> {
+  const uploads: StoredUploads = { manifests: [], unreadableIds: [] };
   const keys = await encryptedStorage.getAllKeys();
-  const results = await Promise.allSettled(
-    keys
-      .filter(key => key.startsWith(KEY_PREFIX))
-      .map(async key =>
-        uploadManifestSchema.parse(
-          JSON.parse(String(await encryptedStorage.getItem(key))),
-        ),
-      ),
-  );
-  return results.flatMap(result =>
-    result.status === 'fulfilled' ? result.value : [],
-  );
+  for (const key of keys.filter(name => name.startsWith(KEY_PREFIX))) {
+    try {
+      const json = String(await encryptedStorage.getItem(key));
+      uploads.manifests.push(uploadManifestSchema.parse(JSON.parse(json)));
+    } catch {
+      uploads.unreadableIds.push(key.slice(KEY_PREFIX.length));
+    }
+  }
+  return uploads;
 }
 
 /** Deletes the chunks of an interrupted save or deletion. No save may be in progress. */

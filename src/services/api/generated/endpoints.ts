@@ -661,6 +661,18 @@ const injectedRtkApi = api
         }),
         providesTags: ['photo', 'procedure_record'],
       }),
+      downloadProcedureAttachment: build.query<
+        DownloadProcedureAttachmentApiResponse,
+        DownloadProcedureAttachmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/procedure-records/${encodeURIComponent(String(queryArg.id))}/attachments/content`,
+          params: {
+            key: queryArg.key,
+          },
+        }),
+        providesTags: ['photo'],
+      }),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
         query: queryArg => ({
           url: `/photos`,
@@ -1366,6 +1378,12 @@ export type GetProcedureAttachmentsApiResponse =
   /** status 200 The attachments. */ ProcedureAttachments;
 export type GetProcedureAttachmentsApiArg = {
   id: string;
+};
+export type DownloadProcedureAttachmentApiResponse =
+  /** status 200 A JPEG or PNG of up to 10 MiB. */ Blob;
+export type DownloadProcedureAttachmentApiArg = {
+  id: string;
+  key: string;
 };
 export type UploadPhotoApiResponse = /** status 201 The stored photo. */ Photo;
 export type UploadPhotoApiArg = {
@@ -2249,6 +2267,8 @@ export const {
   useLazyGetPhotoFilterOptionsQuery,
   useGetProcedureAttachmentsQuery,
   useLazyGetProcedureAttachmentsQuery,
+  useDownloadProcedureAttachmentQuery,
+  useLazyDownloadProcedureAttachmentQuery,
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,

@@ -2,6 +2,7 @@ import { useEffect, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
+  type InterruptionReason,
   useCameraDevices,
   usePhotoOutput,
 } from 'react-native-vision-camera';
@@ -36,6 +37,13 @@ export function CameraView({ ref, onReady, onFailure }: CameraViewProps) {
     return () => clearTimeout(timer);
   }, [device, onFailure]);
 
+  // A camera that another app holds, or iPad's Split View, is an interruption and not an error.
+  function reportInterruption(reason: InterruptionReason) {
+    if (reason !== 'video-device-not-available-in-background') {
+      onFailure('camera_failed');
+    }
+  }
+
   return (
     device && (
       <Camera
@@ -43,10 +51,13 @@ export function CameraView({ ref, onReady, onFailure }: CameraViewProps) {
         device={device}
         outputs={[photoOutput]}
         mirrorMode="off"
+        // The accelerometer gives no orientation when the camera points down at a lying customer.
+        orientationSource="interface"
         resizeMode="contain"
         enableNativeTapToFocusGesture
         onStarted={onReady}
         onError={() => onFailure('camera_failed')}
+        onInterruptionStarted={reportInterruption}
         style={StyleSheet.absoluteFill}
       />
     )

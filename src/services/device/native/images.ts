@@ -12,8 +12,35 @@ import type { ImageServices } from '../ImageServices';
 import { CameraView } from './CameraView';
 import { deleteIfPresent } from './files';
 
+const ANDROID_PICKER_FILE_NAME = /^rn_image_picker_/;
 const IMAGE_FILE_NAME =
   /^rn_image_picker_|\.(jpe?g|png|gif|webp|hei[cf]|tiff?)$/i;
+
+async function listTemporaryPaths(namePattern: RegExp): Promise<string[]> {
+  // On iOS the camera and the picker write to the first, and the resizer to the second. Android has one.
+  const directories = new Set([TemporaryDirectoryPath, CachesDirectoryPath]);
+  const entries = await Promise.all(
+    [...directories].map(directory => readDir(directory)),
+  );
+  return entries
+    .flat()
+    .filter(entry => entry.isFile() && namePattern.test(entry.name))
+    .map(entry => entry.path);
+}
+
+/** Android's picker copies each image twice and reports one copy, or none after an error. */
+async function deleteUnreportedCopies(
+  earlierPaths: string[],
+  reportedUris: string[],
+): Promise<void> {
+  const paths = await listTemporaryPaths(ANDROID_PICKER_FILE_NAME);
+  await Promise.all(
+    paths
+      .filter(path => !earlierPaths.includes(path))
+      .filter(path => !reportedUris.includes(`file://${path}`))
+      .map(deleteIfPresent),
+  );
+}
 
 export const images: ImageServices = {
   CameraView,
@@ -21,18 +48,21 @@ export const images: ImageServices = {
     VisionCamera.cameraPermissionStatus === 'authorized',
   requestCameraPermission: () => VisionCamera.requestCameraPermission(),
   async pickImages(limit) {
+    const earlierPaths = await listTemporaryPaths(ANDROID_PICKER_FILE_NAME);
     const {
       assets = [],
       errorCode,
       errorMessage,
     } = await launchImageLibrary({ mediaType: 'photo', selectionLimit: limit });
+    const uris = assets.flatMap(asset => asset.uri ?? []);
+    await deleteUnreportedCopies(earlierPaths, uris);
     if (errorCode === 'permission') {
       return 'denied';
     }
     if (errorCode) {
       throw new Error(`launchImageLibrary: ${errorCode}: ${errorMessage}`);
     }
-    return assets.flatMap(asset => asset.uri ?? []);
+    return uris;
   },
   async encodeJpeg(uri, { maxEdgePixels, qualityPercent }) {
     // The library misapplies a mirrored EXIF orientation only when it also rotates.
@@ -57,14 +87,8 @@ export const images: ImageServices = {
   },
   deleteTemporaryImage: deleteIfPresent,
   async deleteAllTemporaryImages() {
-    // The camera and the picker write to the first, and the resizer to the second. Android has one.
-    for (const directory of [TemporaryDirectoryPath, CachesDirectoryPath]) {
-      for (const entry of await readDir(directory)) {
-        if (entry.isFile() && IMAGE_FILE_NAME.test(entry.name)) {
-          await deleteIfPresent(entry.path);
-        }
-      }
-    }
+    const paths = await listTemporaryPaths(IMAGE_FILE_NAME);
+    await Promise.all(paths.map(deleteIfPresent));
   },
   appendJpegPart: (form, name, base64Jpeg) =>
     form.append(name, {
