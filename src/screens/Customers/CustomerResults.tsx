@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -27,6 +28,12 @@ export function CustomerResults({
   const refreshProps = usePullToRefresh(search.refetch);
   const { query, source, result } = search;
   const customers = result?.customers ?? [];
+  const listRef = useRef<FlatList<CustomerSummary>>(null);
+
+  // Remounting the list would also reset it, but would cancel a tap that is under way.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   const matchesKey = result?.has_more ? 'firstMatches' : 'matches';
   const heading = t(
@@ -55,8 +62,7 @@ export function CustomerResults({
 
   return (
     <FlatList
-      // A new search starts at the top of the list.
-      key={query}
+      ref={listRef}
       {...refreshProps}
       data={customers}
       renderItem={({ item }) => (
