@@ -161,7 +161,7 @@ test('a chart is marked as a saved copy until the connection returns', async ({
   const unblockServer = await blockServer(page);
   await restartApp(page);
   await openChart(page, NAME, '');
-  const notice = page.getByText(/^Showing the copy saved on this device/);
+  const notice = page.getByText(/^Saved copy/);
   await expect(notice).toBeVisible();
 
   await unblockServer();
