@@ -72,16 +72,18 @@ func (h *Handler) CheckAvailability(ctx context.Context, request api.CheckAvaila
 // queryConflicts returns the director absences and clinic events that overlap requested.
 func queryConflicts(ctx context.Context, db postgres.Querier, requested period) ([]api.ScheduleEvent, error) {
 	return postgres.QueryAll[api.ScheduleEvent](ctx, db, schedule.SelectEvents+`
-		WHERE e.clinic_id = $1 AND e.kind <> 'personal' AND $2 < e.end_at AND $3 > e.start_at
-		ORDER BY e.start_at, e.id`, auth.GetPrincipal(ctx).ClinicID, requested.start, requested.end)
+		WHERE e.clinic_id = @clinic_id AND e.kind <> 'personal' AND `+windowStartSQL+` < e.end_at AND `+windowEndSQL+` > e.start_at
+		ORDER BY e.start_at, e.id`, buildAvailabilityArgs(ctx, requested, participantIDs{}))
 }
 
 // queryOverlaps returns the participants' appointments and personal events that overlap requested.
+// The name is a subquery, because the planner overestimates the row count and could scan customers for a join.
 func queryOverlaps(ctx context.Context, db postgres.Querier, requested period, participants participantIDs) ([]api.Overlap, error) {
 	return postgres.QueryAll[api.Overlap](ctx, db, `
 		SELECT CASE a.customer_id WHEN @customer_id THEN 'customer_appointment' ELSE 'staff_appointment' END AS kind,
-		  a.id, s.display_name AS staff_name, c.name AS title, a.start_at, `+endAtSQL+` AS end_at, false AS all_day
-		FROM appointments a JOIN customers c ON c.id = a.customer_id JOIN staff s ON s.id = a.staff_id
+		  a.id, s.display_name AS staff_name, (SELECT name FROM customers WHERE id = a.customer_id) AS title,
+		  a.start_at, `+endAtSQL+` AS end_at, false AS all_day
+		FROM appointments a JOIN staff s ON s.id = a.staff_id
 		WHERE a.clinic_id = @clinic_id AND (a.staff_id = @staff_id OR a.customer_id = @customer_id)
 		  AND `+occupiesTimeSQL+` AND `+buildOverlapSQL(windowStartSQL, windowEndSQL)+`
 		UNION ALL

@@ -2,6 +2,7 @@
 package objectstore
 
 import (
+	"bufio"
 	"errors"
 	"fmt"
 	"io"
@@ -16,7 +17,10 @@ import (
 	"dayward/internal/apierror"
 )
 
-const stagingDirectory = "staging"
+const (
+	stagingDirectory = "staging"
+	writeBufferBytes = 64 << 10
+)
 
 // ErrUnavailable wraps a failure to write the media directory.
 var ErrUnavailable = apierror.New(http.StatusServiceUnavailable, "storage_unavailable", "the media directory cannot be written")
@@ -96,8 +100,11 @@ func (s *Store) writeStagingFile(stagingKey string, content io.Reader) error {
 	if err != nil {
 		return err
 	}
-	_, err = io.Copy(file, content)
-	return errors.Join(err, file.Sync(), file.Close())
+	// A multipart reader yields 4 kB at a time. The struct hides file.ReadFrom, to which bufio would
+	// pass the copy unbuffered.
+	buffered := bufio.NewWriterSize(struct{ io.Writer }{file}, writeBufferBytes)
+	_, err = io.Copy(buffered, content)
+	return errors.Join(err, buffered.Flush(), file.Sync(), file.Close())
 }
 
 func (s *Store) moveObject(sourceKey, key string) error {

@@ -14,7 +14,8 @@ const subscriberBufferSize = 256
 
 type subscriber struct {
 	sessionID uuid.UUID
-	events    chan api.StreamEvent
+	// events holds pointers, which keeps each buffer at 2 kB. All subscribers share an event.
+	events chan *api.StreamEvent
 	// resync is signalled when the subscriber may have missed events or its session has ended.
 	resync chan struct{}
 }
@@ -35,7 +36,7 @@ type Hub struct {
 func (h *Hub) subscribe(clinicID, sessionID uuid.UUID) (sub *subscriber, unsubscribe func()) {
 	sub = &subscriber{
 		sessionID: sessionID,
-		events:    make(chan api.StreamEvent, subscriberBufferSize),
+		events:    make(chan *api.StreamEvent, subscriberBufferSize),
 		resync:    make(chan struct{}, 1),
 	}
 	h.mutex.Lock()
@@ -59,7 +60,7 @@ func (h *Hub) publishEvent(clinicID uuid.UUID, event api.StreamEvent) {
 	defer h.mutex.RUnlock()
 	for sub := range h.subscribers[clinicID] {
 		select {
-		case sub.events <- event:
+		case sub.events <- &event:
 		default:
 			sub.requestResync()
 		}

@@ -51,7 +51,8 @@ func (h *SocketHandler) relayEvents(ctx context.Context, conn *websocket.Conn, d
 			return websocket.StatusNormalClosure
 		case <-h.Shutdown:
 			return websocket.StatusGoingAway
-		case event = <-sub.events:
+		case published := <-sub.events:
+			event = *published
 		case <-heartbeat:
 			event.Type = api.StreamEventTypeHeartbeat
 		case <-sub.resync:

@@ -62,8 +62,8 @@ func (h *Handler) GetBoard(ctx context.Context, request api.GetBoardRequestObjec
 		WHERE clinic_id = @clinic_id ORDER BY sort, name, id`, args).Query(collectInto(&board.Rooms))
 	batch.Queue(schedule.SelectEvents+`
 		WHERE e.clinic_id = @clinic_id
-		  AND e.end_at > @date::date::timestamp AT TIME ZONE @timezone
-		  AND e.start_at < (@date::date + 1)::timestamp AT TIME ZONE @timezone
+		  AND e.end_at > `+postgres.HideFromPlanner(`@date::date::timestamp AT TIME ZONE @timezone`)+`
+		  AND e.start_at < `+postgres.HideFromPlanner(`(@date::date + 1)::timestamp AT TIME ZONE @timezone`)+`
 		ORDER BY e.start_at, e.id`, args).Query(collectInto(&board.Events))
 	err := h.Pool.SendBatch(ctx, batch).Close()
 	return api.GetBoard200JSONResponse(board), err
