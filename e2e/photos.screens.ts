@@ -9,8 +9,12 @@ import {
   insertProcedureRecords,
   openPhotosTab,
 } from './support/photos';
+import { restartApp } from './support/signIn';
 
-test('gallery, viewer and comparison', async ({ demoClinic, openDevice }) => {
+const LONG_NAME =
+  'Maria-Guadalupe Alexandrina Fitzgerald-Montgomery de la Cruz';
+
+test('gallery and viewer', async ({ demoClinic, openDevice }) => {
   const page = await openDevice(demoClinic, 'hana');
   await openPhotosTab(page, 'Minji Kim', '10001');
   await expect(
@@ -29,9 +33,11 @@ test('gallery, viewer and comparison', async ({ demoClinic, openDevice }) => {
 
   await getButton(page, 'Edit details').tap();
   await captureScreen(page, 'photos-editor');
-  await getButton(page, 'Close').tap();
-  await getButton(page, 'Close Photo').tap();
+});
 
+test('comparison', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'hana');
+  await openPhotosTab(page, 'Minji Kim', '10001');
   await getButton(page, 'Compare').tap();
   await page.getByRole('checkbox', { name: 'Face, front, Today' }).tap();
   await captureScreen(page, 'photos-compare-choosing');
@@ -53,13 +59,27 @@ test('camera with the previous photo', async ({ demoClinic, openDevice }) => {
   await page.getByRole('radio', { name: 'Face, front' }).tap();
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen(page, 'photos-camera');
+
+  await getButton(page, 'Details and note').tap();
+  await captureScreen(page, 'photos-camera-details');
 });
 
-test('empty, denied and upload states', async ({ clinic, openDevice }) => {
-  const name = 'Maria-Guadalupe Alexandrina Fitzgerald-Montgomery de la Cruz';
-  await clinic.insertCustomer(name);
+test('filters', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'priya');
+  await openPhotosTab(page, 'Minji Kim', '10001');
+  await page.getByRole('radio', { name: 'Procedure' }).tap();
+  await getButton(page, 'Any area').tap();
+  await captureScreen(page, 'photos-filter-body-area');
+
+  await page.getByRole('dialog').getByText('Right cheek').tap();
+  await expect(page.getByText('No photos match')).toBeVisible();
+  await captureScreen(page, 'photos-filter-empty');
+});
+
+test('empty, denied and library', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer(LONG_NAME);
   const page = await openDevice(clinic, 'priya');
-  await openPhotosTab(page, name, 'Maria');
+  await openPhotosTab(page, LONG_NAME, 'Maria');
   await expect(page.getByText('No photos yet')).toBeVisible();
   await captureScreen(page, 'photos-empty');
 
@@ -71,8 +91,12 @@ test('empty, denied and upload states', async ({ clinic, openDevice }) => {
 
   await getButton(page, 'Library').tap();
   await captureScreen(page, 'photos-library');
-  await getButton(page, 'Close').tap();
+});
 
+test('upload states', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer(LONG_NAME);
+  const page = await openDevice(clinic, 'priya');
+  await openPhotosTab(page, LONG_NAME, 'Maria');
   await addFromLibrary(page, ['tan']);
   await expect(getButton(page, /^Done, /)).toBeVisible();
   await page.route('**/api/photos', route =>
@@ -90,6 +114,28 @@ test('empty, denied and upload states', async ({ clinic, openDevice }) => {
 
   await getButton(page, /^2 photos to upload/).tap();
   await captureScreen(page, 'photos-uploads');
+
+  await getButton(page, 'Discard').first().tap();
+  await captureScreen(page, 'photos-discard');
+});
+
+test('an unreadable upload', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer('Mira Holt');
+  const page = await openDevice(clinic, 'priya');
+  await openPhotosTab(page, 'Mira Holt');
+  await page.route('**/api/photos', route => route.abort());
+  await addFromLibrary(page, ['tan']);
+  await page.evaluate(() => {
+    for (const storage of [localStorage, sessionStorage]) {
+      Object.keys(storage)
+        .filter(key => key.includes('/upload.'))
+        .forEach(key => storage.setItem(key, 'AAAA'));
+    }
+  });
+  await restartApp(page);
+
+  await getButton(page, '1 photo to upload, 1 failed').tap();
+  await captureScreen(page, 'photos-uploads-unreadable');
 });
 
 test('attachments of a procedure record', async ({ clinic, openDevice }) => {

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { AlignmentOverlay } from './AlignmentOverlay';
 import { CameraProblemView } from './CameraProblemView';
@@ -38,6 +43,8 @@ export function CameraOverlay({
 }: CameraOverlayProps) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const { CameraView } = useAppServices().device.images;
   const camera = useCamera(batch);
   const [isEditingDetails, setIsEditingDetails] = useState(false);
@@ -83,53 +90,60 @@ export function CameraOverlay({
             onOpenLibrary={onOpenLibrary}
           />
         ) : (
-          <>
-            <View style={styles.preview}>
-              {camera.isActive && <CameraView {...camera.viewProps} />}
-              {details.body_area.trim() !== '' && (
-                <AlignmentOverlay
-                  customerId={details.customer_id}
-                  bodyArea={details.body_area}
-                  excludedIds={camera.capturedIds}
+          <View style={[styles.body, isLandscape && styles.row]}>
+            <View style={styles.body}>
+              <View style={styles.preview}>
+                {camera.isActive && <CameraView {...camera.viewProps} />}
+                {details.body_area.trim() !== '' && (
+                  <AlignmentOverlay
+                    customerId={details.customer_id}
+                    bodyArea={details.body_area}
+                    excludedIds={camera.capturedIds}
+                  />
+                )}
+              </View>
+              {camera.captureFailure && (
+                <Notice
+                  message={t(`photos.failures.${camera.captureFailure}`)}
                 />
               )}
-            </View>
-            {camera.captureFailure && (
-              <Notice message={t(`photos.failures.${camera.captureFailure}`)} />
-            )}
-            {isAtLimit && (
-              <Notice
-                tone="info"
-                icon="information-outline"
-                message={t('photos.capture.limitReached', {
-                  maximum: MAX_PHOTOS_PER_BATCH,
-                })}
-              />
-            )}
-            <View style={[styles.controls, !isCompact && styles.row]}>
-              <KindControl
-                value={details.kind}
-                onChange={kind => onChangeValues({ kind })}
-              />
-              <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                contentContainerStyle={styles.pills}
-              >
-                <BodyAreaPills
-                  value={details.body_area}
-                  onChange={bodyArea => onChangeValues({ body_area: bodyArea })}
+              {isAtLimit && (
+                <Notice
+                  tone="info"
+                  icon="information-outline"
+                  message={t('photos.capture.limitReached', {
+                    maximum: MAX_PHOTOS_PER_BATCH,
+                  })}
                 />
-              </ScrollView>
+              )}
+              <View style={[styles.controls, !isCompact && styles.row]}>
+                <KindControl
+                  value={details.kind}
+                  onChange={kind => onChangeValues({ kind })}
+                />
+                <ScrollView
+                  horizontal
+                  showsHorizontalScrollIndicator={false}
+                  contentContainerStyle={styles.pills}
+                >
+                  <BodyAreaPills
+                    value={details.body_area}
+                    onChange={bodyArea =>
+                      onChangeValues({ body_area: bodyArea })
+                    }
+                  />
+                </ScrollView>
+              </View>
             </View>
             <ShutterBar
+              isVertical={isLandscape}
               capturedIds={camera.capturedIds}
               isDisabled={!camera.isReady || isAtLimit}
               isSaving={camera.isSaving}
               onCapture={camera.capturePhoto}
               onDone={onClose}
             />
-          </>
+          </View>
         )}
       </FullScreenOverlay>
       {isEditingDetails && (
@@ -144,6 +158,7 @@ export function CameraOverlay({
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1, minWidth: 0, gap: spacing.md },
   preview: {
     flex: 1,
     alignItems: 'center',

@@ -57,7 +57,7 @@ export function FullScreenOverlay({
               variant="section"
               role="heading"
               color={colors.onPrimary}
-              numberOfLines={2}
+              numberOfLines={4}
             >
               {title}
             </Text>

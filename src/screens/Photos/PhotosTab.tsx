@@ -80,6 +80,7 @@ export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
               iconOnly={isCompact}
               label={t('photos.compare.action')}
               onPress={comparison.startSelecting}
+              style={!isWide && !isCompact && styles.fill}
             />
           )}
           <Button

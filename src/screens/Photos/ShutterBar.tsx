@@ -12,6 +12,7 @@ const SHUTTER_SIZE = 76;
 
 interface ShutterBarProps {
   capturedIds: string[];
+  isVertical: boolean;
   isDisabled: boolean;
   isSaving: boolean;
   onCapture(): void;
@@ -20,6 +21,7 @@ interface ShutterBarProps {
 
 export function ShutterBar({
   capturedIds,
+  isVertical,
   isDisabled,
   isSaving,
   onCapture,
@@ -27,9 +29,10 @@ export function ShutterBar({
 }: ShutterBarProps) {
   const { t } = useTranslation();
   const lastId = capturedIds[capturedIds.length - 1];
+  const direction = isVertical ? styles.column : styles.row;
   return (
-    <View style={styles.bar}>
-      <View style={styles.side}>
+    <View style={[styles.bar, direction]}>
+      <View style={[styles.side, direction]}>
         {lastId && (
           <View style={styles.thumbnail}>
             <Thumbnail key={lastId} photoId={lastId} />
@@ -57,7 +60,7 @@ export function ShutterBar({
           {isSaving && <ActivityIndicator aria-hidden color={colors.primary} />}
         </View>
       </Touchable>
-      <View style={[styles.side, styles.end]}>
+      <View style={[styles.side, direction, styles.end]}>
         <Button
           variant="tonal"
           icon="check"
@@ -71,13 +74,10 @@ export function ShutterBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  side: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  row: { flexDirection: 'row' },
+  column: { flexDirection: 'column-reverse' },
+  bar: { alignItems: 'center', gap: spacing.md },
+  side: { flex: 1, alignItems: 'center', gap: spacing.sm },
   end: { justifyContent: 'flex-end' },
   count: { flexShrink: 1 },
   thumbnail: {
