@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Field } from '../../components/Field';
 import { InputBox } from '../../components/InputBox';
 import { Pill, PillRow } from '../../components/Pill';
-import { spacing } from '../../styles';
+import { spacing, useLayout } from '../../styles';
 
 const PRESET_MINUTES = ['15', '30', '45', '60', '90'];
 
@@ -22,10 +22,17 @@ export function DurationField({
   onChangeText,
 }: DurationFieldProps) {
   const { t } = useTranslation();
+  // On a phone the unit moves to the label, so that the pills fit on one line.
+  const { isCompact } = useLayout();
   const [isTyping, setIsTyping] = useState(false);
   const isCustom = isTyping || !PRESET_MINUTES.includes(value);
   return (
-    <Field label={t('appointments.duration')} error={error}>
+    <Field
+      label={t(
+        isCompact ? 'appointments.durationWithUnit' : 'appointments.duration',
+      )}
+      error={error}
+    >
       <PillRow
         role="radiogroup"
         aria-label={t('appointments.duration')}
@@ -37,7 +44,7 @@ export function DurationField({
             <Pill
               key={minutes}
               label={
-                isSelected
+                isSelected && !isCompact
                   ? t('common.minutes', { count: Number(minutes) })
                   : minutes
               }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { CalendarView } from './types';
 import { Button } from '../../components/Button';
@@ -6,7 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StaffFilter } from '../../components/StaffFilter';
 import { useIsOffline } from '../../store/hooks';
-import { useLayout } from '../../styles';
+import { spacing, useLayout } from '../../styles';
 import { formatIsoDate, type IsoDate } from '../../utils/dates';
 
 const VIEWS: CalendarView[] = ['month', 'day'];
@@ -37,6 +38,25 @@ export function CalendarHeader({
   const { isCompact, isWide } = useLayout();
   const isOffline = useIsOffline();
   const isMonth = view === 'month';
+  const title = formatIsoDate(date, isMonth ? 'month' : 'short');
+  const stepButtons = (
+    <>
+      <Button
+        variant="outlined"
+        icon="chevron-left"
+        iconOnly
+        label={t(isMonth ? 'common.previousMonth' : 'calendar.previousDay')}
+        onPress={() => onStep(-1)}
+      />
+      <Button
+        variant="outlined"
+        icon="chevron-right"
+        iconOnly
+        label={t(isMonth ? 'common.nextMonth' : 'calendar.nextDay')}
+        onPress={() => onStep(1)}
+      />
+    </>
+  );
   const todayButton = (
     <Button
       variant="outlined"
@@ -44,38 +64,18 @@ export function CalendarHeader({
       onPress={onShowToday}
     />
   );
-  return (
-    <ScreenHeader
-      title={formatIsoDate(date, isMonth ? 'month' : 'short')}
-      accessory={
-        <>
-          <Button
-            variant="outlined"
-            icon="chevron-left"
-            iconOnly
-            label={t(isMonth ? 'common.previousMonth' : 'calendar.previousDay')}
-            onPress={() => onStep(-1)}
-          />
-          <Button
-            variant="outlined"
-            icon="chevron-right"
-            iconOnly
-            label={t(isMonth ? 'common.nextMonth' : 'calendar.nextDay')}
-            onPress={() => onStep(1)}
-          />
-          {!isCompact && todayButton}
-        </>
-      }
-    >
-      <SegmentedControl
-        options={VIEWS.map(value => ({
-          value,
-          label: t(`calendar.views.${value}`),
-        }))}
-        value={view}
-        onChange={onChangeView}
-      />
-      {isCompact && todayButton}
+  const viewControl = (
+    <SegmentedControl
+      options={VIEWS.map(value => ({
+        value,
+        label: t(`calendar.views.${value}`),
+      }))}
+      value={view}
+      onChange={onChangeView}
+    />
+  );
+  const actionButtons = (
+    <>
       <StaffFilter
         staffId={staffId}
         onChange={onChangeStaff}
@@ -89,6 +89,44 @@ export function CalendarHeader({
         disabled={isOffline}
         onPress={onCreate}
       />
+    </>
+  );
+
+  if (isCompact) {
+    return (
+      <>
+        <ScreenHeader title={title}>{stepButtons}</ScreenHeader>
+        <View style={styles.toolbar}>
+          <View style={styles.viewControl}>{viewControl}</View>
+          {todayButton}
+          {actionButtons}
+        </View>
+      </>
+    );
+  }
+  return (
+    <ScreenHeader
+      title={title}
+      accessory={
+        <>
+          {stepButtons}
+          {todayButton}
+        </>
+      }
+    >
+      {viewControl}
+      {actionButtons}
     </ScreenHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: spacing.md,
+  },
+  viewControl: { flexGrow: 1 },
+});

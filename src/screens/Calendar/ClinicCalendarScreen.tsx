@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { CalendarHeader } from './CalendarHeader';
 import { DayView } from './DayView';
@@ -32,13 +32,18 @@ export function ClinicCalendarScreen() {
     [],
   );
 
+  const selectDate = useCallback(
+    (nextDate: IsoDate) => setChosenDate(nextDate === today ? null : nextDate),
+    [today],
+  );
+
   function stepMonth(monthOffset: number) {
     const monthStart = getMonthStart(date, monthOffset);
-    setChosenDate(isInMonth(today, monthStart) ? null : monthStart);
+    selectDate(isInMonth(today, monthStart) ? today : monthStart);
   }
 
   function stepDay(dayOffset: number) {
-    setChosenDate(addDaysToDate(date, dayOffset));
+    selectDate(addDaysToDate(date, dayOffset));
   }
 
   return (
@@ -48,7 +53,7 @@ export function ClinicCalendarScreen() {
         view={view}
         staffId={staffId}
         onStep={view === 'month' ? stepMonth : stepDay}
-        onShowToday={() => setChosenDate(null)}
+        onShowToday={() => selectDate(today)}
         onChangeView={setView}
         onChangeStaff={setStaffId}
         onCreate={() =>
@@ -60,7 +65,7 @@ export function ClinicCalendarScreen() {
           date={date}
           staffId={staffId}
           actions={actions}
-          onSelectDate={setChosenDate}
+          onSelectDate={selectDate}
           onSwipe={stepMonth}
         />
       ) : (

@@ -5,6 +5,7 @@ import { MonthGrid } from './MonthGrid';
 import type { EditorActions } from './types';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useListCalendarDaysQuery } from '../../services/api';
+import { useIsOffline } from '../../store/hooks';
 import { radius, spacing, useLayout } from '../../styles';
 import type { IsoDate } from '../../utils/dates';
 import { getMonthStart } from '../../utils/monthGrid';
@@ -28,6 +29,7 @@ export function MonthView({
   onSwipe,
 }: MonthViewProps) {
   const { isWide } = useLayout();
+  const isOffline = useIsOffline();
   const query = useListCalendarDaysQuery({
     month: getMonthStart(date),
     staffId: staffId ?? undefined,
@@ -35,7 +37,7 @@ export function MonthView({
 
   const month = (
     <View style={[styles.month, !isWide && styles.monthAboveList]}>
-      {!query.currentData && (
+      {!query.currentData && !isOffline && (
         <ErrorNotice error={query.error} onRetry={query.refetch} />
       )}
       <MonthGrid
