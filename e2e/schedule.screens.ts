@@ -48,3 +48,17 @@ test('an absence over bookings', async ({ clinic, openDevice }) => {
   await tapDialogButton(page, 'Delete event');
   await captureScreen(page, 'schedule-delete');
 });
+
+test('a read-only event, and offline', async ({ clinic, openDevice }) => {
+  await insertAbsence(clinic, '2027-01-27');
+  const page = await openDevice(clinic, 'leo');
+  await openSchedule(page);
+  await page.getByRole('button', { name: /Hospital surgery/ }).tap();
+  await expect(page.getByText(/^No upcoming bookings/)).toBeVisible();
+  await captureScreen(page, 'schedule-read-only');
+
+  await tapDialogButton(page, 'Close Event');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'New event' })).toBeDisabled();
+  await captureScreen(page, 'schedule-offline');
+});

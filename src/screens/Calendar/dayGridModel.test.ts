@@ -30,6 +30,16 @@ test('a multi-day absence fills the visible hours of its middle day', () => {
   ]);
 });
 
+test('a personal event is a block in its owner’s column, not a band', () => {
+  const event = buildScheduleEvent({ kind: 'personal' });
+  const staff = [{ id: event.owner_staff_id, display_name: event.owner_name }];
+
+  expect(buildModel({ events: [event], staff })).toMatchObject({
+    bands: [],
+    columns: [{ blocks: [{ event }] }],
+  });
+});
+
 test('a former staff member’s appointment still has a column', () => {
   expect(
     buildModel({ appointments: [buildAppointment()] }).columns,
