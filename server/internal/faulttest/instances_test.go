@@ -45,10 +45,12 @@ func TestEventsCrossInstances(t *testing.T) {
 	d.waitUntilTrue(`SELECT count(*) = 2 FROM pg_stat_activity
 		WHERE datname = current_database() AND state = 'idle' AND query = 'listen "dayward_changes"'`)
 	stream := f.user.OpenStream()
+	discharge := f.buildRequest("updateVisit")
+	discharge.getField("body.status").setValue(api.VisitStatusDischarged)
 
-	assert.Equal(t, http.StatusOK, apitest.Must(f.buildRequest("updateVisit").sendTo(secondURL)).status)
+	assert.Equal(t, http.StatusOK, apitest.Must(discharge.sendTo(secondURL)).status)
 
-	waitForVisitStatus(stream, uuid.MustParse(f.records["$visit"].ID), api.VisitStatusInProgress)
+	waitForVisitStatus(stream, uuid.MustParse(f.records["$visit"].ID), api.VisitStatusDischarged)
 }
 
 func TestInstancesShareMedia(t *testing.T) {

@@ -25,7 +25,8 @@ WITH
     INSERT INTO schedule_events (clinic_id, kind, title, start_at, end_at)
     VALUES (@clinic_id, 'clinic_event', 'Training', now(), now() + interval '1 hour') RETURNING *),
   visit AS (
-    INSERT INTO visits (clinic_id, customer_id, date, status) SELECT @clinic_id, id, @today::text::date, 'waiting' FROM customer RETURNING *),
+    INSERT INTO visits (clinic_id, customer_id, date, status)
+    SELECT @clinic_id, id, @today::text::date, 'in_progress' FROM customer RETURNING *),
   note AS (
     INSERT INTO chart_notes (clinic_id, customer_id, author_id, body) SELECT @clinic_id, id, @user_id, 'Healing well' FROM customer RETURNING *),
   procedure_record AS (
