@@ -1709,6 +1709,7 @@ paths:
           required: true
           schema:
             type: string
+            maxLength: 4096
       responses:
         '200':
           description: A JPEG or PNG of up to 10 MiB.

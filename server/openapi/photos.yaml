@@ -61,7 +61,10 @@ paths:
       summary: Download an image in a procedure record's `attachment_keys`. The audit log records it.
       description: 'Errors: 404 `photo_file_missing`, 422 `unsupported_attachment`.'
       parameters:
-        - { name: key, in: query, required: true, schema: { type: string } }
+        - name: key
+          in: query
+          required: true
+          schema: { type: string, maxLength: 4096 }
       responses:
         '200':
           description: A JPEG or PNG of up to 10 MiB.

@@ -126,6 +126,9 @@ func TestAnotherClinicsIDRevealsAndChangesNothing(t *testing.T) {
 			}
 			expected := cmp.Or(operation.foreignIDOutcomes[field.path], outcome{http.StatusNotFound, "not_found"})
 			assert.Equal(t, expected, received.outcome, "%s %s", operationID, field.path)
+			if field.path == operation.ignoredUnknownIDPath {
+				continue
+			}
 			assert.Equal(t, string(sendWithID(uuid.NewString()).body), string(received.body), "%s %s differs from an unknown ID", operationID, field.path)
 		}
 	}

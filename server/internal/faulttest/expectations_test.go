@@ -35,6 +35,8 @@ type expectation struct {
 	acceptsRevokedDevice bool
 	// foreignIDOutcomes is, by field path, the answer to another clinic's ID where it is not 404.
 	foreignIDOutcomes map[string]outcome
+	// ignoredUnknownIDPath is a field whose record may have been deleted, so that only a foreign ID is refused.
+	ignoredUnknownIDPath string
 }
 
 // matchesNothing is the answer to an unknown ID in a filter.
@@ -160,10 +162,11 @@ var expectations = map[string]expectation{
 	"getProcedureRecord":    {callers: members, parameters: "id=$procedure_record"},
 	"updateProcedureRecord": {callers: clinicalStaff, parameters: "id=$procedure_record", body: `{` + procedureDetails + `}`},
 
-	"listPhotos":              {callers: members, parameters: customerPage + "&kind=progress&date=$today&body_area=Cheek"},
-	"getPhotoFilterOptions":   {callers: members, parameters: "id=$customer"},
-	"getProcedureAttachments": {callers: members, parameters: "id=$procedure_record"},
-	"uploadPhoto": {callers: members,
+	"listPhotos":                  {callers: members, parameters: customerPage + "&kind=progress&date=$today&body_area=Cheek"},
+	"getPhotoFilterOptions":       {callers: members, parameters: "id=$customer"},
+	"getProcedureAttachments":     {callers: members, parameters: "id=$procedure_record"},
+	"downloadProcedureAttachment": {callers: members, parameters: "id=$procedure_record&key=sample.jpg"},
+	"uploadPhoto": {callers: members, ignoredUnknownIDPath: "body.procedure_record_id",
 		body: `{"id": "$new_photo", "customer_id": "$customer", "photographer_id": "$member", "procedure_record_id": "$procedure_record", ` +
 			photoDetails + `}`,
 		foreignIDOutcomes: map[string]outcome{"body.photographer_id": {http.StatusForbidden, "unknown_photographer"}}},

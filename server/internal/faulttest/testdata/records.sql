@@ -30,8 +30,8 @@ WITH
   note AS (
     INSERT INTO chart_notes (clinic_id, customer_id, author_id, body) SELECT @clinic_id, id, @user_id, 'Healing well' FROM customer RETURNING *),
   procedure_record AS (
-    INSERT INTO procedure_records (clinic_id, customer_id, name, performed_by)
-    SELECT @clinic_id, customer.id, 'Peel', member.id FROM customer, member RETURNING *),
+    INSERT INTO procedure_records (clinic_id, customer_id, name, performed_by, attachment_keys)
+    SELECT @clinic_id, customer.id, 'Peel', member.id, '{sample.jpg}' FROM customer, member RETURNING *),
   photo AS (
     INSERT INTO photos (clinic_id, customer_id, kind, object_key, thumb_key, uploaded_by)
     SELECT @clinic_id, customer.id, 'progress', 'sample.jpg', 'sample.jpg', member.id FROM customer, member RETURNING *),
