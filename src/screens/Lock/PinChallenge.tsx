@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CredentialPrompt } from './CredentialPrompt';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { useProfile } from '../../store/hooks';
+import { colors, radius, spacing } from '../../styles';
 
 interface PinChallengeProps {
   title: string;
@@ -31,12 +33,24 @@ export function PinChallenge({
         />
       }
     >
-      <CredentialPrompt
-        profile={profile}
-        message={t('lock.pin.ownerOnly', { name: profile.display_name })}
-        keepsSession
-        onSuccess={onSuccess}
-      />
+      <View style={styles.prompt}>
+        <CredentialPrompt
+          profile={profile}
+          message={t('lock.pin.ownerOnly', { name: profile.display_name })}
+          keepsSession
+          onSuccess={onSuccess}
+        />
+      </View>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // The pad's white keys need the page's tint behind them.
+  prompt: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.background,
+  },
+});
