@@ -96,7 +96,11 @@ func ListAffected(ctx context.Context, db postgres.Querier, clinicID uuid.UUID, 
 	if len(rows.VisitIDs)+len(rows.AppointmentIDs)+len(rows.CustomerIDs) == 0 {
 		return nil, nil
 	}
+	buildMatchSQL := func(column, parameter string) string {
+		return column + ` = ANY (` + postgres.HideFromPlanner(parameter+`::uuid[]`) + `::uuid[])`
+	}
 	return postgres.QueryAll[api.Visit](ctx, db, selectVisits+`
-		WHERE v.clinic_id = $1 AND (v.id = ANY ($2) OR v.appointment_id = ANY ($3) OR v.customer_id = ANY ($4))`,
+		WHERE v.clinic_id = $1
+		  AND (`+buildMatchSQL(`v.id`, `$2`)+` OR `+buildMatchSQL(`v.appointment_id`, `$3`)+` OR `+buildMatchSQL(`v.customer_id`, `$4`)+`)`,
 		clinicID, rows.VisitIDs, rows.AppointmentIDs, rows.CustomerIDs)
 }
