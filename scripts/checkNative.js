@@ -41,11 +41,13 @@ for (const platform of ['ios', 'android']) {
   });
 
   test(`${platform}: the release bundle has no module from a dev directory`, () => {
-    const { sources } = JSON.parse(readText(`build/${platform}/index.js.map`));
+    const { sections } = JSON.parse(readText(`build/${platform}/index.js.map`));
+    const sources = sections
+      .flatMap(section => section.map.sources)
+      .map(source => path.relative('.', source));
+    assert.ok(sources.includes('index.js'));
     assert.deepEqual(
-      sources.filter(source =>
-        /^(server[\\/])?dev[\\/]/.test(path.relative('.', source)),
-      ),
+      sources.filter(source => /^(server[\\/])?dev[\\/]/.test(source)),
       [],
     );
   });
