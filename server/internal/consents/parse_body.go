@@ -25,13 +25,18 @@ var flatteningPolicy = bluemonday.NewPolicy().AllowElements("p", "br").AddSpaceW
 func escapeLiteralBrackets(bodyHTML string) string {
 	return markupPattern.ReplaceAllStringFunc(bodyHTML, func(markup string) string {
 		tagName := strings.ToLower(markupPattern.FindStringSubmatch(markup)[1])
-		// Word writes namespaced tags such as <o:p>.
-		isUnknownTag := tagName != "" && !strings.Contains(tagName, ":") && atom.Lookup([]byte(tagName)) == 0
-		if markup == "<" || isUnknownTag {
+		if markup == "<" || (tagName != "" && !isElementName(tagName)) {
 			return "&lt;" + markup[1:]
 		}
 		return markup
 	})
+}
+
+// isElementName accepts HTML elements, and Word's namespaced tags such as <o:p>.
+func isElementName(tagName string) bool {
+	// Package atom also holds attribute names, and <name> is a common blank in a form.
+	tagAtom := atom.Lookup([]byte(tagName))
+	return strings.Contains(tagName, ":") || (tagAtom != 0 && tagAtom != atom.Name)
 }
 
 // parseBodyHTML converts any HTML to blocks, keeping all of its visible text.

@@ -22,6 +22,7 @@ func TestParseBodyHTMLKeepsAllText(t *testing.T) {
 		"table cells":           {`<table><tr><td>3</td><td>4</td></tr><tr><td>5</td></tr></table>`, []string{"3 | 4", "5"}},
 		"unescaped bracket":     {`<p>If a<b and c>d, or x < 5, stop</p>`, []string{"If a<b and c>d, or x < 5, stop"}},
 		"unknown tag":           {`<p>Sign <initials> here</p>`, []string{"Sign <initials> here"}},
+		"attribute name as tag": {`<p>I, <Name>, agree</p>`, []string{"I, <Name>, agree"}},
 		"entities":              {`<p>A&nbsp;&amp; B &lt;b&gt;</p>`, []string{"A & B <b>"}},
 		"line break":            {"<p>One\ntwo<br/>three</p>", []string{"One two\nthree"}},
 		"plain text":            {"One\r\nTwo", []string{"One\nTwo"}},
