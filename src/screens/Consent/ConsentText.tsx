@@ -46,9 +46,9 @@ export const ConsentText = memo(function ConsentTextView({
 });
 
 const blockStyles = {
-  heading: { marginTop: spacing.lg, marginBottom: spacing.xs },
-  paragraph: { marginVertical: spacing.xs },
-  list_item: { flexDirection: 'row', gap: spacing.md },
+  heading: { marginTop: spacing.md },
+  paragraph: { marginVertical: spacing.sm },
+  list_item: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.xs },
 } as const;
 
 const styles = StyleSheet.create({

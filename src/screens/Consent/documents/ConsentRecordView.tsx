@@ -78,6 +78,11 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
             ]}
           />
           <ConsentText blocks={snapshot.blocks} textScale={SHEET_TEXT_SCALE} />
+          {snapshot.required_checks.length > 0 && (
+            <Text variant="cardTitle" role="heading">
+              {t('consent.pdf.checks')}
+            </Text>
+          )}
           {snapshot.required_checks.map((check, index) => (
             <ChoiceRow
               key={index}
@@ -86,6 +91,13 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
               isSelected={signature.checked_items.includes(index)}
             />
           ))}
+          <Text
+            variant="cardTitle"
+            role="heading"
+            style={styles.signatureTitle}
+          >
+            {t('consent.pdf.signature')}
+          </Text>
           <SignatureCanvas
             label={t('consent.pdf.signature')}
             strokes={signature.strokes}
@@ -116,4 +128,5 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
 
 const styles = StyleSheet.create({
   record: { gap: spacing.sm },
+  signatureTitle: { marginTop: spacing.sm },
 });

@@ -37,7 +37,7 @@ export function DocumentsTab({ customerId }: { customerId: string }) {
   const hasRows = uploads.length > 0 || Boolean(items?.length);
   const startAction = {
     label: t('consent.start.title'),
-    icon: 'draw',
+    icon: 'signature-freehand',
     disabled: isOffline,
     onPress: () => setIsStarting(true),
   } as const;

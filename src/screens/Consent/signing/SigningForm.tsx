@@ -77,7 +77,7 @@ export function SigningForm({ snapshot, textScale }: SigningFormProps) {
         </ScrollView>
       </Card>
       <Card style={styles.panel}>
-        <ScrollView contentContainerStyle={styles.panelPadding}>
+        <ScrollView contentContainerStyle={styles.panelContent}>
           {inputs}
         </ScrollView>
         <View style={styles.panelFooter}>{action}</View>
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   documentPadding: { paddingHorizontal: 40, paddingVertical: 32 },
   panel: { width: PANEL_WIDTH, padding: 0 },
   panelPadding: { padding: spacing.xxl },
+  panelContent: { padding: spacing.xxl, paddingBottom: 0 },
   panelFooter: { padding: spacing.xxl, paddingTop: spacing.sm },
   stackedPanel: { gap: spacing.lg },
 });

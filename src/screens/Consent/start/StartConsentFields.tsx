@@ -30,6 +30,16 @@ export function StartConsentFields({
 }: StartConsentFieldsProps) {
   const { t } = useTranslation();
   const { values } = form;
+  const renderSpellingField = (role: NameRole) => (
+    <TextField
+      key={role}
+      label={t(`consent.start.spellings.${role}`)}
+      autoCapitalize="words"
+      autoCorrect={false}
+      autoFocus={role === rolesToSpell[0]}
+      {...bindTextField(form, role)}
+    />
+  );
   return (
     <>
       <FieldSummary
@@ -38,16 +48,9 @@ export function StartConsentFields({
           { label: t('consent.fields.chartNumber'), value: customer.chart_no },
         ]}
       />
-      {rolesToSpell.map((role, index) => (
-        <TextField
-          key={role}
-          label={t(`consent.start.spellings.${role}`)}
-          autoCapitalize="words"
-          autoCorrect={false}
-          autoFocus={index === 0}
-          {...bindTextField(form, role)}
-        />
-      ))}
+      {rolesToSpell
+        .filter(role => role !== 'guardian')
+        .map(renderSpellingField)}
       <Field
         label={t('consent.start.template')}
         error={getFieldError(form, 'template_id')}
@@ -93,6 +96,7 @@ export function StartConsentFields({
             autoCorrect={false}
             {...bindTextField(form, 'name')}
           />
+          {rolesToSpell.includes('guardian') && renderSpellingField('guardian')}
           <TextField
             label={t('consent.start.relationship')}
             placeholder={t('consent.start.relationshipExample')}
