@@ -4,7 +4,7 @@ import { openChart, selectChartTab } from './chart';
 import type { Clinic } from './Clinic';
 import { enterPin } from './signIn';
 
-const RELEASE_PAUSE_SECONDS = 0.2;
+const RELEASE_TIMESTAMP_OFFSET_SECONDS = 0.2;
 
 export const TEMPLATE_TITLE = 'Laser treatment consent';
 
@@ -64,11 +64,12 @@ export async function drawSignature(page: Page): Promise<void> {
       touchPoints: [{ x, y }],
     });
   }
-  // Chromium treats a fast release as a fling, and discards the next tap as the end of that fling.
+  // Chromium starts a fling on a fast release, even under touch-action: none, and suppresses the
+  // click of the tap that cancels it. A later timestamp makes the release velocity zero.
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
-    timestamp: Date.now() / 1000 + RELEASE_PAUSE_SECONDS,
+    timestamp: Date.now() / 1000 + RELEASE_TIMESTAMP_OFFSET_SECONDS,
   });
 }
 
