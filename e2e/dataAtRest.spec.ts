@@ -40,8 +40,7 @@ async function signWithFailingUpload(page: Page) {
   await selectChartTab(page, 'Documents');
   await startSigning(page);
   await completeForm(page);
-  // Chromium may drop a tap that directly follows the signature's fast stroke.
-  await getButton(page, 'Sign').click();
+  await getButton(page, 'Sign').tap();
   await expect(page.getByText(/kept on this tablet/)).toBeVisible();
   await leaveSigningMode(page);
 }
