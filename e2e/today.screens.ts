@@ -71,10 +71,7 @@ test('a day under way', async ({ demoClinic, openDevice }) => {
   }
 });
 
-test('search, another date and a walk-in', async ({
-  demoClinic,
-  openDevice,
-}) => {
+test('search', async ({ demoClinic, openDevice }) => {
   const page = await openDevice(demoClinic, 'leo');
   await tapHeaderControl(page, 'Find by name');
   await page.getByRole('textbox', { name: 'Find by name' }).fill('alvarez');
@@ -83,14 +80,18 @@ test('search, another date and a walk-in', async ({
   await page.getByRole('textbox', { name: 'Find by name' }).fill('zzz');
   await expect(page.getByText('No one matches')).toBeVisible();
   await captureScreen(page, 'today-no-matches');
-  await page.getByRole('button', { name: 'Show everyone' }).tap();
+});
 
+test('a walk-in', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'leo');
   await tapHeaderControl(page, 'Walk-in');
   await page.getByLabel('Name, phone or chart number').fill('marcus webb');
   await page.getByRole('button', { name: /^Marcus Webb, #/ }).tap();
   await captureScreen(page, 'today-walk-in');
-  await closeDialog(page);
+});
 
+test('another date', async ({ demoClinic, openDevice }) => {
+  const page = await openDevice(demoClinic, 'leo');
   await page.getByRole('button', { name: /Open another date/ }).tap();
   await captureScreen(page, 'today-date-picker');
   await chooseOption(page, '13');
