@@ -46,7 +46,7 @@ export const ConsentText = memo(function ConsentTextView({
 });
 
 const blockStyles = {
-  heading: { marginTop: spacing.md },
+  heading: { marginTop: spacing.lg },
   paragraph: { marginVertical: spacing.sm },
   list_item: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.xs },
 } as const;
