@@ -16,7 +16,7 @@ func formatInterval(interval api.FreeInterval) string {
 func TestAvailableSlotsSkipAbsenceAndContinueNextDay(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.insertWeekdayOpeningHours("09:00", "18:00")
+	f.insertWeekdayOpeningHours()
 	f.insertAbsence()
 
 	slots := f.listSlots(api.ListAvailableSlotsParams{From: parseClinicTime("2027-01-27 15:30"), DurationMin: 60})
@@ -37,7 +37,7 @@ func TestAvailableSlotsContinueIntoLaterWeeks(t *testing.T) {
 func TestAvailableSlotsStartAtNextQuarterHour(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.insertWeekdayOpeningHours("09:00", "18:00")
+	f.insertWeekdayOpeningHours()
 
 	slots := f.listSlots(api.ListAvailableSlotsParams{From: parseClinicTime("2027-01-12 00:00"), DurationMin: 30})
 
@@ -47,7 +47,7 @@ func TestAvailableSlotsStartAtNextQuarterHour(t *testing.T) {
 func TestAvailableSlotsIncludeTimeOfExcludedAppointment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.insertWeekdayOpeningHours("09:00", "18:00")
+	f.insertWeekdayOpeningHours()
 	appointment := f.bookAppointment("2027-01-27 09:00", 60)
 
 	slots := f.listSlots(api.ListAvailableSlotsParams{From: appointment.StartAt, DurationMin: 60, ExcludedAppointmentID: &appointment.ID})
@@ -58,7 +58,7 @@ func TestAvailableSlotsIncludeTimeOfExcludedAppointment(t *testing.T) {
 func TestAvailableSlotsSkipCustomersOtherAppointment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.insertWeekdayOpeningHours("09:00", "18:00")
+	f.insertWeekdayOpeningHours()
 	f.InsertAppointment(f.customerID, "2027-01-27T09:00:00-05:00")
 
 	slots := f.listSlots(api.ListAvailableSlotsParams{From: parseClinicTime("2027-01-27 09:00"), DurationMin: 30, CustomerID: &f.customerID})
@@ -69,7 +69,7 @@ func TestAvailableSlotsSkipCustomersOtherAppointment(t *testing.T) {
 func TestFreeIntervalsExcludeOnlyOwnAppointments(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.insertWeekdayOpeningHours("09:00", "18:00")
+	f.insertWeekdayOpeningHours()
 	f.bookAppointment("2027-01-27 10:00", 30)
 
 	periodsByStaffID := map[string][]string{}
@@ -85,7 +85,7 @@ func TestFreeIntervalsExcludeOnlyOwnAppointments(t *testing.T) {
 func TestFreeIntervalsAreEmptyOnClosedPastAndDistantDays(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.insertWeekdayOpeningHours("09:00", "18:00")
+	f.insertWeekdayOpeningHours()
 
 	for _, date := range []string{"2027-01-17", "2027-01-11", "1000-01-01", "8999-12-31"} {
 		assert.Empty(t, f.listFreeIntervals(date, nil), date)
@@ -102,7 +102,7 @@ func TestFreeIntervalsUseDefaultHoursWithoutOpeningHours(t *testing.T) {
 func TestCheckAvailabilityReportsTimeOutsideOpeningHours(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.insertWeekdayOpeningHours("09:00", "18:00")
+	f.insertWeekdayOpeningHours()
 
 	assert.False(t, f.checkAvailability(parseClinicTime("2027-01-27 17:30"), 30).IsOutsideOpeningHours)
 	assert.True(t, f.checkAvailability(parseClinicTime("2027-01-27 17:30"), 31).IsOutsideOpeningHours)

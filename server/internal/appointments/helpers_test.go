@@ -96,9 +96,9 @@ func (f *fixture) insertAbsence() uuid.UUID {
 	return f.insertEvent(api.ScheduleEventKindDirectorAbsence, parseClinicTime("2027-01-27 14:00"), parseClinicTime("2027-01-27 16:00"))
 }
 
-func (f *fixture) insertWeekdayOpeningHours(opensAt, closesAt string) {
+func (f *fixture) insertWeekdayOpeningHours() {
 	f.Exec(`INSERT INTO opening_hours (clinic_id, iso_weekday, opens_at, closes_at)
-		SELECT $1, generate_series(1, 5), $2::text::time, $3::text::time`, f.ID, opensAt, closesAt)
+		SELECT $1, generate_series(1, 5), time '09:00', time '18:00'`, f.ID)
 }
 
 func (f *fixture) checkAvailability(start time.Time, durationMin int) api.Availability {
