@@ -75,7 +75,7 @@ export function ShutterBar({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  column: { flexDirection: 'column-reverse' },
+  column: { flexDirection: 'column' },
   bar: { alignItems: 'center', gap: spacing.md },
   side: { flex: 1, alignItems: 'center', gap: spacing.sm },
   end: { justifyContent: 'flex-end' },
