@@ -2,7 +2,6 @@ const untranspiledPackages = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@shopify/flash-list',
   '@reduxjs/toolkit',
   '@formatjs',
   '@noble',

@@ -23,4 +23,5 @@ formatters:
     goimports:
       local-prefixes: [dayward]
 run:
+  build-tags: [bench]
   allow-parallel-runners: true
