@@ -4,7 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { hideToast } from '../store/toastSlice';
-import { colors, radius, spacing, typography, useLayout } from '../styles';
+import { selectUnsentCount } from '../store/uploadsSlice';
+import {
+  colors,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  typography,
+  useLayout,
+} from '../styles';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -16,11 +24,14 @@ export function ToastHost() {
   const toast = useAppSelector(state => state.toast.current);
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
+  const hasUploadsStrip = useAppSelector(state => selectUnsentCount(state) > 0);
   useAnnouncement(toast?.message);
   if (!toast) {
     return null;
   }
-  const bottom = insets.bottom + (isWide ? spacing.lg : BOTTOM_TABS_CLEARANCE);
+  const tabsClearance =
+    BOTTOM_TABS_CLEARANCE + (hasUploadsStrip ? MIN_TOUCH_SIZE : 0);
+  const bottom = insets.bottom + (isWide ? spacing.lg : tabsClearance);
   return (
     <Snackbar
       key={toast.id}

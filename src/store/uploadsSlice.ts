@@ -177,3 +177,10 @@ export const selectUploads = createSelector(
 export const selectPendingUploads = createSelector(selectUploads, uploads =>
   uploads.filter(upload => upload.status !== 'done'),
 );
+
+/** The number of photos that the server does not have yet, unreadable ones included. */
+export function selectUnsentCount(state: RootState): number {
+  return (
+    selectUnreadableUploadIds(state).length + selectPendingUploads(state).length
+  );
+}

@@ -10,6 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import {
   selectPendingUploads,
   selectUnreadableUploadIds,
+  selectUnsentCount,
 } from '../../store/uploadsSlice';
 import {
   MIN_TOUCH_SIZE,
@@ -25,9 +26,7 @@ export function PendingUploadsIndicator() {
   const { isWide } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const unreadableCount = useAppSelector(selectUnreadableUploadIds).length;
-  const count =
-    unreadableCount +
-    useAppSelector(state => selectPendingUploads(state).length);
+  const count = useAppSelector(selectUnsentCount);
   const failedCount =
     unreadableCount +
     useAppSelector(

@@ -1,7 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { processUploadQueue } from './uploadQueue';
-import { saveUpload } from './uploadStorage';
+import { deleteUpload, saveUpload } from './uploadStorage';
 import { getServerTime } from '../../store/clockSlice';
 import type { AppThunk } from '../../store/types';
 import { uploadQueued } from '../../store/uploadsSlice';
@@ -48,6 +48,13 @@ function enqueuePhoto(
       image: await images.encodeJpeg(uri, IMAGE_OPTIONS),
       thumbnail: await images.encodeJpeg(uri, THUMBNAIL_OPTIONS),
     });
+    if (getState().session.approvedClinicName === null) {
+      // The erasure that follows a revocation may have run before this write.
+      await deleteUpload(services, details.id);
+      throw new Error(
+        `The device was revoked while photo ${details.id} was saved`,
+      );
+    }
     dispatch(uploadQueued(manifest));
     dispatch(processUploadQueue());
     return details.id;

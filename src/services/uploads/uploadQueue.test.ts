@@ -118,6 +118,14 @@ describe('queueing', () => {
     expect(images.temporaryUris.size).toBe(0);
   });
 
+  it('keeps no photo that is saved after the device was revoked', async () => {
+    await store.dispatch(eraseRevokedDevice());
+
+    await addPhotos(1);
+
+    expect(await device.files.listFiles()).toEqual([]);
+  });
+
   it('sends a 2560 px image and a 400 px thumbnail at quality 80', async () => {
     await addPhotos(1);
 
