@@ -61,6 +61,8 @@ test('lock screen with a long clinic name, offline past 12 hours', async ({
   ]);
   const page = await openDevice(clinic, 'leo');
   await blockServer(page);
+  // The restart closes the socket, whose events would count as contact at the later time.
+  await page.reload();
   await page.clock.setSystemTime(Date.now() + 13 * millisecondsInHour);
   await page.reload();
   await enterPin(page);

@@ -57,6 +57,8 @@ test('the PIN does not unlock offline after 12 hours', async ({
 }) => {
   const page = await openDevice(clinic, 'leo');
   await blockServer(page);
+  // The restart closes the socket, whose events would count as contact at the later time.
+  await page.reload();
   await page.clock.setSystemTime(Date.now() + THIRTEEN_HOURS_MS);
   await page.reload();
 
