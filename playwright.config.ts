@@ -42,7 +42,7 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `go -C server run ./dev -address 127.0.0.1:${serverPort} -temporary-database ${databaseName} -start-time ${START_TIME} -default-clinic-code=`,
+      command: `go -C server run ./dev -address 127.0.0.1:${serverPort} -temporary-database ${databaseName} -start-time ${START_TIME} -log-level warn -default-clinic-code=`,
       port: serverPort,
       timeout: 300_000,
       gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },

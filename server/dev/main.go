@@ -28,7 +28,10 @@ var (
 )
 
 func main() {
+	var logLevel slog.Level
+	flag.TextVar(&logLevel, "log-level", slog.LevelInfo, "the lowest level to log")
 	flag.Parse()
+	slog.SetLogLoggerLevel(logLevel)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runServer(ctx)
 	stop()
