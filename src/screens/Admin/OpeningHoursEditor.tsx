@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EditorSheet } from './EditorSheet';
 import {
   applyOpeningHours,
   DEFAULT_PERIOD,
@@ -14,6 +13,7 @@ import {
   validateOpeningHours,
 } from './openingHoursForm';
 import { Button } from '../../components/Button';
+import { EditorSheet } from '../../components/EditorSheet';
 import { Field } from '../../components/Field';
 import { getFieldError } from '../../components/formFields';
 import { Pill, PillRow } from '../../components/Pill';

@@ -2,10 +2,10 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorSheet } from './EditorSheet';
 import { MutationDialog } from './MutationDialog';
 import { requireRecord } from './requireRecord';
 import { Button } from '../../components/Button';
+import { EditorSheet } from '../../components/EditorSheet';
 import { bindTextField } from '../../components/formFields';
 import { TextField } from '../../components/TextField';
 import { i18n } from '../../i18n';

@@ -1,8 +1,8 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { EditorSheet } from './EditorSheet';
 import { requireRecord } from './requireRecord';
+import { EditorSheet } from '../../components/EditorSheet';
 import { Field } from '../../components/Field';
 import { bindTextField } from '../../components/formFields';
 import { Pill, PillRow } from '../../components/Pill';

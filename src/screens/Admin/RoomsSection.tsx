@@ -6,28 +6,19 @@ import { SECTION_ICONS } from './sections';
 import { SettingsList } from './SettingsList';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
+import { ROOM_ICONS } from '../../components/roomIcons';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StateView } from '../../components/StateView';
 import {
   getErrorMessage,
   type Room,
-  type RoomKind,
   useListRoomsQuery,
   useSetRoomOrderMutation,
 } from '../../services/api';
 import { useAppDispatch, useIsOffline } from '../../store/hooks';
 import { showToast } from '../../store/toastSlice';
-
-const KIND_ICONS: Record<RoomKind, IconName> = {
-  reception: 'room-service-outline',
-  waiting: 'sofa-outline',
-  consult: 'stethoscope',
-  treatment: 'needle',
-  recovery: 'bed-outline',
-};
 
 export function RoomsSection() {
   const { t } = useTranslation();
@@ -88,7 +79,7 @@ export function RoomsSection() {
         leading={
           <IconCircle
             size={40}
-            icon={KIND_ICONS[room.kind]}
+            icon={ROOM_ICONS[room.kind]}
             tone={room.archived ? 'neutral' : 'primary'}
           />
         }

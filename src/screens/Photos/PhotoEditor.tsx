@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoFields, validatePhotoForm } from './PhotoFields';
 import { DateField } from '../../components/DateField';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { Sheet } from '../../components/Sheet';
+import { EditorSheet } from '../../components/EditorSheet';
 import {
   type Photo,
   type PhotoDetails,
@@ -17,7 +15,6 @@ import {
   useAppDispatch,
   useClinicTimezone,
   useClinicToday,
-  useIsOffline,
 } from '../../store/hooks';
 import { uploadRemoved } from '../../store/uploadsSlice';
 import { toClinicDate, toClinicTime, toInstant } from '../../utils/clinicTime';
@@ -41,7 +38,6 @@ export function PhotoEditor({
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOffline = useIsOffline();
   const timezone = useClinicTimezone();
   const today = useClinicToday();
   const [updatePhoto] = useUpdatePhotoMutation();
@@ -81,26 +77,12 @@ export function PhotoEditor({
   }
 
   return (
-    <Sheet
+    <EditorSheet
       title={t('photos.viewer.edit')}
-      isDirty={form.dirty}
+      form={form}
+      error={error}
+      onReload={() => reloadRecord(form)}
       onClose={onClose}
-      action={{
-        label: t('common.save'),
-        onPress: form.submitForm,
-        disabled: isOffline,
-        loading: form.isSubmitting,
-      }}
-      notice={
-        <>
-          <OfflineNotice />
-          <ErrorNotice
-            error={error}
-            onRetry={form.submitForm}
-            onReload={() => reloadRecord(form)}
-          />
-        </>
-      }
     >
       <DateField
         label={t('photos.fields.date')}
@@ -109,6 +91,6 @@ export function PhotoEditor({
         onChange={changeDate}
       />
       <PhotoFields form={form} />
-    </Sheet>
+    </EditorSheet>
   );
 }

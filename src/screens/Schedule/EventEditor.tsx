@@ -13,9 +13,7 @@ import {
   validateEvent,
 } from './eventValues';
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { Sheet } from '../../components/Sheet';
+import { EditorSheet } from '../../components/EditorSheet';
 import {
   type ScheduleEvent,
   type ScheduleEventKind,
@@ -87,26 +85,11 @@ export function EventEditor({
 
   return (
     <>
-      <Sheet
+      <EditorSheet
         title={t(event ? 'schedule.editEvent' : 'schedule.newEvent')}
-        isDirty={form.dirty}
-        action={{
-          label: t('common.save'),
-          onPress: form.submitForm,
-          disabled: isOffline,
-          loading: form.isSubmitting,
-        }}
-        notice={
-          isOffline ? (
-            <OfflineNotice />
-          ) : (
-            <ErrorNotice
-              error={error}
-              onRetry={form.submitForm}
-              onReload={() => reloadRecord(form)}
-            />
-          )
-        }
+        form={form}
+        error={error}
+        onReload={() => reloadRecord(form)}
         onClose={onClose}
       >
         <EventFields form={form} />
@@ -119,7 +102,7 @@ export function EventEditor({
             onPress={() => setIsDeleting(true)}
           />
         )}
-      </Sheet>
+      </EditorSheet>
       {event && isDeleting && (
         <DeleteEventDialog
           event={event}

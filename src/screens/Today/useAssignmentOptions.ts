@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { NO_ROOM_ICON, ROOM_ICONS } from './roomIcons';
 import type { IconName } from '../../components/Icon';
 import type { Option } from '../../components/OptionsDialog';
+import { NO_ROOM_ICON, ROOM_ICONS } from '../../components/roomIcons';
 import { useStaffOptions } from '../../components/useStaffOptions';
 import { isInBuilding } from '../../store/boardSlice';
 import { useAppSelector } from '../../store/hooks';

@@ -2,10 +2,10 @@ import type { FormikProps } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { Sheet } from '../../components/Sheet';
-import { useIsOffline } from '../../store/hooks';
+import { ErrorNotice } from './ErrorNotice';
+import { OfflineNotice } from './OfflineNotice';
+import { Sheet } from './Sheet';
+import { useIsOffline } from '../store/hooks';
 
 interface EditorSheetProps<Values> {
   title: string;
@@ -16,7 +16,7 @@ interface EditorSheetProps<Values> {
   children: ReactNode;
 }
 
-/** The Sheet around a settings form, with its Save button and notices. */
+/** The Sheet around a record's form, with its Save button and notices. */
 export function EditorSheet<Values>({
   form,
   error,

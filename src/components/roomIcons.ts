@@ -1,5 +1,5 @@
-import type { IconName } from '../../components/Icon';
-import type { RoomKind } from '../../services/api';
+import type { IconName } from './Icon';
+import type { RoomKind } from '../services/api';
 
 export const ROOM_ICONS: Record<RoomKind, IconName> = {
   reception: 'desk',
