@@ -46,6 +46,7 @@ test('PIN set-up', async ({ clinic, openDevice }) => {
 
 test('offline banner', async ({ demoClinic, openDevice }) => {
   const page = await openDevice(demoClinic, 'dana');
+  await expect(page.getByText('Marcus Webb')).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText('Offline. Showing data from')).toBeVisible();
   await captureScreen(page, 'offline-banner');

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { VIEWPORTS } from './environment';
 import { logins } from '../../dev/logins';
 
 export async function submitSignIn(
@@ -34,7 +35,13 @@ export async function choosePin(page: Page, pin = logins.pin): Promise<void> {
 }
 
 export async function lockApp(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Lock', exact: true }).tap();
+  // An administrator's tabs leave no room for Lock on a phone.
+  if (page.viewportSize()?.width === VIEWPORTS.phone.width) {
+    await page.getByRole('button', { name: /^Account/ }).tap();
+    await page.getByRole('dialog').getByRole('button', { name: /^Lock/ }).tap();
+  } else {
+    await page.getByRole('button', { name: 'Lock', exact: true }).tap();
+  }
 }
 
 export async function unlockApp(page: Page): Promise<void> {

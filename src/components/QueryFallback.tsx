@@ -5,10 +5,12 @@ import { getErrorMessage, toApiError } from '../services/api';
 import { colors, spacing } from '../styles';
 import { StateView } from './StateView';
 
+// A neutral state is an answer, not a failure, so it offers no retry.
 const ERROR_STATES = [
   { code: 'timeout', icon: 'timer-sand', tone: 'error' },
   { code: 'offline', icon: 'cloud-off-outline', tone: 'warning' },
   { code: 'forbidden', icon: 'lock-outline', tone: 'neutral' },
+  { code: 'not_found', icon: 'file-search-outline', tone: 'neutral' },
 ] as const;
 
 const DEFAULT_ERROR_STATE = {
@@ -49,7 +51,7 @@ export function QueryFallback({ query }: QueryFallbackProps) {
       tone={tone}
       title={t(`common.states.${code}`)}
       message={getErrorMessage(query.error)}
-      action={code === 'forbidden' ? undefined : retryAction}
+      action={tone === 'neutral' ? undefined : retryAction}
     />
   );
 }

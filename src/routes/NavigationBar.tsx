@@ -19,7 +19,7 @@ import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
 import { getInitials } from '../utils/names';
 
 const RAIL_WIDTH = 88;
-const MIN_BOTTOM_ITEM_WIDTH = 53;
+const MIN_BOTTOM_ITEM_WIDTH = 60;
 
 const TABS: { name: TabName; icon: IconName }[] = [
   { name: 'Today', icon: 'view-column-outline' },
