@@ -61,6 +61,8 @@ interface ButtonProps {
   accessibilityLabel?: string;
   disabled?: boolean;
   loading?: boolean;
+  /** Truncates a label that users wrote, such as a name. */
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -88,6 +90,7 @@ export function Button({
   accessibilityLabel = label,
   disabled = false,
   loading = false,
+  numberOfLines,
   style,
 }: ButtonProps) {
   const { background, foreground, border } = getPalette(variant, disabled);
@@ -107,7 +110,12 @@ export function Button({
       {loading && <ActivityIndicator aria-hidden color={foreground} />}
       {!loading && icon && <Icon name={icon} color={foreground} />}
       {!iconOnly && (
-        <Text variant="button" color={foreground} style={styles.label}>
+        <Text
+          variant="button"
+          color={foreground}
+          numberOfLines={numberOfLines}
+          style={styles.label}
+        >
           {label}
         </Text>
       )}

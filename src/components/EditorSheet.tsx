@@ -10,6 +10,8 @@ import { useIsOffline } from '../store/hooks';
 interface EditorSheetProps<Values> {
   title: string;
   form: FormikProps<Values>;
+  /** Replaces "Save". */
+  actionLabel?: string;
   error: unknown;
   onReload(): void;
   onClose(): void;
@@ -19,6 +21,7 @@ interface EditorSheetProps<Values> {
 /** The Sheet around a record's form, with its Save button and notices. */
 export function EditorSheet<Values>({
   form,
+  actionLabel,
   error,
   onReload,
   ...sheetProps
@@ -30,7 +33,7 @@ export function EditorSheet<Values>({
       {...sheetProps}
       isDirty={form.dirty}
       action={{
-        label: t('common.save'),
+        label: actionLabel ?? t('common.save'),
         onPress: form.submitForm,
         disabled: isOffline,
         loading: form.isSubmitting,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonVariant } from './Button';
 import { OptionsDialog } from './OptionsDialog';
@@ -35,6 +36,8 @@ export function StaffFilter({
         icon="filter-variant"
         iconOnly={iconOnly}
         label={label}
+        numberOfLines={1}
+        style={styles.button}
         accessibilityLabel={`${t('common.filterByStaff')}: ${label}`}
         onPress={() => setIsOpen(true)}
       />
@@ -50,3 +53,7 @@ export function StaffFilter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { maxWidth: 240 },
+});

@@ -26,21 +26,25 @@ export const MIN_TOUCH_SIZE = 48;
 
 const MEDIUM_MIN_WIDTH = 700;
 const WIDE_MIN_WIDTH = 1000;
+const TALL_MIN_HEIGHT = 500;
 
 export interface Layout {
   /** A phone, or a tablet in a narrow split view. */
   isCompact: boolean;
   /** Wide enough for the navigation rail and a sidebar. */
   isWide: boolean;
+  /** A phone in landscape, which has no height for tall headers or footers. */
+  isShort: boolean;
   pagePadding: number;
 }
 
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isCompact = width < MEDIUM_MIN_WIDTH;
   return {
     isCompact,
     isWide: width >= WIDE_MIN_WIDTH,
+    isShort: height < TALL_MIN_HEIGHT,
     pagePadding: isCompact ? spacing.lg : spacing.xl,
   };
 }
