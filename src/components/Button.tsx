@@ -1,11 +1,15 @@
+import { createContext, use } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../styles';
+import { colors, MIN_TOUCH_SIZE, radius, spacing, useLayout } from '../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,6 +51,8 @@ const VARIANTS = {
     border: colors.bandControl,
   },
 };
+
+const FillsRowContext = createContext(false);
 
 export type ButtonVariant = keyof typeof VARIANTS;
 
@@ -94,6 +100,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { background, foreground, border } = getPalette(variant, disabled);
+  const fillsRow = use(FillsRowContext);
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -103,6 +110,7 @@ export function Button({
       style={[
         styles.button,
         !iconOnly && styles.labelled,
+        fillsRow && styles.filling,
         { backgroundColor: background, borderColor: border },
         style,
       ]}
@@ -123,7 +131,28 @@ export function Button({
   );
 }
 
+/**
+ * Buttons at the end of a row, main action last. Where they may not fit, they fill the row, so that
+ * they stack in equal widths with the main action on top.
+ */
+export function ButtonRow({ style, ...props }: ViewProps) {
+  const { isCompact } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <FillsRowContext value={isCompact || fontScale > 1}>
+      <View {...props} style={[styles.row, style]} />
+    </FillsRowContext>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  filling: { flexGrow: 1, flexShrink: 1 },
   button: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

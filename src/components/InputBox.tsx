@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { colors, spacing, typography } from '../styles';
+import { colors, maxFontScales, spacing, typography } from '../styles';
 import { ActivityContext } from './ActivityContext';
 import { Icon, type IconName } from './Icon';
 import { inputStyles } from './inputStyles';
@@ -48,6 +48,9 @@ export function InputBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={maxFontScales.body}
+        // Android would replace the form with a full-screen editor in landscape.
+        disableFullscreenUI
         {...props}
         onChangeText={text => {
           recordActivity();

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing, type Tone, tones } from '../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+
+/** The action wraps below a message that it would make narrower than this. */
+const MIN_MESSAGE_WIDTH = 150;
 
 interface NoticeProps {
   message: string;
@@ -21,6 +24,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { foreground, background } = tones[tone];
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(message);
   return (
     <View
@@ -29,16 +33,21 @@ export function Notice({
       style={[styles.notice, { backgroundColor: background }]}
     >
       <Icon name={icon} color={foreground} />
-      <Text color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="button" color={foreground}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.body}>
+        <Text
+          color={foreground}
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="button" color={foreground}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -51,7 +60,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

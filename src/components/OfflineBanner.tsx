@@ -16,7 +16,7 @@ import { formatIsoDate } from '../utils/dates';
 /** Gives the age of the data on screen. It takes the top safe area. */
 export function OfflineBanner() {
   const { t } = useTranslation();
-  const { isWide, pagePadding } = useLayout();
+  const { isWide, isShort, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
   const timezone = useClinicTimezone();
   const today = useClinicToday();
@@ -32,8 +32,10 @@ export function OfflineBanner() {
     return date === today ? time : `${formatIsoDate(date, 'short')} ${time}`;
   }
 
+  const verticalPadding = isShort ? spacing.xs : spacing.md;
   const padding = {
-    paddingTop: insets.top + spacing.md,
+    paddingTop: insets.top + verticalPadding,
+    paddingBottom: verticalPadding,
     paddingRight: insets.right + pagePadding,
     paddingLeft: (isWide ? 0 : insets.left) + pagePadding,
   };
@@ -43,6 +45,7 @@ export function OfflineBanner() {
       <Text
         variant="captionStrong"
         color={tones.warning.foreground}
+        maxFontSizeMultiplier={1.5}
         style={styles.message}
       >
         {contactTime === null
@@ -58,7 +61,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingBottom: spacing.md,
     backgroundColor: tones.warning.background,
   },
   message: { flex: 1 },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { colors } from '../styles';
+import { colors, spacing } from '../styles';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { inputStyles } from './inputStyles';
@@ -24,6 +24,7 @@ export function PickerField({
   ...fieldProps
 }: PickerFieldProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const shownValue = valueLabel ?? t('common.choose');
   return (
     <Field {...fieldProps}>
@@ -39,7 +40,7 @@ export function PickerField({
       >
         {icon && <Icon name={icon} />}
         <Text
-          numberOfLines={1}
+          numberOfLines={fontScale > 1 ? 2 : 1}
           color={valueLabel ? colors.text : colors.textSecondary}
           style={styles.value}
         >
@@ -52,5 +53,5 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.md },
 });

@@ -8,6 +8,7 @@ import { useIsOffline } from '../store/hooks';
 import { colors, useLayout } from '../styles';
 
 const BAND_HEIGHT = 124;
+const SHORT_BAND_HEIGHT = 88;
 
 interface ScreenProps {
   /** Draws the teal band behind the header and the top of the first card. */
@@ -17,11 +18,12 @@ interface ScreenProps {
 
 /** The page of a tab or of the chart: safe areas, page padding, the status bar and the offline banner. */
 export function Screen({ hasBand = false, children }: ScreenProps) {
-  const { isWide, pagePadding } = useLayout();
+  const { isWide, isShort, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const topInset = isOffline ? 0 : insets.top;
+  const bandHeight = isShort ? SHORT_BAND_HEIGHT : BAND_HEIGHT;
   // The rail takes the left inset, and the bottom tabs take the bottom one.
   const padding = {
     paddingTop: topInset,
@@ -39,7 +41,7 @@ export function Screen({ hasBand = false, children }: ScreenProps) {
           />
         )}
         {hasBand && (
-          <View style={[styles.band, { height: topInset + BAND_HEIGHT }]} />
+          <View style={[styles.band, { height: topInset + bandHeight }]} />
         )}
         {children}
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, spacing } from '../styles';
+import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
 import { Text } from './Text';
 
 interface ScreenHeaderProps {
@@ -21,12 +21,13 @@ export function ScreenHeader({
   subtitle,
   children,
 }: ScreenHeaderProps) {
+  const { isShort } = useLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isShort && styles.short]}>
       <View style={styles.titles}>
         <View style={styles.row}>
           <Text
-            variant="title"
+            variant={isShort ? 'section' : 'title'}
             role="heading"
             color={isOnBand ? colors.onPrimary : colors.text}
           >
@@ -51,6 +52,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.md,
   },
+  short: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
   titles: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Easing,
+  Keyboard,
   ScrollView,
   StatusBar,
   StyleSheet,
@@ -10,11 +11,12 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, shadows, spacing, useLayout } from '../styles';
+import { colors, shadows, spacing, useLayout, useScaledWidth } from '../styles';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const SIDE_SHEET_WIDTH = 470;
 const SLIDE_DURATION_MS = 200;
@@ -24,14 +26,14 @@ interface SheetProps {
   onClose(): void;
   /** Asks before closing, so that typed text is not lost. */
   isDirty?: boolean;
-  /** The main action, beside Close. It stays above the keyboard. */
+  /** The main action. It stays above the keyboard: in the footer, or in a short window's header. */
   action?: {
     label: string;
     onPress(): void;
     disabled?: boolean;
     loading?: boolean;
   };
-  /** Errors and reasons, pinned above the action so that they are always in view. */
+  /** Errors and reasons, pinned below the content so that they are always in view. */
   notice?: ReactNode;
   /** False when the content is its own list. */
   isScrollable?: boolean;
@@ -49,10 +51,13 @@ export function Sheet({
   children,
 }: SheetProps) {
   const { t } = useTranslation();
-  const { isCompact, pagePadding } = useLayout();
+  const { isCompact, isShort, pagePadding } = useLayout();
+  const isFullScreen = isCompact || isShort;
+  const sideWidth = useScaledWidth(SIDE_SHEET_WIDTH);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const insets = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [translateX] = useState(() => new Animated.Value(SIDE_SHEET_WIDTH));
+  const [translateX] = useState(() => new Animated.Value(sideWidth));
 
   useEffect(() => {
     Animated.timing(translateX, {
@@ -68,9 +73,21 @@ export function Sheet({
   const padding = { paddingHorizontal: isCompact ? pagePadding : spacing.xxl };
   const safeArea = {
     paddingTop: insets.top,
-    paddingBottom: insets.bottom,
+    paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
+    paddingLeft: isFullScreen ? insets.left : 0,
     paddingRight: insets.right,
   };
+  const actionButton = action && (
+    <Button
+      {...action}
+      style={isShort ? styles.headerAction : styles.fill}
+      onPress={() => {
+        // The keyboard would cover the errors of the lower fields.
+        Keyboard.dismiss();
+        action.onPress();
+      }}
+    />
+  );
 
   return (
     <>
@@ -82,15 +99,21 @@ export function Sheet({
           aria-label={title}
           style={[
             styles.sheet,
-            !isCompact && styles.side,
+            !isFullScreen && [shadows.raised, { width: sideWidth }],
             safeArea,
             { transform: [{ translateX }] },
           ]}
         >
-          <View style={[styles.header, padding]}>
-            <Text variant="section" role="heading" style={styles.fill}>
+          <View style={[styles.header, isShort && styles.shortHeader, padding]}>
+            <Text
+              variant="section"
+              role="heading"
+              numberOfLines={isShort ? 1 : undefined}
+              style={styles.fill}
+            >
               {title}
             </Text>
+            {isShort && actionButton}
             <Button
               variant="text"
               icon="close"
@@ -102,6 +125,7 @@ export function Sheet({
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              style={styles.fill}
               contentContainerStyle={[styles.content, padding]}
             >
               {children}
@@ -112,16 +136,23 @@ export function Sheet({
             </View>
           )}
           {action && (
-            <View style={[styles.footer, padding]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.noticeArea}
+              contentContainerStyle={[styles.notice, padding]}
+            >
               {notice}
-              <View style={styles.actions}>
-                <Button
-                  variant="outlined"
-                  label={t('common.close')}
-                  onPress={requestClose}
-                />
-                <Button {...action} style={styles.fill} />
-              </View>
+            </ScrollView>
+          )}
+          {action && !isShort && (
+            <View style={[styles.footer, padding]}>
+              <Button
+                variant="outlined"
+                label={t('common.close')}
+                onPress={requestClose}
+              />
+              {actionButton}
             </View>
           )}
         </Animated.View>
@@ -143,20 +174,32 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   overlay: { alignItems: 'flex-end', overflow: 'hidden' },
-  sheet: { flex: 1, width: '100%', backgroundColor: colors.surface },
-  side: { ...shadows.raised, width: SIDE_SHEET_WIDTH },
+  sheet: {
+    flex: 1,
+    width: '100%',
+    maxWidth: '100%',
+    backgroundColor: colors.surface,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: spacing.xl,
     paddingBottom: spacing.md,
   },
-  content: { gap: spacing.lg, paddingTop: 2, paddingBottom: spacing.lg },
-  footer: {
+  shortHeader: {
     gap: spacing.sm,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  headerAction: { minWidth: 120 },
+  content: { gap: spacing.lg, paddingTop: 2, paddingBottom: spacing.lg },
+  noticeArea: { flexGrow: 0, maxHeight: '40%' },
+  notice: { gap: spacing.sm, paddingVertical: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  actions: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 });

@@ -1,10 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, spacing, type Tone } from '../styles';
+import {
+  colors,
+  spacing,
+  type Tone,
+  useLayout,
+  useScaledWidth,
+} from '../styles';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+
+const TEXT_WIDTH = 360;
 
 interface StateViewProps {
   icon: IconName;
@@ -19,7 +27,7 @@ interface StateViewProps {
   };
 }
 
-/** An empty, failed or not permitted state, with what to do next. */
+/** An empty, failed or not permitted state, with what to do next. It scrolls if its parent is too short. */
 export function StateView({
   icon,
   title,
@@ -27,10 +35,16 @@ export function StateView({
   tone,
   action,
 }: StateViewProps) {
+  const { isShort } = useLayout();
+  const maxWidth = useScaledWidth(isShort ? 2 * TEXT_WIDTH : TEXT_WIDTH);
   return (
-    <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={88} />
-      <View style={styles.texts}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.container, isShort && styles.short]}
+    >
+      {!isShort && <IconCircle icon={icon} tone={tone} size={88} />}
+      <View style={[styles.texts, { maxWidth }]}>
         <Text variant="section" role="heading" style={styles.centered}>
           {title}
         </Text>
@@ -41,7 +55,7 @@ export function StateView({
         )}
       </View>
       {action && <Button {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -53,6 +67,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xxl,
   },
-  texts: { maxWidth: 360, gap: spacing.xs },
+  short: { gap: spacing.md, paddingVertical: spacing.md },
+  texts: { width: '100%', gap: spacing.xs },
   centered: { textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import { colors, type TextVariant, typography } from '../styles';
+import { colors, maxFontScales, type TextVariant, typography } from '../styles';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -17,6 +17,10 @@ export function Text({
   ...props
 }: TextProps) {
   return (
-    <NativeText {...props} style={[typography[variant], { color }, style]} />
+    <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      {...props}
+      style={[typography[variant], { color }, style]}
+    />
   );
 }

@@ -18,11 +18,12 @@ import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 6_000;
 const BOTTOM_TABS_CLEARANCE = 76;
+const SHORT_TABS_CLEARANCE = 52;
 
 export function ToastHost() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast.current);
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const hasUploadsStrip = useAppSelector(state => selectUnsentCount(state) > 0);
   useAnnouncement(toast?.message);
@@ -30,7 +31,8 @@ export function ToastHost() {
     return null;
   }
   const tabsClearance =
-    BOTTOM_TABS_CLEARANCE + (hasUploadsStrip ? MIN_TOUCH_SIZE : 0);
+    (isShort ? SHORT_TABS_CLEARANCE : BOTTOM_TABS_CLEARANCE) +
+    (hasUploadsStrip ? MIN_TOUCH_SIZE : 0);
   const bottom = insets.bottom + (isWide ? spacing.lg : tabsClearance);
   return (
     <Snackbar

@@ -9,11 +9,12 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing, useLayout } from '../styles';
+import { colors, spacing, useLayout, useScaledWidth } from '../styles';
 import { Logo } from './Logo';
 import { Text } from './Text';
 
 const WIDE_PANEL_PADDING = 44;
+const CONTENT_WIDTH = 400;
 
 interface TwoPanelLayoutProps {
   /** Shown below the logo in the dark panel. */
@@ -24,27 +25,36 @@ interface TwoPanelLayoutProps {
 /** The page before the app opens: a dark panel beside the content, or above it in a narrow window. */
 export function TwoPanelLayout({ panel, children }: TwoPanelLayoutProps) {
   const { t } = useTranslation();
-  const { isWide, isCompact } = useLayout();
+  const { isWide, isCompact, isShort } = useLayout();
+  const isSideBySide = isWide || isShort;
+  const maxWidth = useScaledWidth(CONTENT_WIDTH);
   const insets = useSafeAreaInsets();
-  const padding = isCompact ? spacing.xxl : WIDE_PANEL_PADDING;
+  const padding = isCompact || isShort ? spacing.xxl : WIDE_PANEL_PADDING;
+  const panelPadding = {
+    paddingTop: insets.top + padding,
+    paddingRight: (isSideBySide ? 0 : insets.right) + padding,
+    paddingBottom: (isSideBySide ? insets.bottom : 0) + padding,
+    paddingLeft: insets.left + padding,
+  };
+  const mainPadding = {
+    paddingTop: (isSideBySide ? insets.top : 0) + spacing.xxl,
+    paddingRight: insets.right + spacing.xxl,
+    paddingBottom: insets.bottom + spacing.xxl,
+    paddingLeft: (isSideBySide ? 0 : insets.left) + spacing.xxl,
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <StatusBar barStyle="light-content" />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         bounces={false}
-        contentContainerStyle={[styles.panels, isWide && styles.sideBySide]}
+        contentContainerStyle={[
+          styles.panels,
+          isSideBySide && styles.sideBySide,
+        ]}
       >
         <View
-          style={[
-            styles.panel,
-            isWide && styles.sidePanel,
-            {
-              padding,
-              paddingTop: insets.top + padding,
-              paddingLeft: insets.left + padding,
-            },
-          ]}
+          style={[styles.panel, isSideBySide && styles.sidePanel, panelPadding]}
         >
           <View style={styles.brand}>
             <Logo />
@@ -54,10 +64,8 @@ export function TwoPanelLayout({ panel, children }: TwoPanelLayoutProps) {
           </View>
           {panel}
         </View>
-        <View
-          style={[styles.main, { paddingBottom: insets.bottom + spacing.xxl }]}
-        >
-          <View style={styles.content}>{children}</View>
+        <View style={[styles.main, mainPadding]}>
+          <View style={[styles.content, { maxWidth }]}>{children}</View>
         </View>
       </ScrollView>
     </KeyboardAvoidingView>
@@ -77,9 +85,9 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   main: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xxl,
   },
-  content: { width: '100%', maxWidth: 400, gap: spacing.lg },
+  content: { width: '100%', gap: spacing.lg },
 });

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NavigationItem } from './NavigationItem';
@@ -19,7 +24,8 @@ import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
 import { getInitials } from '../utils/names';
 
 const RAIL_WIDTH = 88;
-const MIN_BOTTOM_ITEM_WIDTH = 60;
+const MIN_STACKED_ITEM_WIDTH = 60;
+const MIN_INLINE_ITEM_WIDTH = 110;
 
 const TABS: { name: TabName; icon: IconName }[] = [
   { name: 'Today', icon: 'view-column-outline' },
@@ -38,16 +44,17 @@ export function NavigationBar({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { isWide, isCompact } = useLayout();
+  const { isWide, isCompact, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const { display_name: name } = useProfile();
   const canAdminister = usePermission('administer');
   const pendingRequestCount = usePendingRequestCount();
   const [isAccountOpen, setIsAccountOpen] = useState(false);
   const tabs = TABS.filter(tab => tab.name !== 'Admin' || canAdminister);
+  const minItemWidth = isShort ? MIN_INLINE_ITEM_WIDTH : MIN_STACKED_ITEM_WIDTH;
   // The two further items are Lock and the account, whose dialog always offers Lock.
   const hasLockItem =
-    useWindowDimensions().width >= (tabs.length + 2) * MIN_BOTTOM_ITEM_WIDTH;
+    useWindowDimensions().width >= (tabs.length + 2) * minItemWidth;
 
   const barStyle = isWide
     ? [
@@ -71,9 +78,13 @@ export function NavigationBar({
       {!isWide && <PendingUploadsIndicator />}
       <View role="navigation" style={[barStyle, { paddingLeft: insets.left }]}>
         {isWide && <Logo />}
-        <View
+        <ScrollView
           role="tablist"
+          horizontal={!isWide}
+          bounces={false}
+          showsHorizontalScrollIndicator={false}
           style={isWide ? styles.railTabs : styles.bottomTabs}
+          contentContainerStyle={!isWide && styles.bottomTabsContent}
         >
           {tabs.map(tab => (
             <NavigationItem
@@ -87,7 +98,7 @@ export function NavigationBar({
               }
             />
           ))}
-        </View>
+        </ScrollView>
         {isWide && <PendingUploadsIndicator />}
         {hasLockItem && (
           <View
@@ -132,7 +143,6 @@ const styles = StyleSheet.create({
   railTabs: {
     alignSelf: 'stretch',
     marginTop: spacing.xl,
-    marginBottom: 'auto',
   },
   bottomBar: {
     flexDirection: 'row',
@@ -141,13 +151,14 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  bottomTabs: { flex: 1, flexDirection: 'row' },
+  bottomTabs: { flex: 1 },
+  bottomTabsContent: { flexGrow: 1 },
   railLock: { alignSelf: 'stretch', marginBottom: spacing.sm },
   bottomLock: {
     borderLeftWidth: 1,
     borderColor: colors.divider,
   },
-  tabletLock: { width: RAIL_WIDTH },
+  tabletLock: { minWidth: RAIL_WIDTH },
   account: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

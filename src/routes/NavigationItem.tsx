@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../styles';
+import { colors, MIN_TOUCH_SIZE, radius, spacing, useLayout } from '../styles';
 
 interface NavigationItemProps {
   label: string;
@@ -21,6 +21,8 @@ export function NavigationItem({
   selected,
   badgeCount = 0,
 }: NavigationItemProps) {
+  const { isShort, isWide } = useLayout();
+  const isInline = isShort && !isWide;
   const color = selected ? colors.onPrimaryContainer : colors.textSecondary;
   return (
     <Touchable
@@ -28,10 +30,17 @@ export function NavigationItem({
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
       aria-selected={selected}
       onPress={onPress}
-      style={styles.item}
+      style={[styles.item, isInline && styles.inlineItem]}
     >
       <View style={[styles.indicator, selected && styles.selected]}>
         <Icon name={icon} size={23} color={color} />
+        {badgeCount > 0 && (
+          <View style={styles.badge}>
+            <Text variant="captionStrong" allowFontScaling={false}>
+              {badgeCount}
+            </Text>
+          </View>
+        )}
       </View>
       <Text
         variant={selected ? 'captionStrong' : 'caption'}
@@ -41,19 +50,17 @@ export function NavigationItem({
       >
         {label}
       </Text>
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <Text variant="captionStrong" allowFontScaling={false}>
-            {badgeCount}
-          </Text>
-        </View>
-      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   item: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  inlineItem: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   indicator: {
     width: MIN_TOUCH_SIZE,
     height: 34,
@@ -64,9 +71,8 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.primaryContainer },
   badge: {
     position: 'absolute',
-    top: 3,
-    left: '50%',
-    marginLeft: spacing.sm,
+    top: -spacing.xs,
+    right: -2,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

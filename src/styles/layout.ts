@@ -28,6 +28,8 @@ const MEDIUM_MIN_WIDTH = 700;
 const WIDE_MIN_WIDTH = 1000;
 const TALL_MIN_HEIGHT = 500;
 
+const MAX_WIDTH_SCALE = 1.4;
+
 export interface Layout {
   /** A phone, or a tablet in a narrow split view. */
   isCompact: boolean;
@@ -47,4 +49,10 @@ export function useLayout(): Layout {
     isShort: height < TALL_MIN_HEIGHT,
     pagePadding: isCompact ? spacing.lg : spacing.xl,
   };
+}
+
+/** Widens a panel of text with the system's font scale, so that its lines stay readable. */
+export function useScaledWidth(width: number): number {
+  const { fontScale } = useWindowDimensions();
+  return width * Math.min(Math.max(fontScale, 1), MAX_WIDTH_SCALE);
 }

@@ -27,3 +27,17 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** As in the platforms' own type scales, headings grow less than body text. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.2,
+  title: 1.5,
+  section: 1.7,
+  cardTitle: 2,
+  button: 2,
+  body: 2,
+  bodyStrong: 2,
+  caption: 2,
+  captionStrong: 2,
+  consent: 2,
+};
