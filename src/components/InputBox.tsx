@@ -41,6 +41,7 @@ export function InputBox({
         inputStyles.box,
         isFocused && inputStyles.focused,
         isInvalid && inputStyles.invalid,
+        isFocused && isInvalid && inputStyles.focusedInvalid,
         props.readOnly && inputStyles.disabled,
       ]}
     >

@@ -7,6 +7,7 @@ import {
   ScrollView,
   StatusBar,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,6 +55,9 @@ export function Sheet({
   const { isCompact, isShort, pagePadding } = useLayout();
   const isFullScreen = isCompact || isShort;
   const sideWidth = useScaledWidth(SIDE_SHEET_WIDTH);
+  const { fontScale } = useWindowDimensions();
+  // The header also closes the sheet, and with large text a phone's action needs the whole row.
+  const hasFooterClose = !isCompact || fontScale <= 1;
   const isKeyboardVisible = useIsKeyboardVisible();
   const insets = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -147,11 +151,13 @@ export function Sheet({
           )}
           {action && !isShort && (
             <View style={[styles.footer, padding]}>
-              <Button
-                variant="outlined"
-                label={t('common.close')}
-                onPress={requestClose}
-              />
+              {hasFooterClose && (
+                <Button
+                  variant="outlined"
+                  label={t('common.close')}
+                  onPress={requestClose}
+                />
+              )}
               {actionButton}
             </View>
           )}
@@ -193,7 +199,7 @@ const styles = StyleSheet.create({
   },
   headerAction: { minWidth: 120 },
   content: { gap: spacing.lg, paddingTop: 2, paddingBottom: spacing.lg },
-  noticeArea: { flexGrow: 0, maxHeight: '40%' },
+  noticeArea: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
   notice: { gap: spacing.sm, paddingVertical: spacing.xs },
   footer: {
     flexDirection: 'row',

@@ -20,5 +20,6 @@ export const inputStyles = {
     boxShadow: `0 0 0 1px ${colors.primary}`,
   },
   invalid: { borderColor: colors.error },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.error}` },
   disabled: { borderColor: colors.divider, backgroundColor: colors.background },
 } satisfies Record<string, ViewStyle>;

@@ -82,6 +82,7 @@ export function NavigationBar({
           role="tablist"
           horizontal={!isWide}
           bounces={false}
+          keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
           style={isWide ? styles.railTabs : styles.bottomTabs}
           contentContainerStyle={!isWide && styles.bottomTabsContent}

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   inlineItem: {
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: spacing.xs,
+    paddingRight: spacing.sm,
   },
   indicator: {
     width: MIN_TOUCH_SIZE,

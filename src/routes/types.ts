@@ -7,7 +7,7 @@ export type TabParamList = {
   Calendar: undefined;
   Customers: undefined;
   Schedule: undefined;
-  Admin: undefined;
+  Admin: { section: 'setup' | 'rooms' } | undefined;
 };
 
 export type TabName = keyof TabParamList;
