@@ -31,6 +31,7 @@ export async function createBrowserDeviceServices(
       uniqueId: PREVIEW_UNIQUE_ID,
       model: 'Preview tablet',
     }),
+    requestLocalNetworkAccess: async () => {},
     subscribeToReconnect(listener) {
       addEventListener('online', listener);
       return () => removeEventListener('online', listener);

@@ -35,6 +35,7 @@ export function createFakeDeviceServices(backend: FakeBackend): DeviceServices {
       uniqueId: 'test-device',
       model: 'Test tablet',
     }),
+    requestLocalNetworkAccess: async () => {},
     subscribeToReconnect: () => () => {},
     openSocket: backend.openSocket,
     openSettings: jest.fn(),

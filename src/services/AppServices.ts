@@ -32,6 +32,7 @@ export interface AppServices {
 export async function loadAppServices(
   device: DeviceServices,
 ): Promise<AppServices> {
+  await device.requestLocalNetworkAccess();
   const identity = await loadDeviceIdentity(device);
   const cipher = await loadCipher(device.keychain);
   await eraseOrphanedData(device, cipher);

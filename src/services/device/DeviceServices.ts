@@ -12,7 +12,7 @@ export interface StringStorage {
   getAllKeys(): Promise<string[]>;
 }
 
-export interface DeviceDetails {
+interface DeviceDetails {
   uniqueId: string;
   model: string;
 }
@@ -34,6 +34,8 @@ export interface DeviceServices {
   files: FileStorage;
   images: ImageServices;
   getDeviceDetails(): Promise<DeviceDetails>;
+  /** Resolves also after a denial, which blocks only a server on a private network. */
+  requestLocalNetworkAccess(): Promise<void>;
   /** Calls `listener` when the device joins a network. Returns the unsubscribe function. */
   subscribeToReconnect(listener: () => void): () => void;
   openSocket(

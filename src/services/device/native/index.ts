@@ -9,6 +9,7 @@ import { documents } from './documents';
 import { files } from './files';
 import { images } from './images';
 import { keychain } from './keychain';
+import { requestLocalNetworkAccess } from './localNetwork';
 
 // By default NetInfo polls a Google URL, and reports a LAN without internet as unreachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -35,6 +36,7 @@ export const nativeDeviceServices: DeviceServices = {
     uniqueId: await getUniqueId(),
     model: getModel(),
   }),
+  requestLocalNetworkAccess,
   subscribeToReconnect: listener =>
     NetInfo.addEventListener(state => {
       if (state.isConnected) {
