@@ -8,6 +8,9 @@ import {
 
 import type { StringStorage } from '../DeviceServices';
 
+/** On iOS, react-native-device-info keeps the unique ID here. The device code depends on it. */
+const UNIQUE_ID_SERVICE = 'deviceUID';
+
 /** Stores each secret under its own keychain service. */
 export const keychain: StringStorage = {
   async getItem(service) {
@@ -26,5 +29,8 @@ export const keychain: StringStorage = {
   async removeItem(service) {
     await resetGenericPassword({ service });
   },
-  getAllKeys: () => getAllGenericPasswordServices(),
+  async getAllKeys() {
+    const services = await getAllGenericPasswordServices();
+    return services.filter(service => service !== UNIQUE_ID_SERVICE);
+  },
 };
