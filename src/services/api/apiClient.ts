@@ -1,4 +1,9 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 
 import { type ApiError, toApiError } from './ApiError';
 import type { DeviceIdentity } from '../device/deviceIdentity';
@@ -33,6 +38,25 @@ export function createApiClient(
   });
   const pendingRefreshes = new Map<string, Promise<SessionTokens>>();
 
+  /** Android reports the expiry of `timeout` as a network error, so the elapsed time decides. */
+  async function sendHttpRequest(
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse<unknown>> {
+    const deadline = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
+    try {
+      return await http.request(config);
+    } catch (error) {
+      if (
+        isAxiosError(error) &&
+        error.code === AxiosError.ERR_NETWORK &&
+        Date.now() >= deadline
+      ) {
+        error.code = AxiosError.ETIMEDOUT;
+      }
+      throw error;
+    }
+  }
+
   async function requireTokens(staffId: string): Promise<SessionTokens> {
     const tokens = await tokenStore.getTokens(staffId);
     if (!tokens) {
@@ -58,10 +82,14 @@ export function createApiClient(
     if (tokens.accessToken !== rejectedTokens.accessToken) {
       return tokens;
     }
-    const response = await http.post('/auth/refresh', {
-      refresh_token: tokens.refreshToken,
-      device_code: identity.code,
-      device_secret: identity.secret,
+    const response = await sendHttpRequest({
+      method: 'POST',
+      url: '/auth/refresh',
+      data: {
+        refresh_token: tokens.refreshToken,
+        device_code: identity.code,
+        device_secret: identity.secret,
+      },
     });
     // A sign-out or a new sign-in during the request takes precedence over its result.
     if ((await requireTokens(staffId)) === tokens) {
@@ -89,10 +117,10 @@ export function createApiClient(
   return {
     async sendRequest(config, staffId) {
       if (staffId === null) {
-        return http.request(config);
+        return sendHttpRequest(config);
       }
       const sendWithTokens = (tokens: SessionTokens) =>
-        http.request({
+        sendHttpRequest({
           ...config,
           headers: { ...config.headers, ...buildAuthHeaders(tokens) },
         });

@@ -55,6 +55,18 @@ test('an unreachable server makes the app offline', async () => {
   expect(store.getState().connection.isOffline).toBe(true);
 });
 
+test('a network error after 15 s is a timeout', async () => {
+  const { store, backend } = await createTestRuntime();
+  backend.setResponder('GET /rooms', () => {
+    jest.setSystemTime(Date.now() + 15_000);
+    return 'offline';
+  });
+
+  const { error } = await store.dispatch(sendRequest({ url: '/rooms' }));
+
+  expect(error).toEqual({ code: 'timeout' });
+});
+
 test('a request in flight keeps its session across a user switch', async () => {
   const { store, backend } = await createRuntimeWithExpiredToken();
   backend.setResponder('POST /auth/refresh', async () => {
