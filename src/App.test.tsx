@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from './App';
 import { FakeBackend } from '../dev/testing/FakeBackend';
@@ -40,6 +41,19 @@ test('a retry after a start-up error opens the app', async () => {
 
   expect(await screen.findByText('Not registered')).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+test('an unmounted app leaves no AppState listener', async () => {
+  const addListenerMock = jest.mocked(AppState.addEventListener).mockClear();
+  await render(<App services={createFakeDeviceServices(new FakeBackend())} />);
+  await screen.findByText('Not registered');
+
+  await screen.unmount();
+
+  expect(addListenerMock).toHaveBeenCalled();
+  addListenerMock.mock.results.forEach(({ value: subscription }) =>
+    expect(subscription.remove).toHaveBeenCalled(),
+  );
 });
 
 describe('a device that learns of its revocation', () => {

@@ -25,9 +25,12 @@ export interface Runtime {
   store: AppStore;
 }
 
-export async function loadRuntime(device: DeviceServices): Promise<Runtime> {
+export async function loadRuntime(
+  device: DeviceServices,
+  signal?: AbortSignal,
+): Promise<Runtime> {
   const services = await loadAppServices(device);
-  return { services, store: await createStore(services) };
+  return { services, store: await createStore(services, signal) };
 }
 
 export function AppProviders({
@@ -55,7 +58,11 @@ function RuntimeLoader({ device }: { device: DeviceServices }) {
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    loadRuntime(device).then(setRuntime, showBoundary);
+    // Android remounts the app when it recreates the activity. A store that stayed active would
+    // later overwrite the sessions of its successor.
+    const controller = new AbortController();
+    loadRuntime(device, controller.signal).then(setRuntime, showBoundary);
+    return () => controller.abort();
   }, [device, showBoundary]);
 
   return (

@@ -66,8 +66,14 @@ function configureAppStore(services: AppServices) {
 
 export type AppStore = ReturnType<typeof configureAppStore>;
 
-/** Resolves once the session and the unexpired cache are restored. */
-export async function createStore(services: AppServices): Promise<AppStore> {
+/**
+ * Resolves once the session and the unexpired cache are restored. The store follows AppState until
+ * `signal` aborts.
+ */
+export async function createStore(
+  services: AppServices,
+  signal?: AbortSignal,
+): Promise<AppStore> {
   const store = configureAppStore(services);
   await persistSessions(store, services.encryptedStorage);
   if (!selectHasSessions(store.getState())) {
@@ -87,10 +93,13 @@ export async function createStore(services: AppServices): Promise<AppStore> {
   const { offsetMs } = store.getState().clock;
   store.dispatch(clockUpdated({ deviceTime: Date.now(), offsetMs }));
 
-  AppState.addEventListener('change', status =>
-    status === 'active'
-      ? store.dispatch(discardExpiredData())
-      : persistor.flush(),
-  );
+  if (!signal?.aborted) {
+    const subscription = AppState.addEventListener('change', status =>
+      status === 'active'
+        ? store.dispatch(discardExpiredData())
+        : persistor.flush(),
+    );
+    signal?.addEventListener('abort', () => subscription.remove());
+  }
   return store;
 }
