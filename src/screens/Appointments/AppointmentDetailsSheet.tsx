@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 import { formatAppointmentTimes } from './appointmentText';
+import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { FieldRow } from '../../components/FieldRow';
 import { Notice } from '../../components/Notice';
@@ -17,6 +18,7 @@ import { SelectedCustomer } from '../Customers';
 
 interface AppointmentDetailsSheetProps {
   appointment: Appointment;
+  onOpenChart?(): void;
   onCancelAppointment(): void;
   onBookAgain(): void;
   onClose(): void;
@@ -33,6 +35,7 @@ function Detail({ label, value }: { label: string; value: string }) {
 /** An appointment that can no longer be changed. */
 export function AppointmentDetailsSheet({
   appointment,
+  onOpenChart,
   onCancelAppointment,
   onBookAgain,
   onClose,
@@ -78,6 +81,10 @@ export function AppointmentDetailsSheet({
           value={formatAppointmentTimes(appointment, timezone)}
         />
       </FieldRow>
+      <Detail
+        label={t('appointments.phone')}
+        value={appointment.customer.phone}
+      />
       <Detail label={t('appointments.memo')} value={appointment.memo} />
       <Detail
         label={t('appointments.cancel.reason')}
@@ -90,6 +97,14 @@ export function AppointmentDetailsSheet({
           isBooked ? 'appointments.startPassed' : 'appointments.notBooked',
         )}
       />
+      {onOpenChart && (
+        <Button
+          variant="outlined"
+          icon="clipboard-account-outline"
+          label={t('appointments.openChart')}
+          onPress={onOpenChart}
+        />
+      )}
     </Sheet>
   );
 }

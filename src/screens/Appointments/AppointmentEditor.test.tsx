@@ -233,3 +233,26 @@ test('a cancelled appointment opens read-only with its reason', async () => {
   expect(await screen.findByText('Moved away')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Start time')).toBeNull();
 });
+
+test('a stored appointment opens the chart of its customer', async () => {
+  const onOpenChart = jest.fn();
+  const { pressButton } = await renderEditor(createBackend(), {
+    appointmentId: id,
+    onOpenChart,
+  });
+
+  await pressButton('Open chart');
+
+  expect(onOpenChart).toHaveBeenCalledWith(APPOINTMENT.customer.id);
+});
+
+test('a form with unsaved changes does not offer the chart', async () => {
+  const { replaceText } = await renderEditor(createBackend(), {
+    appointmentId: id,
+    onOpenChart: jest.fn(),
+  });
+
+  await replaceText('Memo', 'Late');
+
+  expect(screen.queryByRole('button', { name: 'Open chart' })).toBeNull();
+});

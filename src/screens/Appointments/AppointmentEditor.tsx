@@ -10,17 +10,23 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Sheet } from '../../components/Sheet';
 import { type Appointment, useGetAppointmentQuery } from '../../services/api';
 
-interface AppointmentEditorProps {
+interface ExitHandlers {
+  /** Adds "Open chart" to a stored appointment. It is called after onClose. */
+  onOpenChart?(customerId: string): void;
+  onClose(): void;
+}
+
+interface AppointmentEditorProps extends ExitHandlers {
   /** Undefined for a new appointment. */
   appointmentId?: string;
   initialValues?: AppointmentPrefill;
-  onClose(): void;
 }
 
 /** Books a new appointment or opens a stored one, which is read-only if it cannot be changed. */
 export function AppointmentEditor({
   appointmentId,
   initialValues,
+  onOpenChart,
   onClose,
 }: AppointmentEditorProps) {
   return appointmentId === undefined ? (
@@ -29,16 +35,25 @@ export function AppointmentEditor({
     <AppointmentLoader
       key={appointmentId}
       id={appointmentId}
+      onOpenChart={onOpenChart}
       onClose={onClose}
     />
   );
 }
 
-function AppointmentLoader({ id, onClose }: { id: string; onClose(): void }) {
+function AppointmentLoader({
+  id,
+  onOpenChart,
+  onClose,
+}: ExitHandlers & { id: string }) {
   const { t } = useTranslation();
   const query = useGetAppointmentQuery({ id });
   return query.data ? (
-    <StoredAppointment appointment={query.data} onClose={onClose} />
+    <StoredAppointment
+      appointment={query.data}
+      onOpenChart={onOpenChart}
+      onClose={onClose}
+    />
   ) : (
     <Sheet
       title={t('appointments.detailsTitle')}
@@ -52,11 +67,9 @@ function AppointmentLoader({ id, onClose }: { id: string; onClose(): void }) {
 
 function StoredAppointment({
   appointment,
+  onOpenChart,
   onClose,
-}: {
-  appointment: Appointment;
-  onClose(): void;
-}) {
+}: ExitHandlers & { appointment: Appointment }) {
   // A form that is open stays open when the start time passes, so that typed text is kept.
   const [wasEditable] = useState(useIsEditable(appointment));
   const [step, setStep] = useState<'open' | 'cancelling' | 'rebooking'>('open');
@@ -69,9 +82,15 @@ function StoredAppointment({
       />
     );
   }
+  function openChart() {
+    onClose();
+    onOpenChart?.(appointment.customer.id);
+  }
+
   const sheetProps = {
     appointment,
     onClose,
+    onOpenChart: onOpenChart && openChart,
     onCancelAppointment: () => setStep('cancelling'),
   };
   return (

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentFields } from './AppointmentFields';
 import { describeAppointment, formatAppointmentTimes } from './appointmentText';
 import { ConflictDialog } from './ConflictDialog';
-import type { AppointmentPrefill } from './formValues';
+import { type AppointmentPrefill, toCustomerSummary } from './formValues';
 import { useAppointmentForm } from './useAppointmentForm';
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { OfflineNotice } from '../../components/OfflineNotice';
+import { EditorSheet } from '../../components/EditorSheet';
 import { Sheet } from '../../components/Sheet';
 import type { Appointment, CustomerSummary } from '../../services/api';
 import { useClinicTimezone, useIsOffline } from '../../store/hooks';
@@ -18,6 +17,7 @@ interface AppointmentSheetProps {
   /** Undefined for a new appointment. */
   appointment?: Appointment;
   prefill?: AppointmentPrefill;
+  onOpenChart?(): void;
   onCancelAppointment?(): void;
   onClose(): void;
 }
@@ -26,6 +26,7 @@ interface AppointmentSheetProps {
 export function AppointmentSheet({
   appointment,
   prefill = {},
+  onOpenChart,
   onCancelAppointment,
   onClose,
 }: AppointmentSheetProps) {
@@ -47,20 +48,12 @@ export function AppointmentSheet({
     onSaved: onClose,
   });
   const { customer } = form.values;
-  const sheetProps = {
-    title: t(appointment ? 'appointments.editTitle' : 'appointments.newTitle'),
-    isDirty: form.dirty,
-    onClose,
-  };
+  const title = t(
+    appointment ? 'appointments.editTitle' : 'appointments.newTitle',
+  );
 
-  function selectCustomer({
-    id,
-    chart_no,
-    name,
-    birth_date,
-    phone,
-  }: CustomerSummary) {
-    form.setFieldValue('customer', { id, chart_no, name, birth_date, phone });
+  function selectCustomer(selected: CustomerSummary) {
+    form.setFieldValue('customer', toCustomerSummary(selected));
     setIsChangingCustomer(false);
   }
 
@@ -78,7 +71,12 @@ export function AppointmentSheet({
 
   if (!customer || isChangingCustomer) {
     return (
-      <Sheet {...sheetProps} isScrollable={false}>
+      <Sheet
+        title={title}
+        isDirty={form.dirty}
+        isScrollable={false}
+        onClose={onClose}
+      >
         {customer && (
           <Button
             variant="tonal"
@@ -94,27 +92,13 @@ export function AppointmentSheet({
 
   return (
     <>
-      <Sheet
-        {...sheetProps}
-        action={{
-          label: getActionLabel(),
-          onPress: form.submitForm,
-          disabled: isOffline,
-          loading: form.isSubmitting,
-        }}
-        notice={
-          isOffline ? (
-            <OfflineNotice />
-          ) : (
-            !error?.conflicts && (
-              <ErrorNotice
-                error={error}
-                onRetry={form.submitForm}
-                onReload={reloadAppointment}
-              />
-            )
-          )
-        }
+      <EditorSheet
+        title={title}
+        actionLabel={getActionLabel()}
+        form={form}
+        error={error?.conflicts ? undefined : error}
+        onReload={reloadAppointment}
+        onClose={onClose}
       >
         <SelectedCustomer
           customer={customer}
@@ -126,6 +110,15 @@ export function AppointmentSheet({
           appointment={appointment}
           onSelectSlot={selectSlot}
         />
+        {/* Opening the chart closes the form, which would discard its changes. */}
+        {onOpenChart && !form.dirty && (
+          <Button
+            variant="outlined"
+            icon="clipboard-account-outline"
+            label={t('appointments.openChart')}
+            onPress={onOpenChart}
+          />
+        )}
         {onCancelAppointment && (
           <Button
             variant="dangerText"
@@ -135,7 +128,7 @@ export function AppointmentSheet({
             onPress={onCancelAppointment}
           />
         )}
-      </Sheet>
+      </EditorSheet>
       {error?.conflicts && period && (
         <ConflictDialog
           summary={describeAppointment(customer.name, period, timezone)}

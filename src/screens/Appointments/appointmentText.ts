@@ -1,12 +1,44 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { i18n } from '../../i18n';
-import type { Appointment, Overlap, ScheduleEvent } from '../../services/api';
+import type {
+  Appointment,
+  AppointmentStatus,
+  Overlap,
+  ScheduleEvent,
+} from '../../services/api';
+import { type Tone, visitStatusTones } from '../../styles';
 import { formatTimeRange, toClinicDate } from '../../utils/clinicTime';
 import { formatIsoDate } from '../../utils/dates';
 import { formatEventPeriod } from '../../utils/formatEventPeriod';
 
 export type AppointmentPeriod = Pick<Appointment, 'start_at' | 'duration_min'>;
+
+const STATUS_TONES: Record<AppointmentStatus, Tone> = {
+  booked: 'neutral',
+  arrived: 'success',
+  cancelled: 'error',
+  no_show: 'error',
+};
+
+/** The appointment's status or, once the customer has arrived, the visit's. */
+export function describeStatus({
+  status,
+  visit_status,
+}: Pick<Appointment, 'status' | 'visit_status'>): {
+  label: string;
+  tone: Tone;
+} {
+  return status === 'arrived' && visit_status
+    ? {
+        label: i18n.t(`common.visitStatuses.${visit_status}`),
+        tone: visitStatusTones[visit_status],
+      }
+    : {
+        label: i18n.t(`appointments.statuses.${status}`),
+        tone: STATUS_TONES[status],
+      };
+}
 
 export function formatAppointmentTimes(
   { start_at, duration_min }: AppointmentPeriod,

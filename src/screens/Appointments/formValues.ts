@@ -44,12 +44,23 @@ export interface AppointmentValues {
   memo: string;
 }
 
+/** Drops the other fields of a full record, so that the form's values compare equal to a saved appointment's. */
+export function toCustomerSummary({
+  id,
+  chart_no,
+  name,
+  birth_date,
+  phone,
+}: CustomerSummary): CustomerSummary {
+  return { id, chart_no, name, birth_date, phone };
+}
+
 export function buildInitialValues(
   prefill: AppointmentPrefill,
   today: IsoDate,
 ): AppointmentValues {
   return {
-    customer: prefill.customer ?? null,
+    customer: prefill.customer ? toCustomerSummary(prefill.customer) : null,
     procedure_type: prefill.procedureType ?? '',
     staff_id: prefill.staffId ?? '',
     date: prefill.date ?? today,

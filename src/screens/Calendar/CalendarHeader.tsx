@@ -104,16 +104,11 @@ export function CalendarHeader({
       </>
     );
   }
+  // The step buttons are not beside the title, whose changing width would move them between taps.
   return (
-    <ScreenHeader
-      title={title}
-      accessory={
-        <>
-          {stepButtons}
-          {todayButton}
-        </>
-      }
-    >
+    <ScreenHeader title={title}>
+      {stepButtons}
+      {todayButton}
       {viewControl}
       {actionButtons}
     </ScreenHeader>

@@ -73,3 +73,22 @@ test('a day that timed out loads on retry', async () => {
 
   expect(await screen.findByText('Minji Kim')).toBeOnTheScreen();
 });
+
+test('the day view shows an appointment that continues from the previous date', async () => {
+  const backend = createBackend();
+  const overnight = buildAppointment({
+    start_at: '2027-01-12T04:00:00Z',
+    end_at: '2027-01-12T06:30:00Z',
+  });
+  backend.setResponse('GET /opening-hours', []);
+  backend.setResponder('GET /appointments', ({ params }) => ({
+    body: params.date === '2027-01-11' ? [overnight] : [],
+  }));
+  const { user } = await renderCalendar(backend);
+
+  await user.press(screen.getByRole('tab', { name: 'Day' }));
+
+  expect(
+    await screen.findByRole('button', { name: /^Minji Kim, 23:00/ }),
+  ).toBeOnTheScreen();
+});

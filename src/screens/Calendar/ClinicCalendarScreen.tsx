@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
 import { CalendarHeader } from './CalendarHeader';
@@ -16,6 +17,7 @@ interface EditorTarget {
 }
 
 export function ClinicCalendarScreen() {
+  const navigation = useNavigation();
   const today = useClinicToday();
   const [view, setView] = useState<CalendarView>('month');
   // Null follows the clinic's date across midnight.
@@ -74,6 +76,9 @@ export function ClinicCalendarScreen() {
       {editorTarget && (
         <AppointmentEditor
           {...editorTarget}
+          onOpenChart={customerId =>
+            navigation.navigate('Chart', { customerId })
+          }
           onClose={() => setEditorTarget(null)}
         />
       )}

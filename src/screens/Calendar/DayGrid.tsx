@@ -120,6 +120,8 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
         >
           <View style={[styles.row, styles.closed, { height }]}>
             <GridBackground model={model} scale={scale} scrollX={scrollX} />
+            {/* Behind the blocks, where it cannot strike through a name. */}
+            {date === today && <CurrentTimeLine scale={scale} />}
             {model.columns.map(column => (
               <StaffColumn
                 key={column.staffId}
@@ -131,7 +133,6 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
                 actions={actions}
               />
             ))}
-            {date === today && <CurrentTimeLine scale={scale} />}
           </View>
         </Animated.ScrollView>
       </ScrollView>

@@ -93,7 +93,11 @@ export function DayList({
               {formatIsoDate(date, 'long')}
             </Text>
             <View style={styles.summary}>
-              <Text variant="caption" color={colors.textSecondary}>
+              <Text
+                variant="caption"
+                color={colors.textSecondary}
+                style={styles.summaryText}
+              >
                 {summary?.join(' · ')}
               </Text>
               {dischargedCount > 0 && (
@@ -158,6 +162,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
   },
   toggle: { marginVertical: -spacing.sm, marginRight: -spacing.lg },
+  summaryText: { flexShrink: 1 },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,10 +7,13 @@ import type { EditorActions } from './types';
 import { useDaySchedule } from './useDaySchedule';
 import { Card } from '../../components/Card';
 import { QueryFallback } from '../../components/QueryFallback';
-import { useListOpeningHoursQuery } from '../../services/api';
+import {
+  useListAppointmentsQuery,
+  useListOpeningHoursQuery,
+} from '../../services/api';
 import { useClinicTimezone } from '../../store/hooks';
 import { spacing } from '../../styles';
-import type { IsoDate } from '../../utils/dates';
+import { addDaysToDate, type IsoDate } from '../../utils/dates';
 
 interface DayViewProps {
   date: IsoDate;
@@ -23,14 +26,29 @@ export function DayView({ date, staffId, actions }: DayViewProps) {
   const { schedule, error, refetch } = useDaySchedule(date, staffId);
   const hoursQuery = useListOpeningHoursQuery();
   const openingHours = hoursQuery.data;
-  const model = useMemo(
-    () =>
-      schedule &&
-      openingHours &&
-      buildDayGridModel(schedule, openingHours, date, timezone),
-    [schedule, openingHours, date, timezone],
-  );
-  const refetchAll = () => Promise.all([refetch(), hoursQuery.refetch()]);
+  const previousDateQuery = useListAppointmentsQuery({
+    date: addDaysToDate(date, -1),
+  });
+  const previousAppointments = previousDateQuery.currentData;
+  const model = useMemo(() => {
+    if (!schedule || !openingHours || !previousAppointments) {
+      return undefined;
+    }
+    const appointments = [
+      ...previousAppointments.filter(
+        ({ staff_id }) => staffId === null || staff_id === staffId,
+      ),
+      ...schedule.appointments,
+    ];
+    return buildDayGridModel(
+      { ...schedule, appointments },
+      openingHours,
+      date,
+      timezone,
+    );
+  }, [schedule, openingHours, previousAppointments, staffId, date, timezone]);
+  const refetchAll = () =>
+    Promise.all([refetch(), hoursQuery.refetch(), previousDateQuery.refetch()]);
 
   return (
     <Card style={styles.card}>
@@ -44,7 +62,10 @@ export function DayView({ date, staffId, actions }: DayViewProps) {
         />
       ) : (
         <QueryFallback
-          query={{ error: error ?? hoursQuery.error, refetch: refetchAll }}
+          query={{
+            error: error ?? hoursQuery.error ?? previousDateQuery.error,
+            refetch: refetchAll,
+          }}
         />
       )}
     </Card>

@@ -44,11 +44,20 @@ export const FreeIntervalRow = memo(function FreeIntervalRowContent({
       style={[styles.row, isOffline && styles.disabled]}
     >
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={colors.onPrimaryContainer}>
+        <Text
+          variant="bodyStrong"
+          color={colors.onPrimaryContainer}
+          style={styles.text}
+        >
           {period}{' '}
           <Text color={colors.textSecondary}>{t('calendar.free')}</Text>
         </Text>
-        <Text variant="caption" color={colors.textSecondary}>
+        <Text
+          variant="caption"
+          color={colors.textSecondary}
+          numberOfLines={1}
+          style={styles.text}
+        >
           {t('calendar.withStaff', { staffName })}
         </Text>
       </View>
@@ -72,6 +81,7 @@ const styles = StyleSheet.create({
     borderColor: colors.brand,
   },
   disabled: { borderColor: colors.divider },
+  text: { flexShrink: 1 },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -1,15 +1,16 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridBlock } from './dayGridModel';
-import { getDrawnEnd, MINUTES_PER_TEXT_LINE, toClockTime } from './dayLayout';
+import { getDrawnEnd, MINUTES_PER_TEXT_LINE } from './dayLayout';
 import { getFrame, type TimeScale } from './timeScale';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useClinicTimezone } from '../../store/hooks';
 import { colors, MIN_TOUCH_SIZE, spacing, tones } from '../../styles';
+import { toClinicTime } from '../../utils/clinicTime';
 import { formatEventPeriod } from '../../utils/formatEventPeriod';
+import { describeStatus } from '../Appointments';
 
 type GridBlockViewProps = GridBlock & {
   scale: TimeScale;
@@ -22,7 +23,6 @@ export const GridBlockView = memo(function GridBlockViewContent({
   onOpenAppointment,
   ...block
 }: GridBlockViewProps) {
-  const { t } = useTranslation();
   const timezone = useClinicTimezone();
   const frame = {
     ...getFrame(scale, { start: block.start, end: getDrawnEnd(block) }),
@@ -45,13 +45,12 @@ export const GridBlockView = memo(function GridBlockViewContent({
       </View>
     );
   }
-  const { id, customer, procedure_type, staff_name, status } =
+  const { id, customer, procedure_type, staff_name, start_at, status } =
     block.appointment;
-  const detail = [
-    toClockTime(block.start),
-    status !== 'booked' && t(`appointments.statuses.${status}`),
-    procedure_type,
-  ]
+  const progress =
+    status === 'booked' ? null : describeStatus(block.appointment);
+  const time = toClinicTime(start_at, timezone);
+  const detail = [time, progress?.label, procedure_type]
     .filter(Boolean)
     .join(' · ');
   const slop = Math.max(0, (MIN_TOUCH_SIZE - frame.height) / 2);
@@ -65,7 +64,7 @@ export const GridBlockView = memo(function GridBlockViewContent({
       <BlockContent
         title={customer.name}
         detail={detail}
-        palette={status === 'no_show' ? tones.neutral : tones.primary}
+        palette={tones[progress?.tone ?? 'primary']}
         lineCount={lineCount}
       />
     </Touchable>

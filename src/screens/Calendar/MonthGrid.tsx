@@ -31,7 +31,8 @@ export function MonthGrid({
   onSelectDate,
   onSwipe,
 }: MonthGridProps) {
-  const { isCompact } = useLayout();
+  const layout = useLayout();
+  const isCompact = layout.isCompact || layout.isShort;
   const today = useClinicToday();
   const monthStart = getMonthStart(selectedDate);
   const weeks = useMemo(() => listMonthWeeks(monthStart), [monthStart]);

@@ -1,6 +1,7 @@
 import { getISODay, parseISO } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
 
+import { listBookableStaff } from './bookableStaff';
 import {
   assignLanes,
   getCoveringHours,
@@ -52,6 +53,21 @@ function toMinuteOfDate(instant: string, date: IsoDate, timezone: string) {
   return instantDate < date ? 0 : minutesInDay;
 }
 
+/** Returns the part of the period that lies on `date`. `end` is 0 if the period ends before it. */
+function toMinuteRange(
+  { start_at, end_at }: { start_at: string; end_at: string },
+  date: IsoDate,
+  timezone: string,
+): MinuteRange {
+  const start = toMinuteOfDate(start_at, date, timezone);
+  // When daylight saving ends, the wall clock can read earlier at the end than at the start.
+  return {
+    start,
+    end: Math.max(start, toMinuteOfDate(end_at, date, timezone)),
+  };
+}
+
+/** `schedule.appointments` may include the previous date's, which are drawn if they pass midnight. */
 export function buildDayGridModel(
   schedule: DaySchedule,
   openingHours: OpeningInterval[],
@@ -66,15 +82,14 @@ export function buildDayGridModel(
     }));
   const appointments = schedule.appointments
     .filter(appointment => appointment.status !== 'cancelled')
-    .map(appointment => {
-      const start = toMinutes(toClinicTime(appointment.start_at, timezone));
-      const end = Math.min(start + appointment.duration_min, minutesInDay);
-      return { appointment, start, end };
-    });
+    .map(appointment => ({
+      appointment,
+      ...toMinuteRange(appointment, date, timezone),
+    }))
+    .filter(({ end }) => end > 0);
   const wholeEvents = schedule.events.map(event => ({
     event,
-    start: toMinuteOfDate(event.start_at, date, timezone),
-    end: toMinuteOfDate(event.end_at, date, timezone),
+    ...toMinuteRange(event, date, timezone),
   }));
   const hours = getCoveringHours([
     MIN_VISIBLE_HOURS,
@@ -97,20 +112,26 @@ export function buildDayGridModel(
         [appointment.staff_id, appointment.staff_name] as const,
     ),
   ]);
-  const columns = [...namesByStaffId].map(([staffId, staffName]) => ({
-    staffId,
-    staffName,
-    isActive: schedule.staff.some(member => member.id === staffId),
-    blocks: assignLanes<EventRange | AppointmentRange>([
-      ...appointments.filter(
-        ({ appointment }) => appointment.staff_id === staffId,
-      ),
-      ...events.filter(
-        ({ event }) =>
-          event.kind === 'personal' && event.owner_staff_id === staffId,
-      ),
-    ]),
-  }));
+  const bookableIds = listBookableStaff(schedule.staff).map(({ id }) => id);
+  const columns = [...namesByStaffId]
+    .map(([staffId, staffName]) => ({
+      staffId,
+      staffName,
+      isActive: schedule.staff.some(member => member.id === staffId),
+      blocks: assignLanes<EventRange | AppointmentRange>([
+        ...appointments.filter(
+          ({ appointment }) => appointment.staff_id === staffId,
+        ),
+        ...events.filter(
+          ({ event }) =>
+            event.kind === 'personal' && event.owner_staff_id === staffId,
+        ),
+      ]),
+    }))
+    .filter(
+      ({ staffId, blocks }) =>
+        blocks.length > 0 || bookableIds.includes(staffId),
+    );
   const bands = events.filter(({ event }) => event.kind !== 'personal');
   return { hours, openRanges, bands, columns };
 }

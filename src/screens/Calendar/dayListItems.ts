@@ -1,9 +1,9 @@
+import { listBookableStaff } from './bookableStaff';
 import type { DaySchedule } from './useDaySchedule';
 import type {
   Appointment,
   FreeInterval,
   ScheduleEvent,
-  StaffMember,
 } from '../../services/api';
 
 export type DayListItem = { key: string; startAt: string } & (
@@ -11,15 +11,6 @@ export type DayListItem = { key: string; startAt: string } & (
   | { type: 'appointment'; appointment: Appointment }
   | { type: 'free'; interval: FreeInterval; staffName: string }
 );
-
-/** Desk staff are free all day, so their time is offered only if `staff` has nobody who treats customers. */
-function listBookableStaff(staff: StaffMember[]): StaffMember[] {
-  const treatingStaff = staff.filter(
-    ({ role, is_director }) =>
-      is_director || role === 'clinician' || role === 'nurse',
-  );
-  return treatingStaff.length > 0 ? treatingStaff : staff;
-}
 
 export function isDischarged(item: DayListItem): boolean {
   return (

@@ -48,11 +48,16 @@ export function EventDetailsSheet({
   function renderAppointment({ item }: { item: Appointment }) {
     const date = formatIsoDate(toClinicDate(item.start_at, timezone), 'short');
     const times = formatTimeRange(item.start_at, item.end_at, timezone);
+    const detailLines = [
+      `${date}, ${times}`,
+      `${item.procedure_type} · ${item.staff_name}`,
+      item.customer.phone,
+    ];
     return (
       <ListRow
         leading={<Avatar name={item.customer.name} />}
         title={item.customer.name}
-        detail={`${date}, ${times}\n${item.procedure_type} · ${item.staff_name}`}
+        detail={detailLines.filter(Boolean).join('\n')}
         badges={
           item.override_conflict && (
             <Badge tone="neutral" label={t('schedule.affected.overridden')} />
