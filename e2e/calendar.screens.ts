@@ -1,4 +1,8 @@
-import { LONG_NAME } from './support/booking';
+import {
+  assignLongNamedStaff,
+  LONG_NAME,
+  LONG_STAFF_NAME,
+} from './support/booking';
 import {
   getDayCell,
   insertBusyMonth,
@@ -43,6 +47,27 @@ test('busy calendar', async ({ clinic, openDevice }) => {
     page.getByLabel(/^Customer 150, .* · Consultation, /),
   ).toBeAttached();
   await captureScreen(page, 'calendar-day-busy');
+});
+
+test('a long staff name', async ({ clinic, openDevice }) => {
+  const customerId = await clinic.insertCustomer(LONG_NAME);
+  await clinic.insertAppointment(customerId, '2027-01-12T11:00:00-05:00');
+  await assignLongNamedStaff(clinic);
+  const page = await openDevice(clinic, 'leo');
+  await openCalendar(page);
+  await page.getByRole('button', { name: /^Filter by staff/ }).tap();
+  await page.getByRole('dialog').getByText(LONG_STAFF_NAME).tap();
+  const appointment = page.getByRole('button', { name: /11:00.*Consultation/ });
+  await page.getByText(/^1 appointment · /).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-long-staff');
+
+  await showDayView(page);
+  await expect(page.getByLabel(/^Now, /)).toBeVisible();
+  await captureScreen(page, 'calendar-day-long-staff');
+
+  await appointment.last().tap();
+  await expect(page.getByText(/^Next free times/)).toBeVisible();
+  await captureScreen(page, 'appointment-long-staff');
 });
 
 test('offline calendar', async ({ clinic, openDevice }) => {

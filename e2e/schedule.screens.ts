@@ -62,3 +62,13 @@ test('a read-only event, and offline', async ({ clinic, openDevice }) => {
   await expect(page.getByRole('button', { name: 'New event' })).toBeDisabled();
   await captureScreen(page, 'schedule-offline');
 });
+
+test('schedule timeout', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic, 'leo');
+  await page.route('**/schedule-events?*', () => {});
+  await page.getByRole('tab', { name: 'Schedule' }).tap();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible({
+    timeout: 25_000,
+  });
+  await captureScreen(page, 'schedule-timeout');
+});

@@ -2,26 +2,37 @@ import type { Page } from '@playwright/test';
 
 import {
   checkIn,
+  chooseCardAction,
   chooseOption,
   getRegion,
   startTouchDrag,
 } from './support/board';
+import {
+  assignLongNamedStaff,
+  LONG_NAME,
+  LONG_STAFF_NAME,
+} from './support/booking';
 import { captureScreen } from './support/captureScreen';
+import { VIEWPORTS } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/signIn';
 
 function isPhone(): boolean {
-  return test.info().project.metadata.size === 'phone';
+  return test.info().project.use.viewport?.width === VIEWPORTS.phone.width;
 }
 
-/** Taps a header control, which on a phone is an item of the board's menu. */
+/** Taps a header control, which in a small window is an item of the board's menu. */
 async function tapHeaderControl(
   page: Page,
   name: string,
   menuItem = name,
 ): Promise<void> {
-  if (isPhone()) {
-    await page.getByRole('button', { name: 'Board options' }).tap();
+  await expect(
+    page.getByRole('button', { name: /Open another date/ }),
+  ).toBeVisible();
+  const menuButton = page.getByRole('button', { name: 'Board options' });
+  if (await menuButton.isVisible()) {
+    await menuButton.tap();
     await chooseOption(page, menuItem);
   } else {
     await page
@@ -134,6 +145,33 @@ test('empty, long names, dragging and offline', async ({
   await showColumn(page, 'Expected');
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await captureScreen(page, 'today-offline');
+});
+
+test('a long staff name', async ({ clinic, openDevice }) => {
+  await clinic.insertAppointment(
+    await clinic.insertCustomer(LONG_NAME),
+    '2027-01-12T11:00:00-05:00',
+  );
+  await assignLongNamedStaff(clinic);
+  const page = await openDevice(clinic, 'leo');
+  await chooseCardAction(page, LONG_NAME, 'Change staff');
+  await expect(
+    page.getByRole('radio', { name: LONG_STAFF_NAME }),
+  ).toBeVisible();
+  await captureScreen(page, 'today-change-staff');
+  await closeDialog(page);
+
+  await tapHeaderControl(page, 'Filter by staff: All staff', 'Filter by staff');
+  await chooseOption(page, LONG_STAFF_NAME);
+  await captureScreen(page, 'today-long-staff');
+});
+
+test('a clinic without rooms', async ({ clinic, openDevice }) => {
+  await clinic.query('DELETE FROM rooms WHERE clinic_id = $1', [clinic.id]);
+  const page = await openDevice(clinic, 'dana');
+  await tapHeaderControl(page, 'Rooms', 'Show by room');
+  await expect(page.getByText('No rooms yet')).toBeVisible();
+  await captureScreen(page, 'today-no-rooms');
 });
 
 test('loading and timeout', async ({ clinic, openDevice }) => {

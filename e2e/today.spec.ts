@@ -178,6 +178,21 @@ test('a walk-in waits, and undo takes the card off the board', async ({
   await expect(page.getByText('No one on the board')).toBeVisible();
 });
 
+test('a walk-in who has a booking is checked in on that booking', async ({
+  clinic,
+  openDevice,
+}) => {
+  await bookAppointment(clinic);
+  const page = await openDevice(clinic, 'leo');
+
+  await page.getByRole('button', { name: 'Walk-in', exact: true }).tap();
+  await page.getByRole('button', { name: /^Mira Holt, #/ }).tap();
+  await page.getByRole('button', { name: 'Use booking' }).tap();
+  await chooseOption(page, 'Lounge');
+
+  await expect(getRegion(page, 'Waiting')).toContainText(/Mira Holt.*15:00/);
+});
+
 test('without the socket the board polls', async ({ clinic, openDevice }) => {
   const page = await openDevice(clinic, 'leo');
   await page.routeWebSocket(/visits\/stream/, socket => socket.close());

@@ -6,6 +6,9 @@ import type { Clinic } from './Clinic';
 export const LONG_NAME =
   'Maximiliana Featherstonehaugh-Cholmondeley de la Santa Cruz';
 
+export const LONG_STAFF_NAME =
+  'Dr. Alexandria Wolfeschlegelsteinhausen-Papadopoulos Nwankwo';
+
 /** The dialog or sheet on top. */
 export function getTopDialog(page: Page): Locator {
   return page.getByRole('dialog').last();
@@ -71,6 +74,26 @@ export async function insertAbsence(
     `INSERT INTO schedule_events (clinic_id, kind, title, start_at, end_at)
      VALUES ($1, 'director_absence', 'Hospital surgery', $2, $3)`,
     [clinic.id, `${date}T14:00:00-05:00`, `${date}T16:00:00-05:00`],
+  );
+}
+
+/** Adds a clinician named LONG_STAFF_NAME with a personal event today, and gives them the clinic's appointments. */
+export async function assignLongNamedStaff(clinic: Clinic): Promise<void> {
+  await clinic.query(
+    `WITH new_staff AS (
+       INSERT INTO staff (groupware_staff_id, display_name) VALUES (gen_random_uuid(), $2) RETURNING id),
+     new_membership AS (
+       INSERT INTO memberships (clinic_id, staff_id, role, status)
+       SELECT $1, id, 'clinician', 'active' FROM new_staff)
+     INSERT INTO schedule_events (clinic_id, owner_staff_id, kind, title, start_at, end_at)
+     SELECT $1, id, 'personal', 'Regional dermatology conference and certification workshop',
+       '2027-01-12T13:00-05', '2027-01-12T15:00-05' FROM new_staff`,
+    [clinic.id, LONG_STAFF_NAME],
+  );
+  await clinic.query(
+    `UPDATE appointments a SET staff_id = s.id FROM memberships m JOIN staff s ON s.id = m.staff_id
+     WHERE a.clinic_id = $1 AND m.clinic_id = $1 AND s.display_name = $2`,
+    [clinic.id, LONG_STAFF_NAME],
   );
 }
 

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 /** The open dialog or sheet. `visit` is the version that the user saw when it opened. */
 export type BoardDialog =
   | { kind: 'walkIn' | 'newAppointment' | 'date' | 'events' }
-  | { kind: 'actions' | 'staff' | 'consent'; visit: Visit }
+  | { kind: 'actions' | 'staff' | 'consent' | 'nextVisit'; visit: Visit }
   | { kind: 'room'; visit: Visit; status: VisitStatus }
   | { kind: 'editAppointment' | 'cancelAppointment'; appointmentId: string };
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BoardDialog } from './BoardActions';
 import { EventSheet } from './EventSidebar';
+import { NextVisitSheet } from './NextVisitSheet';
 import { RoomDialog } from './RoomDialog';
 import { StaffDialog } from './StaffDialog';
 import type { BoardData } from './useBoard';
@@ -49,6 +50,8 @@ export function BoardDialogHost({
           onClose={onClose}
         />
       );
+    case 'nextVisit':
+      return <NextVisitSheet visit={dialog.visit} onClose={onClose} />;
     case 'editAppointment':
       return (
         <AppointmentEditor

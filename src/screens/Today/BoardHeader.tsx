@@ -62,7 +62,7 @@ export function BoardHeader(controls: BoardControls) {
   const { board, view, filter, onChangeView, onChangeFilter, onShowToday } =
     controls;
   const { t } = useTranslation();
-  const { isCompact, isWide } = useLayout();
+  const { isCompact, isShort, isWide } = useLayout();
   const { openDialog } = useBoardActions();
   const isOffline = useIsOffline();
   const isSearching = filter.name !== null;
@@ -83,7 +83,7 @@ export function BoardHeader(controls: BoardControls) {
           onPress={onShowToday}
         />
       )}
-      {isCompact ? (
+      {isCompact || isShort ? (
         <BoardMenu {...controls} />
       ) : (
         <>

@@ -94,7 +94,7 @@ export function EventSheet({
 }) {
   return (
     <Sheet title={useEventsTitle(board)} onClose={onClose}>
-      <AverageWait board={board} hasChart />
+      <AverageWait board={board} hasChart style={styles.sheetWait} />
       <View style={styles.sheetEvents}>
         {board.events.map(event => (
           <EventCard key={event.id} event={event} />
@@ -119,5 +119,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  sheetWait: { backgroundColor: colors.background, boxShadow: 'none' },
   sheetEvents: { gap: spacing.sm },
 });

@@ -16,7 +16,7 @@ interface FilterBarProps {
 /** The search field, and the staff filter where the header has no space to name it. */
 export function FilterBar({ filter, onChange }: FilterBarProps) {
   const { t } = useTranslation();
-  const { isCompact, isWide } = useLayout();
+  const { isCompact, isShort, isWide } = useLayout();
   const staffName = useStaffOptions().find(
     option => option.value === filter.staffId,
   )?.label;
@@ -32,7 +32,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
               onChangeText={name => onChange({ ...filter, name })}
             />
           </View>
-          {isCompact && (
+          {(isCompact || isShort) && (
             <Button
               variant="text"
               label={t('common.close')}
@@ -42,7 +42,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
           )}
         </View>
       )}
-      {filter.staffId !== null && !isWide && (
+      {filter.staffId !== null && (!isWide || isShort) && (
         <View style={styles.bar}>
           <Notice
             tone="primary"

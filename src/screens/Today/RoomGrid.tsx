@@ -29,12 +29,14 @@ export function RoomGrid({ board }: { board: BoardData }) {
       onPress: () => navigation.navigate('Tabs', { screen: 'Admin' }),
     };
     return (
-      <StateView
-        icon="door-open"
-        title={t('today.rooms.emptyTitle')}
-        message={t('today.rooms.emptyMessage')}
-        action={canAdminister ? setUpAction : undefined}
-      />
+      <View style={styles.empty}>
+        <StateView
+          icon="door-open"
+          title={t('today.rooms.emptyTitle')}
+          message={t('today.rooms.emptyMessage')}
+          action={canAdminister ? setUpAction : undefined}
+        />
+      </View>
     );
   }
   return (
@@ -57,6 +59,7 @@ export function RoomGrid({ board }: { board: BoardData }) {
 }
 
 const styles = StyleSheet.create({
+  empty: { flex: 1 },
   list: { paddingBottom: spacing.lg },
   grid: {
     flexGrow: 1,

@@ -35,7 +35,7 @@ export function StatusSummary({
   onSelect,
 }: StatusSummaryProps) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isShort } = useLayout();
   const { moveToStatus } = useBoardActions();
 
   function renderCount(status: VisitStatus, index: number) {
@@ -80,7 +80,11 @@ export function StatusSummary({
           <View
             accessible
             role="heading"
-            style={[styles.heading, index > 0 && styles.divided]}
+            style={[
+              styles.heading,
+              isShort && styles.shortHeading,
+              index > 0 && styles.divided,
+            ]}
           >
             <Text variant="title" color={foreground}>
               {count}
@@ -119,5 +123,6 @@ const styles = StyleSheet.create({
     marginVertical: 15,
     paddingLeft: spacing.lg,
   },
+  shortHeading: { marginVertical: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 });

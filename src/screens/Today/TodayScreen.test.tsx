@@ -8,6 +8,7 @@ import {
   buildVisit,
   buildWaitingVisit,
 } from '../../../dev/testing/fixtures/board';
+import { buildCustomer } from '../../../dev/testing/fixtures/customers';
 import { renderBoard, withinRegion } from '../../../dev/testing/renderBoard';
 import { renderWithApp } from '../../../dev/testing/renderWithApp';
 import { serverUnreachable } from '../../store/connectionSlice';
@@ -159,4 +160,20 @@ test('a board that times out loads on retry', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText('Mira Holt')).toBeOnTheScreen();
+});
+
+test('the next visit starts with the customer of the card', async () => {
+  const visit = buildWaitingVisit({ status: 'discharged' });
+  const { backend, user } = await renderBoard([visit]);
+  backend.setResponse(
+    `GET /customers/${visit.customer_id}`,
+    buildCustomer({ id: visit.customer_id, chart_no: '10517' }),
+  );
+
+  await user.press(
+    screen.getByRole('button', { name: 'More actions: Mira Holt' }),
+  );
+  await user.press(screen.getByRole('button', { name: /Book next visit/ }));
+
+  expect(await screen.findByText(/^#10517/)).toBeOnTheScreen();
 });

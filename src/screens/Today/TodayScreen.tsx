@@ -9,7 +9,13 @@ import {
 import { BoardContent } from './BoardContent';
 import { BoardDialogHost } from './BoardDialogHost';
 import { BoardHeader } from './BoardHeader';
-import { type BoardView, EMPTY_FILTER } from './boardView';
+import {
+  type BoardFilter,
+  type BoardView,
+  EMPTY_FILTER,
+  filterVisits,
+  findNonEmptyStatus,
+} from './boardView';
 import { DragProvider } from './drag/DragProvider';
 import { EventRow, EventSidebar } from './EventSidebar';
 import { FilterBar } from './FilterBar';
@@ -23,7 +29,7 @@ import type { IsoDate } from '../../utils/dates';
 import { SetupReminder } from '../Admin';
 
 export function TodayScreen() {
-  const { isCompact, isWide, pagePadding } = useLayout();
+  const { isCompact, isShort, isWide, pagePadding } = useLayout();
   const today = useClinicToday();
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const [selectedView, setSelectedView] = useState<BoardView>('status');
@@ -45,6 +51,15 @@ export function TodayScreen() {
     setSelectedView('status');
   }
 
+  /** A phone shows one column, so it moves to one that has a match. */
+  function changeFilter(nextFilter: BoardFilter) {
+    setFilter(nextFilter);
+    if (nextFilter.name) {
+      const matches = filterVisits(board.allVisits, nextFilter);
+      setSelectedStatus(findNonEmptyStatus(matches, selectedStatus));
+    }
+  }
+
   return (
     <BoardActionsContext value={actions}>
       <Screen hasBand>
@@ -59,11 +74,11 @@ export function TodayScreen() {
             view={view}
             filter={filter}
             onChangeView={setSelectedView}
-            onChangeFilter={setFilter}
+            onChangeFilter={changeFilter}
             onShowToday={() => setSelectedDate(null)}
           />
         </View>
-        {!isCompact && !isWide && <EventRow board={board} />}
+        {!isCompact && !isShort && !isWide && <EventRow board={board} />}
         <View style={styles.body}>
           <View style={styles.board}>
             <DragProvider>
@@ -73,7 +88,7 @@ export function TodayScreen() {
                 onSelect={showColumn}
               />
               <SetupReminder />
-              <FilterBar filter={filter} onChange={setFilter} />
+              <FilterBar filter={filter} onChange={changeFilter} />
               <BoardContent
                 board={board}
                 view={view}

@@ -58,6 +58,13 @@ function useWriteActions(visit: Visit): VisitAction[] {
       run: () => openDialog({ kind: 'consent', visit }),
     },
   );
+  if (status !== 'expected') {
+    actions.push({
+      icon: 'calendar-plus-outline',
+      label: t('today.actions.bookNextVisit'),
+      run: () => openDialog({ kind: 'nextVisit', visit }),
+    });
+  }
   if (status === 'expected' && appointmentId) {
     actions.push(
       {

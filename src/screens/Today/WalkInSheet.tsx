@@ -2,12 +2,12 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBoardActions } from './BoardActions';
+import { ExistingVisitNotice } from './ExistingVisitNotice';
 import { useRoomOptions, useVisitStaffOptions } from './useAssignmentOptions';
 import { announceStep } from './visitCommands';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { EditorSheet } from '../../components/EditorSheet';
 import { getFieldError } from '../../components/formFields';
-import { Notice } from '../../components/Notice';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import { SelectField } from '../../components/SelectField';
 import { Sheet } from '../../components/Sheet';
 import {
@@ -20,14 +20,8 @@ import {
   type Visit,
 } from '../../services/api';
 import { useSaveRecord } from '../../services/api/useSaveRecord';
-import { isOnBoard, visitCreated } from '../../store/boardSlice';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useClinicToday,
-  useIsOffline,
-} from '../../store/hooks';
-import { selectVisits } from '../../store/pendingVisitsSlice';
+import { visitCreated } from '../../store/boardSlice';
+import { useAppDispatch } from '../../store/hooks';
 import { validateWithSchema } from '../../utils/validation';
 import { ProcedureField } from '../Appointments';
 import { CustomerPicker, SelectedCustomer } from '../Customers';
@@ -69,33 +63,10 @@ function useWalkInSaver(customerId: string) {
   });
 }
 
-/** Warns before a customer who is expected or already here gets a second card. */
-function ExistingVisitNotice({ customerId }: { customerId: string }) {
-  const { t } = useTranslation();
-  const today = useClinicToday();
-  const existingVisit = useAppSelector(selectVisits).find(
-    visit =>
-      visit.customer_id === customerId &&
-      visit.status !== 'discharged' &&
-      isOnBoard(visit, today, today),
-  );
-  return (
-    existingVisit && (
-      <Notice
-        tone="warning"
-        message={t('today.walkInForm.alreadyOnBoard', {
-          name: existingVisit.customer_name,
-          status: t(`common.visitStatuses.${existingVisit.status}`),
-        })}
-      />
-    )
-  );
-}
-
 export function WalkInSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOffline = useIsOffline();
+  const { moveToStatus } = useBoardActions();
   const staffOptions = useVisitStaffOptions(true);
   const roomOptions = useRoomOptions();
   const [customer, setCustomer] = useState<CustomerSummary | null>(null);
@@ -118,6 +89,11 @@ export function WalkInSheet({ onClose }: { onClose(): void }) {
     },
   });
 
+  function checkInBooking(visit: Visit) {
+    onClose();
+    moveToStatus(visit, 'waiting');
+  }
+
   if (!customer) {
     return (
       <Sheet
@@ -131,33 +107,24 @@ export function WalkInSheet({ onClose }: { onClose(): void }) {
     );
   }
   return (
-    <Sheet
+    <EditorSheet
       title={t('today.walkIn')}
-      isDirty={form.dirty}
+      actionLabel={t('today.steps.waiting')}
+      form={form}
+      error={error}
+      onReload={() => reloadRecord(form)}
       onClose={onClose}
-      action={{
-        label: t('today.steps.waiting'),
-        onPress: form.submitForm,
-        disabled: isOffline,
-        loading: form.isSubmitting,
-      }}
-      notice={
-        isOffline ? (
-          <OfflineNotice />
-        ) : (
-          <ErrorNotice
-            error={error}
-            onRetry={form.submitForm}
-            onReload={() => reloadRecord(form)}
-          />
-        )
-      }
     >
       <SelectedCustomer
         customer={customer}
         onChange={hasSentRequest ? undefined : () => setCustomer(null)}
       />
-      {!form.isSubmitting && <ExistingVisitNotice customerId={customer.id} />}
+      {!form.isSubmitting && (
+        <ExistingVisitNotice
+          customerId={customer.id}
+          onCheckIn={checkInBooking}
+        />
+      )}
       <ProcedureField
         value={form.values.procedure_type}
         error={getFieldError(form, 'procedure_type')}
@@ -175,6 +142,6 @@ export function WalkInSheet({ onClose }: { onClose(): void }) {
         value={form.values.room_id}
         onChange={roomId => form.setFieldValue('room_id', roomId)}
       />
-    </Sheet>
+    </EditorSheet>
   );
 }

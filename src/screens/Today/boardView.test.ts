@@ -1,4 +1,4 @@
-import { filterVisits, listByStatus } from './boardView';
+import { filterVisits, findNonEmptyStatus, listByStatus } from './boardView';
 import { buildId, buildVisit } from '../../../dev/testing/fixtures/board';
 
 test.each([
@@ -36,3 +36,16 @@ test('waiting visits are ordered by instant, not by timestamp text', () => {
 
   expect(listByStatus([later, earlier], 'waiting')).toEqual([earlier, later]);
 });
+
+test.each([
+  [['waiting'], 'waiting'],
+  [['waiting', 'discharged'], 'discharged'],
+  [[], 'discharged'],
+])(
+  'with matches in %j, a search from Discharged shows %s',
+  (statuses, expectedStatus) => {
+    const visits = statuses.map(status => buildVisit({ status }));
+
+    expect(findNonEmptyStatus(visits, 'discharged')).toBe(expectedStatus);
+  },
+);

@@ -27,6 +27,18 @@ export function filterVisits(visits: Visit[], filter: BoardFilter): Visit[] {
   );
 }
 
+/** Returns `preferredStatus`, unless only other columns hold any of `visits`. */
+export function findNonEmptyStatus(
+  visits: Visit[],
+  preferredStatus: VisitStatus,
+): VisitStatus {
+  return (
+    [preferredStatus, ...VISIT_STATUSES].find(status =>
+      visits.some(visit => visit.status === status),
+    ) ?? preferredStatus
+  );
+}
+
 /** Returns the IDs of the customers who share their name with another customer among `visits`. */
 export function findNamesakeIds(visits: Visit[]): Set<string> {
   const idsByName = new Map<string, Set<string>>();
