@@ -3,15 +3,16 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConflictNotice } from './ConflictNotice';
 import { CustomerFields } from './CustomerFields';
 import {
   buildNewFormValues,
+  formatCustomerFields,
   toFormValues,
   validateCustomerForm,
 } from './customerForm';
 import { DuplicatesDialog } from './DuplicatesDialog';
 import { useSaveCustomer } from './useSaveCustomer';
+import { ConflictNotice } from '../../components/ConflictNotice';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Sheet } from '../../components/Sheet';
@@ -88,18 +89,18 @@ export function CustomerEditor({
           loading: form.isSubmitting,
         }}
         notice={
-          isOffline ? (
-            <OfflineNotice />
-          ) : (
-            <>
-              <ConflictNotice form={form} openedValues={initialValues} />
+          <>
+            <ConflictNotice form={form} formatFields={formatCustomerFields} />
+            {isOffline ? (
+              <OfflineNotice />
+            ) : (
               <ErrorNotice
                 error={saver.error}
                 onRetry={form.submitForm}
                 onReload={() => saver.reloadCustomer(form)}
               />
-            </>
-          )
+            )}
+          </>
         }
       >
         <CustomerFields form={form} />

@@ -1,4 +1,5 @@
 import { formatBirthDateInput, parseBirthDate } from './birthDate';
+import type { FormattedFields } from '../../components/ConflictNotice';
 import { i18n } from '../../i18n';
 import { type CustomerDetails, schemas } from '../../services/api';
 import type { IsoDate } from '../../utils/dates';
@@ -56,4 +57,34 @@ export function validateCustomerForm(
     errors.alerts = i18n.t('customers.alerts.blank');
   }
   return errors;
+}
+
+function formatAlerts(alerts: string[] | null): string {
+  if (alerts === null) {
+    return i18n.t('customers.alerts.notAsked');
+  }
+  return alerts.join('; ') || i18n.t('customers.alerts.noneKnown');
+}
+
+export function formatCustomerFields(
+  values: CustomerFormValues,
+): FormattedFields<CustomerFormValues> {
+  const { t } = i18n;
+  return {
+    name: { label: t('customers.fields.name'), text: values.name },
+    birth_date: {
+      label: t('customers.fields.birthDate'),
+      text: values.birth_date,
+    },
+    sex: {
+      label: t('customers.fields.sex'),
+      text: t(`customers.sexes.${values.sex}`),
+    },
+    phone: { label: t('customers.fields.phone'), text: values.phone },
+    memo: { label: t('customers.fields.memo'), text: values.memo },
+    alerts: {
+      label: t('customers.alerts.label'),
+      text: formatAlerts(values.alerts),
+    },
+  };
 }

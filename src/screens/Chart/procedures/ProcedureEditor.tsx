@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MaterialFields } from './MaterialFields';
+import { formatProcedureFields } from './procedureForm';
 import { useProcedureForm } from './useProcedureForm';
 import { VisitField } from './VisitField';
+import { ConflictNotice } from '../../../components/ConflictNotice';
 import { DateField } from '../../../components/DateField';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FieldRow } from '../../../components/FieldRow';
@@ -38,7 +40,7 @@ export function ProcedureEditor({
   const today = useClinicToday();
   const isOffline = useIsOffline();
   const staffOptions = useStaffOptions();
-  const { form, error, reloadProcedure } = useProcedureForm(
+  const { form, error, latestRecord, reloadProcedure } = useProcedureForm(
     customer.id,
     record,
     onClose,
@@ -46,10 +48,14 @@ export function ProcedureEditor({
   const { values } = form;
   // The record's performer may have left the clinic.
   const performerOptions =
-    record && !staffOptions.some(option => option.value === record.performed_by)
+    latestRecord &&
+    !staffOptions.some(option => option.value === latestRecord.performed_by)
       ? [
           ...staffOptions,
-          { value: record.performed_by, label: record.performer_name },
+          {
+            value: latestRecord.performed_by,
+            label: latestRecord.performer_name,
+          },
         ]
       : staffOptions;
 
@@ -77,6 +83,15 @@ export function ProcedureEditor({
           {form.submitCount > 0 && !form.isValid && (
             <Notice message={t('chart.procedures.hasErrors')} />
           )}
+          <ConflictNotice
+            form={form}
+            formatFields={storedValues =>
+              formatProcedureFields(
+                storedValues,
+                latestRecord?.performer_name ?? '',
+              )
+            }
+          />
           <ErrorNotice
             error={error}
             onRetry={form.submitForm}

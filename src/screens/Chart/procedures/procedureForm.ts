@@ -1,6 +1,7 @@
 import type { FormikErrors } from 'formik';
 
 import { parseExpiryInput, parseQuantityInput } from './materialInput';
+import type { FormattedFields } from '../../../components/ConflictNotice';
 import { i18n } from '../../../i18n';
 import {
   type MaterialDetails,
@@ -13,9 +14,10 @@ import {
   toClinicTime,
   toInstant,
 } from '../../../utils/clinicTime';
-import type { IsoDate } from '../../../utils/dates';
+import { formatIsoDate, type IsoDate } from '../../../utils/dates';
 import { parseTimeInput } from '../../../utils/parseTimeInput';
 import { validateWithSchema } from '../../../utils/validation';
+import { joinFacts } from '../chartText';
 
 /** A material as typed. */
 export type MaterialValues = Record<keyof MaterialDetails, string>;
@@ -42,6 +44,16 @@ const detailsSchema = schemas.UpdateProcedureRecordBody;
 
 export const MAX_MATERIAL_COUNT = schemas.updateProcedureRecordBodyMaterialsMax;
 
+function toMaterialValues(material: MaterialDetails): MaterialValues {
+  return {
+    product: material.product,
+    lot: material.lot,
+    expires_on: material.expires_on ?? '',
+    quantity: String(material.quantity),
+    unit: material.unit,
+  };
+}
+
 export function toProcedureValues(
   record: ProcedureRecord,
   timezone: string,
@@ -53,13 +65,7 @@ export function toProcedureValues(
     date: toClinicDate(record.performed_at, timezone),
     time: toClinicTime(record.performed_at, timezone),
     visit_id: record.visit_id,
-    materials: record.materials.map(material => ({
-      product: material.product,
-      lot: material.lot,
-      expires_on: material.expires_on ?? '',
-      quantity: String(material.quantity),
-      unit: material.unit,
-    })),
+    materials: record.materials.map(toMaterialValues),
   };
 }
 
@@ -81,6 +87,20 @@ function getPerformedAt(
 ): string | null {
   const clockTime = parseTimeInput(time);
   return clockTime && toInstant(date, clockTime, timezone);
+}
+
+/** Respells valid values as toProcedureValues would, so that they compare equal to the stored record. */
+export function normalizeProcedureValues(
+  values: ProcedureValues,
+): ProcedureValues {
+  return {
+    ...values,
+    time: parseTimeInput(values.time) ?? values.time,
+    materials: values.materials
+      .filter(isFilledIn)
+      .map(toMaterialDetails)
+      .map(toMaterialValues),
+  };
 }
 
 /** Converts valid values. An unchanged date and time keep `record`'s instant, with its seconds. */
@@ -142,4 +162,42 @@ export function validateProcedure(
     errors.materials = materialErrors;
   }
   return errors;
+}
+
+function formatMaterial(material: MaterialValues): string {
+  const { product, quantity, unit, lot, expires_on: expiryDate } = material;
+  return joinFacts(
+    product,
+    `${quantity} ${unit}`.trim(),
+    lot && i18n.t('chart.materials.lotNamed', { lot }),
+    expiryDate && i18n.t('chart.materials.expires', { date: expiryDate }),
+  );
+}
+
+export function formatProcedureFields(
+  values: ProcedureValues,
+  performerName: string,
+): FormattedFields<ProcedureValues> {
+  const { t } = i18n;
+  const date = formatIsoDate(values.date, 'withYear');
+  return {
+    name: { label: t('chart.procedures.name'), text: values.name },
+    detail: { label: t('chart.procedures.detail'), text: values.detail },
+    performed_by: {
+      label: t('chart.procedures.performer'),
+      text: performerName,
+    },
+    date: { label: t('chart.procedures.date'), text: date },
+    time: { label: t('chart.procedures.time'), text: values.time },
+    visit_id: {
+      label: t('chart.procedures.visit'),
+      text: values.visit_id
+        ? t('chart.procedures.visitOn', { date })
+        : t('chart.procedures.noVisit'),
+    },
+    materials: {
+      label: t('chart.materials.title'),
+      text: values.materials.map(formatMaterial).join('; '),
+    },
+  };
 }

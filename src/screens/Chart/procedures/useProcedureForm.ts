@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  normalizeProcedureValues,
   type ProcedureValues,
   toProcedureDetails,
   toProcedureValues,
@@ -89,12 +90,17 @@ export function useProcedureForm(
     initialValues,
     validate: values => validateProcedure(values, timezone),
     async onSubmit(values) {
-      if (await saveRecord(values)) {
+      if (await saveRecord(normalizeProcedureValues(values))) {
         dispatch(showToast({ message: t('chart.procedures.saved') }));
         onSaved();
       }
     },
   });
 
-  return { form, error, reloadProcedure: () => reloadRecord(form) };
+  return {
+    form,
+    error,
+    latestRecord,
+    reloadProcedure: () => reloadRecord(form),
+  };
 }
