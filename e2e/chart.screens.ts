@@ -8,6 +8,7 @@ import {
   waitForStoredChart,
 } from './support/chart';
 import { expect, test } from './support/fixtures';
+import { insertProcedureRecords } from './support/photos';
 import { restartApp } from './support/signIn';
 import { blockServer } from './support/storedData';
 
@@ -78,6 +79,9 @@ test('empty chart with a long name and many alerts', async ({
   await openChart(page, LONG_NAME, 'Maria');
   await expect(page.getByText('No notes yet')).toBeVisible();
   await captureScreen(page, 'chart-notes-empty');
+  await selectChartTab(page, 'Appointments');
+  await expect(page.getByText('No appointments yet')).toBeVisible();
+  await captureScreen(page, 'chart-appointments-empty');
   await selectChartTab(page, 'Procedures and materials');
   await expect(page.getByText('No procedures yet')).toBeVisible();
   await captureScreen(page, 'chart-procedures-empty');
@@ -107,6 +111,36 @@ test('chart of a read-only role', async ({ clinic, openDevice }) => {
   await captureSheet(page, /Addendum to/, 'Excised', 'chart-note-original');
 });
 
+test('procedure changed elsewhere', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer('Mira Holt');
+  await insertProcedureRecords(clinic);
+  const page = await openDevice(clinic, 'omar');
+  await openChart(page, 'Mira Holt');
+  await selectChartTab(page, 'Procedures and materials');
+  await tapButton(page, /^Edit Laser toning/);
+  await page.getByLabel('Detail').fill('Both cheeks, two passes.');
+  await clinic.query(
+    `UPDATE procedure_records SET detail = 'Left cheek only.' WHERE clinic_id = $1`,
+    [clinic.id],
+  );
+  await tapButton(page, 'Save procedure');
+  await tapButton(page, 'Reload');
+  await expect(page.getByText(/^Saving will replace/)).toBeVisible();
+  await captureScreen(page, 'chart-procedure-conflict');
+});
+
+test('chart timeout', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer('Mira Holt');
+  const page = await openDevice(clinic, 'hana');
+  await page.route('**/api/customers/**', () => undefined);
+  await page.getByRole('tab', { name: 'Customers' }).tap();
+  await tapButton(page, /^Mira Holt, #/);
+  await captureScreen(page, 'chart-loading');
+
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'chart-timeout');
+});
+
 test('offline chart', async ({ demoClinic, openDevice }) => {
   const page = await openDevice(demoClinic, 'hana');
   await openChart(page, 'Minji Kim', '10001');
@@ -116,6 +150,9 @@ test('offline chart', async ({ demoClinic, openDevice }) => {
   await openChart(page, 'Minji Kim', '');
   await expect(page.getByText('Third treatment')).toBeVisible();
   await captureScreen(page, 'chart-offline');
+  await selectChartTab(page, 'Photos');
+  await expect(page.getByText('Right cheek').first()).toBeVisible();
+  await captureScreen(page, 'photos-offline');
 });
 
 test('customer changed and deleted elsewhere', async ({

@@ -6,13 +6,11 @@ import {
   tapButton,
   waitForStoredChart,
 } from './support/chart';
+import { CUSTOMER_NAME, expect, test } from './support/chartFixtures';
 import type { Clinic } from './support/Clinic';
 import { insertTemplates } from './support/consent';
-import { expect, test } from './support/fixtures';
 import { restartApp } from './support/signIn';
 import { blockServer } from './support/storedData';
-
-const NAME = 'Mira Holt';
 
 function setPhone(clinic: Clinic, customerId: string, phone: string) {
   return clinic.query('UPDATE customers SET phone = $2 WHERE id = $1', [
@@ -32,10 +30,8 @@ async function countOpenings(clinic: Clinic): Promise<number> {
 test(
   'a save after a desktop edit asks for a reload, which keeps both changes',
   { tag: '@acceptance-11' },
-  async ({ clinic, openDevice }) => {
-    const customerId = await clinic.insertCustomer(NAME);
-    const page = await openDevice(clinic, 'leo');
-    await openChart(page, NAME);
+  async ({ clinic, customerId, openChartAs }) => {
+    const page = await openChartAs('leo');
     await tapButton(page, 'Edit details');
     await page.getByLabel('Memo').fill('Prefers mornings');
 
@@ -61,9 +57,7 @@ test(
 test(
   'a desktop edit in the same second as the read is detected',
   { tag: '@acceptance-11' },
-  async ({ clinic, openDevice }) => {
-    const customerId = await clinic.insertCustomer(NAME);
-    const page = await openDevice(clinic, 'leo');
+  async ({ clinic, customerId, openChartAs }) => {
     // With updated_at ahead of the clock, the next write stores it plus one microsecond. That puts
     // both versions in one second however slowly the test runs.
     await clinic.query(
@@ -71,7 +65,7 @@ test(
      UPDATE customers SET updated_at = '2100-01-01T00:00:00.5Z' WHERE id = '${customerId}';
      ALTER TABLE customers ENABLE TRIGGER set_updated_at`,
     );
-    await openChart(page, NAME);
+    const page = await openChartAs('leo');
     await tapButton(page, 'Edit details');
     await page.getByLabel('Memo').fill('Prefers mornings');
 
@@ -84,11 +78,10 @@ test(
 
 test('a note that the desktop program inserts appears in the open chart', async ({
   clinic,
-  openDevice,
+  customerId,
+  openChartAs,
 }) => {
-  const customerId = await clinic.insertCustomer(NAME);
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+  const page = await openChartAs('hana');
   await expect(page.getByText('No notes yet')).toBeVisible();
 
   await insertNote(clinic, customerId, 'Written at the desk.');
@@ -97,28 +90,25 @@ test('a note that the desktop program inserts appears in the open chart', async 
 });
 
 test('Book starts an appointment for the chart’s customer', async ({
-  clinic,
-  openDevice,
+  openChartAs,
 }) => {
-  await clinic.insertCustomer(NAME);
-  const page = await openDevice(clinic, 'leo');
-  await openChart(page, NAME);
+  const page = await openChartAs('leo');
 
   await tapButton(page, 'Book');
 
   await expect(
     page.getByRole('dialog', { name: 'New appointment' }),
-  ).toContainText(NAME);
+  ).toContainText(CUSTOMER_NAME);
 });
 
 test('Consent starts with the procedure of today’s visit', async ({
   clinic,
-  openDevice,
+  customerId,
+  openChartAs,
 }) => {
   await insertTemplates(clinic);
-  await insertVisit(clinic, await clinic.insertCustomer(NAME));
-  const page = await openDevice(clinic, 'priya');
-  await openChart(page, NAME);
+  await insertVisit(clinic, customerId);
+  const page = await openChartAs('priya');
   await expect(
     page.getByText('In progress', { exact: true }).last(),
   ).toBeVisible();
@@ -132,18 +122,17 @@ test('Consent starts with the procedure of today’s visit', async ({
 
 test('a chart stays readable offline after a restart, unvisited tabs included', async ({
   clinic,
-  openDevice,
+  customerId,
+  openChartAs,
 }) => {
-  const customerId = await clinic.insertCustomer(NAME);
   await insertNote(clinic, customerId, 'Healing well.');
   await clinic.insertAppointment(customerId, '2027-01-27T15:30:00-05:00');
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+  const page = await openChartAs('hana');
   await waitForStoredChart(page);
 
   await blockServer(page);
   await restartApp(page);
-  await openChart(page, NAME, '');
+  await openChart(page, CUSTOMER_NAME, '');
 
   await expect(page.getByText('Healing well.')).toBeVisible();
   await selectChartTab(page, 'Appointments');
@@ -151,16 +140,13 @@ test('a chart stays readable offline after a restart, unvisited tabs included', 
 });
 
 test('a chart is marked as a saved copy until the connection returns', async ({
-  clinic,
-  openDevice,
+  openChartAs,
 }) => {
-  await clinic.insertCustomer(NAME);
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+  const page = await openChartAs('hana');
   await waitForStoredChart(page);
   const unblockServer = await blockServer(page);
   await restartApp(page);
-  await openChart(page, NAME, '');
+  await openChart(page, CUSTOMER_NAME, '');
   const notice = page.getByText(/^Saved copy/);
   await expect(notice).toBeVisible();
 
@@ -171,15 +157,13 @@ test('a chart is marked as a saved copy until the connection returns', async ({
 
 test('an offline opening is audited when the connection returns', async ({
   clinic,
-  openDevice,
+  openChartAs,
 }) => {
-  await clinic.insertCustomer(NAME);
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+  const page = await openChartAs('hana');
   await expect.poll(() => countOpenings(clinic)).toBe(1);
   await tapButton(page, 'Back');
   const unblockServer = await blockServer(page);
-  await openChart(page, NAME, '');
+  await openChart(page, CUSTOMER_NAME, '');
   await expect(page.getByText('Offline. Showing data from')).toBeVisible();
   await tapButton(page, 'Back');
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { insertNote, openChart, tapButton } from './support/chart';
-import { expect, test } from './support/fixtures';
+import { CUSTOMER_NAME, expect, test } from './support/chartFixtures';
 import {
   lockApp,
   restartApp,
@@ -9,16 +9,10 @@ import {
   unlockApp,
 } from './support/signIn';
 
-const NAME = 'Mira Holt';
 const DRAFT = 'Redness on the left cheek has settled.  '.repeat(10);
 
-test('an edited note keeps its earlier version', async ({
-  clinic,
-  openDevice,
-}) => {
-  await clinic.insertCustomer(NAME);
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+test('an edited note keeps its earlier version', async ({ openChartAs }) => {
+  const page = await openChartAs('hana');
   await page.getByLabel('New note').fill('Left cheek.');
   await tapButton(page, 'Save note');
 
@@ -37,15 +31,11 @@ test('an edited note keeps its earlier version', async ({
 
 test('an old note takes an addendum that links to it', async ({
   clinic,
-  openDevice,
+  customerId,
+  openChartAs,
 }) => {
-  await insertNote(
-    clinic,
-    await clinic.insertCustomer(NAME),
-    'Sent for histology.',
-  );
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+  await insertNote(clinic, customerId, 'Sent for histology.');
+  const page = await openChartAs('hana');
 
   await tapButton(page, /^Add addendum/);
   await page.getByLabel('Addendum', { exact: true }).fill('Benign.');
@@ -59,7 +49,7 @@ test('an old note takes an addendum that links to it', async ({
 const INTERRUPTIONS: Record<string, (page: Page) => Promise<void>> = {
   async 'going back'(page) {
     await tapButton(page, 'Back');
-    await openChart(page, NAME);
+    await openChart(page, CUSTOMER_NAME);
   },
   async 'the lock'(page) {
     await lockApp(page);
@@ -67,18 +57,15 @@ const INTERRUPTIONS: Record<string, (page: Page) => Promise<void>> = {
   },
   async 'a restart'(page) {
     await restartApp(page);
-    await openChart(page, NAME);
+    await openChart(page, CUSTOMER_NAME);
   },
 };
 
 for (const [description, interrupt] of Object.entries(INTERRUPTIONS)) {
   test(`the author gets a draft back after ${description}`, async ({
-    clinic,
-    openDevice,
+    openChartAs,
   }) => {
-    await clinic.insertCustomer(NAME);
-    const page = await openDevice(clinic, 'hana');
-    await openChart(page, NAME);
+    const page = await openChartAs('hana');
     await page.getByLabel('New note').fill(DRAFT);
 
     await interrupt(page);
@@ -87,31 +74,28 @@ for (const [description, interrupt] of Object.entries(INTERRUPTIONS)) {
   });
 }
 
-test('nobody but the author sees a draft', async ({ clinic, openDevice }) => {
-  await clinic.insertCustomer(NAME);
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+test('nobody but the author sees a draft', async ({ openChartAs }) => {
+  const page = await openChartAs('hana');
   await page.getByLabel('New note').fill(DRAFT);
 
   await signInAsSomeoneElse(page, 'omar');
-  await openChart(page, NAME);
+  await openChart(page, CUSTOMER_NAME);
 
   await expect(page.getByLabel('New note')).toHaveValue('');
 });
 
 test('reloading a stale note shows the other text and keeps the typed one', async ({
   clinic,
-  openDevice,
+  customerId,
+  openChartAs,
 }) => {
-  const customerId = await clinic.insertCustomer(NAME);
   await insertNote(
     clinic,
     customerId,
     'Left cheek.',
     '2027-01-12T09:00:00-05:00',
   );
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+  const page = await openChartAs('hana');
   await tapButton(page, /^Edit note/);
   const sheet = page.getByRole('dialog');
   await sheet.getByLabel('Note', { exact: true }).fill('Right cheek.');
@@ -131,11 +115,9 @@ test('reloading a stale note shows the other text and keeps the typed one', asyn
 
 test('a note whose response is lost is stored once and leaves no draft', async ({
   clinic,
-  openDevice,
+  openChartAs,
 }) => {
-  await clinic.insertCustomer(NAME);
-  const page = await openDevice(clinic, 'hana');
-  await openChart(page, NAME);
+  const page = await openChartAs('hana');
   await expect(page.getByText('No notes yet')).toBeVisible();
   // Forwards the request, and never answers it.
   await page.route('**/api/customers/*/notes', route =>
@@ -152,7 +134,7 @@ test('a note whose response is lost is stored once and leaves no draft', async (
     .toHaveLength(1);
 
   await restartApp(page);
-  await openChart(page, NAME);
+  await openChart(page, CUSTOMER_NAME);
 
   await expect(page.getByRole('article')).toHaveCount(1);
   await expect(page.getByLabel('New note')).toHaveValue('');

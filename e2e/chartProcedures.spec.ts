@@ -1,21 +1,13 @@
-import {
-  insertVisit,
-  openChart,
-  selectChartTab,
-  tapButton,
-} from './support/chart';
-import { expect, test } from './support/fixtures';
-
-const NAME = 'Mira Holt';
+import { insertVisit, tapButton } from './support/chart';
+import { expect, test } from './support/chartFixtures';
 
 test('a procedure is recorded with its material and today’s visit', async ({
   clinic,
-  openDevice,
+  customerId,
+  openChartAs,
 }) => {
-  await insertVisit(clinic, await clinic.insertCustomer(NAME));
-  const page = await openDevice(clinic, 'priya');
-  await openChart(page, NAME);
-  await selectChartTab(page, 'Procedures and materials');
+  await insertVisit(clinic, customerId);
+  const page = await openChartAs('priya', 'Procedures and materials');
   await expect(page.getByText('No procedures yet')).toBeVisible();
 
   await tapButton(page, 'Record procedure');
@@ -34,18 +26,16 @@ test('a procedure is recorded with its material and today’s visit', async ({
 
 test('editing a material keeps the rest of the record', async ({
   clinic,
-  openDevice,
+  customerId,
+  openChartAs,
 }) => {
-  const customerId = await clinic.insertCustomer(NAME);
   await clinic.query(
     `INSERT INTO procedure_records (customer_id, name, performed_by, performed_at, materials)
      SELECT $1, 'Dermal filler', id, '2027-01-05T14:00:42Z', '[{"product": "Filler", "quantity": 1}]'
      FROM staff WHERE auth_subject = 'omar'`,
     [customerId],
   );
-  const page = await openDevice(clinic, 'priya');
-  await openChart(page, NAME);
-  await selectChartTab(page, 'Procedures and materials');
+  const page = await openChartAs('priya', 'Procedures and materials');
   await tapButton(page, /^Edit Dermal filler/);
 
   await page.getByLabel('Lot').fill('A17');

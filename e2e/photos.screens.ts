@@ -93,6 +93,17 @@ test('empty, denied and library', async ({ clinic, openDevice }) => {
   await captureScreen(page, 'photos-library');
 });
 
+test('gallery timeout', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer('Mira Holt');
+  const page = await openDevice(clinic, 'priya');
+  await page.route(/\/api\/customers\/.+\/photos/, () => undefined);
+  await openPhotosTab(page, 'Mira Holt');
+  await captureScreen(page, 'photos-loading');
+
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'photos-timeout');
+});
+
 test('upload states', async ({ clinic, openDevice }) => {
   await clinic.insertCustomer(LONG_NAME);
   const page = await openDevice(clinic, 'priya');

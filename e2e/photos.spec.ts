@@ -1,8 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { openChart, selectChartTab, waitForStoredChart } from './support/chart';
+import { selectChartTab, waitForStoredChart } from './support/chart';
+import {
+  test as baseTest,
+  CUSTOMER_NAME,
+  expect,
+} from './support/chartFixtures';
 import type { Clinic } from './support/Clinic';
-import { test as baseTest, expect } from './support/fixtures';
 import {
   addFromLibrary,
   attachCamera,
@@ -17,15 +21,12 @@ import {
 import { restartApp, signInAsSomeoneElse } from './support/signIn';
 import { blockServer } from './support/storedData';
 
-const NAME = 'Mira Holt';
 const COLORS = ['tan', 'peru', 'sienna'];
 
 /** `page` is a nurse's tablet, on the Photos tab of a new customer. */
 const test = baseTest.extend({
-  async page({ clinic, openDevice }, provide) {
-    await clinic.insertCustomer(NAME);
-    const page = await openDevice(clinic, 'priya');
-    await openPhotosTab(page, NAME);
+  async page({ openChartAs }, provide) {
+    const page = await openChartAs('priya', 'Photos');
     await expect(page.getByText('No photos yet')).toBeVisible();
     await provide(page);
   },
@@ -84,7 +85,7 @@ test(
 
     await restartApp(page);
     await expect(getButton(page, '3 photos to upload')).toBeVisible();
-    await openPhotosTab(page, NAME, '');
+    await openPhotosTab(page, CUSTOMER_NAME, '');
     await expect(getTiles(page, 'Queued').locator('img')).toHaveCount(3);
     await unblockServer();
 
@@ -285,13 +286,13 @@ test('an image that the desktop program attached opens', async ({
 
 baseTest(
   'a chart with 1,000 photos mounts only the thumbnails near the viewport',
-  async ({ clinic, openDevice }) => {
+  async ({ clinic, customerId, openDevice }) => {
     await clinic.query(
       `INSERT INTO photos (customer_id, kind, body_area, taken_at, object_key, thumb_key, uploaded_by)
      SELECT $1, 'progress', 'Area ' || index, '2026-06-01T12:00Z'::timestamptz - index * interval '1 second',
        'demo/0.jpg', 'demo/0.thumb.jpg', director_staff_id
      FROM clinics, generate_series(1, 1000) AS index WHERE id = $2`,
-      [await clinic.insertCustomer(NAME), clinic.id],
+      [customerId, clinic.id],
     );
     const page = await openDevice(clinic, 'priya');
     const thumbnailUrls = new Set<string>();
@@ -301,8 +302,7 @@ baseTest(
         request.url().endsWith('/thumbnail') &&
         thumbnailUrls.add(request.url()),
     );
-    await openChart(page, NAME);
-    await selectChartTab(page, 'Photos');
+    await openPhotosTab(page, CUSTOMER_NAME);
     await expect(getButton(page, /^Area 1,/).locator('img')).toHaveCount(1);
     expect(thumbnailUrls.size).toBeLessThan(70);
 
