@@ -27,7 +27,9 @@ export const browserImages: ImageServices = {
       input.multiple = true;
       input.oncancel = () => resolve([]);
       input.onchange = () =>
-        resolve([...input.files!].map(file => URL.createObjectURL(file)));
+        resolve(
+          [...input.files!].map(file => ({ uri: URL.createObjectURL(file) })),
+        );
       input.click();
     }),
   async encodeJpeg(uri, { maxEdgePixels, qualityPercent }) {

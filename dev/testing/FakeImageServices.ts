@@ -41,9 +41,9 @@ export class FakeImageServices implements ImageServices {
   pickImages = async () =>
     this.pickerResult === 'denied'
       ? this.pickerResult
-      : Array.from({ length: this.pickerResult }, () =>
-          this.createTemporaryImage(),
-        );
+      : Array.from({ length: this.pickerResult }, () => ({
+          uri: this.createTemporaryImage(),
+        }));
 
   encodeJpeg = async (uri: string, options: JpegOptions) =>
     buildFakeJpeg(`${uri} ${options.maxEdgePixels} ${options.qualityPercent}`);

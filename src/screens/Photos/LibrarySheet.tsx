@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoFields, validatePhotoForm } from './PhotoFields';
+import { moveToDate } from './photoItems';
 import { useAppActivation } from './useAppActivation';
+import { DateField } from '../../components/DateField';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -14,9 +16,17 @@ import {
   MAX_PHOTOS_PER_BATCH,
   type PhotoBatch,
 } from '../../services/uploads/enqueuePhotos';
-import { useAppDispatch } from '../../store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useClinicTimezone,
+  useClinicToday,
+} from '../../store/hooks';
 import { showToast } from '../../store/toastSlice';
 import { colors } from '../../styles';
+import type { IsoDate } from '../../utils/dates';
+
+type LibraryFormValues = PhotoBatch['details'] & { date: IsoDate };
 
 /** Takes the details before opening the picker, so that each picked image is encrypted at once. */
 export function LibrarySheet({
@@ -29,32 +39,39 @@ export function LibrarySheet({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { device } = useAppServices();
+  const today = useClinicToday();
+  const timezone = useClinicTimezone();
+  const currentMinute = useAppSelector(state => state.clock.currentMinute);
   const [isDenied, setIsDenied] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
   useAppActivation(() => setIsDenied(false));
 
-  async function importPhotos(details: PhotoBatch['details']) {
+  async function importPhotos({ date, ...details }: LibraryFormValues) {
     if (await isDiskFull(device.files)) {
       setFailureMessage(t('photos.failures.disk_full'));
       return;
     }
-    const uris = await device.images.pickImages(MAX_PHOTOS_PER_BATCH);
-    setIsDenied(uris === 'denied');
-    if (uris === 'denied' || uris.length === 0) {
+    const pickedImages = await device.images.pickImages(MAX_PHOTOS_PER_BATCH);
+    setIsDenied(pickedImages === 'denied');
+    if (pickedImages === 'denied' || pickedImages.length === 0) {
       return;
     }
     setIsSaving(true);
+    const defaultTakenAt =
+      date === today ? undefined : moveToDate(currentMinute, date, timezone);
     const {
       queuedIds,
       failures: [failure],
-    } = await dispatch(enqueuePhotos(uris, { ...batch, details }));
+    } = await dispatch(
+      enqueuePhotos(pickedImages, { ...batch, details, defaultTakenAt }),
+    );
     if (failure) {
       const reason = t(`photos.failures.${failure}`);
       setFailureMessage(
         t('photos.import.partial', {
           queuedCount: queuedIds.length,
-          totalCount: uris.length,
+          totalCount: pickedImages.length,
           reason,
         }),
       );
@@ -71,12 +88,12 @@ export function LibrarySheet({
     }
   }
 
-  const form = useFormik({
-    initialValues: batch.details,
+  const form = useFormik<LibraryFormValues>({
+    initialValues: { ...batch.details, date: today },
     validate: validatePhotoForm,
-    onSubmit(details) {
+    onSubmit(values) {
       setFailureMessage(undefined);
-      return importPhotos(details)
+      return importPhotos(values)
         .catch(() => setFailureMessage(t('photos.failures.picker_failed')))
         .finally(() => setIsSaving(false));
     },
@@ -116,6 +133,13 @@ export function LibrarySheet({
           maximum: MAX_PHOTOS_PER_BATCH,
         })}
       </Text>
+      <DateField
+        label={t('photos.fields.date')}
+        hint={t('photos.import.dateHint')}
+        value={form.values.date}
+        maxDate={today}
+        onChange={date => form.setFieldValue('date', date)}
+      />
       <PhotoFields form={form} />
     </Sheet>
   );

@@ -2,6 +2,11 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoFields, validatePhotoForm } from './PhotoFields';
+import { formatPhotoDate, moveToDate } from './photoItems';
+import {
+  ConflictNotice,
+  type FormattedFields,
+} from '../../components/ConflictNotice';
 import { DateField } from '../../components/DateField';
 import { EditorSheet } from '../../components/EditorSheet';
 import {
@@ -17,8 +22,7 @@ import {
   useClinicToday,
 } from '../../store/hooks';
 import { uploadRemoved } from '../../store/uploadsSlice';
-import { toClinicDate, toClinicTime, toInstant } from '../../utils/clinicTime';
-import type { IsoDate } from '../../utils/dates';
+import { toClinicDate } from '../../utils/clinicTime';
 
 function toFormValues({
   kind,
@@ -45,8 +49,6 @@ export function PhotoEditor({
   const { saveRecord, reloadRecord, error } = useSaveRecord({
     record: photo,
     toFormValues,
-    createRecord: () =>
-      Promise.reject(new Error('Only uploadPhoto creates a photo')),
     updateRecord: (id, updatedAt, photoDetails) =>
       updatePhoto({
         id,
@@ -67,13 +69,19 @@ export function PhotoEditor({
     },
   });
 
-  function changeDate(date: IsoDate) {
-    const time = toClinicTime(form.values.taken_at, timezone);
-    // Daylight saving skips some times on some dates, but never noon.
-    form.setFieldValue(
-      'taken_at',
-      toInstant(date, time, timezone) ?? toInstant(date, '12:00', timezone),
-    );
+  function formatFields(values: PhotoDetails): FormattedFields<PhotoDetails> {
+    return {
+      kind: {
+        label: t('photos.fields.kind'),
+        text: t(`photos.kinds.${values.kind}`),
+      },
+      body_area: { label: t('photos.fields.bodyArea'), text: values.body_area },
+      note: { label: t('photos.fields.note'), text: values.note },
+      taken_at: {
+        label: t('photos.fields.date'),
+        text: formatPhotoDate(toClinicDate(values.taken_at, timezone), today),
+      },
+    };
   }
 
   return (
@@ -84,11 +92,17 @@ export function PhotoEditor({
       onReload={() => reloadRecord(form)}
       onClose={onClose}
     >
+      <ConflictNotice form={form} formatFields={formatFields} />
       <DateField
         label={t('photos.fields.date')}
         value={toClinicDate(form.values.taken_at, timezone)}
         maxDate={today}
-        onChange={changeDate}
+        onChange={date =>
+          form.setFieldValue(
+            'taken_at',
+            moveToDate(form.values.taken_at, date, timezone),
+          )
+        }
       />
       <PhotoFields form={form} />
     </EditorSheet>

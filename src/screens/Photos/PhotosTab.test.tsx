@@ -116,6 +116,20 @@ describe('the library', () => {
     expect(device.openSettings).toHaveBeenCalled();
   });
 
+  it('dates photos with the chosen date', async () => {
+    const { backend, user, pressButton } = await renderTab();
+    await pressButton('Library');
+    await pressButton(/^Date taken/);
+    await user.press(await screen.findByLabelText('Tuesday, 5 January'));
+
+    await pressButton('Choose photos');
+
+    await screen.findByRole('button', { name: /^Queued, .*5 Jan 2027/ });
+    expect(
+      getUploadDetails(backend.getRequests('POST /photos')[0]!).taken_at,
+    ).toMatch(/^2027-01-05T/);
+  });
+
   it('says how many photos were beyond the limit', async () => {
     const { images, pressButton } = await renderTab();
     images.pickerResult = 22;
@@ -139,6 +153,21 @@ describe('viewing', () => {
     expect(
       await screen.findByText(
         'The server couldn’t accept this file as a photo.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps a photo queued, and says why, while the server cannot store files', async () => {
+    const { backend, pressButton } = await renderTab();
+    backend.setError('POST /photos', 503, 'storage_unavailable');
+    await pressButton('Library');
+    await pressButton('Choose photos');
+
+    await pressButton(/^Queued, /);
+
+    expect(
+      await screen.findByText(
+        'The server can’t store files right now. Tell your administrator.',
       ),
     ).toBeOnTheScreen();
   });
@@ -190,5 +219,23 @@ describe('viewing', () => {
       await screen.findByText('Updated elsewhere – reload'),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Mild redness');
+  });
+
+  it('shows, after a reload, the note that saving would replace', async () => {
+    const photo = buildPhoto(1);
+    const { backend, user, pressButton } = await renderTab([photo]);
+    backend.setError(`PUT /photos/${photo.id}`, 409, 'stale');
+    backend.setResponse(`GET /photos/${photo.id}`, {
+      ...photo,
+      note: 'Swollen',
+    });
+    await pressButton('Left cheek, Today');
+    await pressButton('Edit details');
+    await user.paste(await screen.findByLabelText('Note'), 'Mild redness');
+    await pressButton('Save');
+
+    await pressButton('Reload');
+
+    expect(await screen.findByText(/Note: Swollen/)).toBeOnTheScreen();
   });
 });

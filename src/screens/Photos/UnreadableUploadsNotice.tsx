@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DiscardUploadDialog } from './DiscardUploadDialog';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { discardUpload } from '../../services/uploads/sendUpload';
 import { retryUnreadableUploads } from '../../services/uploads/uploadQueue';
@@ -34,24 +34,15 @@ export function UnreadableUploadsNotice({ photoIds }: { photoIds: string[] }) {
         />
       </View>
       {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash-can-outline"
+        <DiscardUploadDialog
           title={t('photos.unreadable.discardTitle', { count })}
           message={t('photos.unreadable.discardMessage')}
-          confirmLabel={t('photos.uploads.discard')}
-          disabled={!canDiscard}
+          disabledReason={
+            canDiscard ? undefined : t('photos.unreadable.discardReason')
+          }
           onConfirm={() => photoIds.forEach(id => dispatch(discardUpload(id)))}
           onClose={() => setIsConfirming(false)}
-        >
-          {!canDiscard && (
-            <Notice
-              tone="neutral"
-              icon="lock-outline"
-              message={t('photos.unreadable.discardReason')}
-            />
-          )}
-        </ConfirmDialog>
+        />
       )}
     </View>
   );

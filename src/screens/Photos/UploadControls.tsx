@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DiscardUploadDialog } from './DiscardUploadDialog';
 import { UploadBadge, useUploadStatus } from './UploadBadge';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { translateErrorCode } from '../../i18n';
 import { discardUpload } from '../../services/uploads/sendUpload';
@@ -39,6 +38,13 @@ export function UploadControls({
   }
   const isIdle = upload.status === 'queued' || upload.status === 'failed';
   const canDiscard = canDeleteAny || upload.details.photographer_id === staffId;
+
+  function getDisabledReason() {
+    if (!canDiscard) {
+      return t('photos.uploads.discardReason');
+    }
+    return isIdle ? undefined : t('photos.uploads.sendingReason');
+  }
 
   function confirmDiscard() {
     dispatch(discardUpload(photoId));
@@ -75,26 +81,15 @@ export function UploadControls({
         </Text>
       )}
       {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash-can-outline"
+        <DiscardUploadDialog
           title={t('photos.uploads.discardTitle')}
           message={t('photos.uploads.discardMessage', {
             name: upload.customerName,
           })}
-          confirmLabel={t('photos.uploads.discard')}
-          disabled={!isIdle || !canDiscard}
+          disabledReason={getDisabledReason()}
           onConfirm={confirmDiscard}
           onClose={() => setIsConfirming(false)}
-        >
-          {!canDiscard && (
-            <Notice
-              tone="neutral"
-              icon="lock-outline"
-              message={t('photos.uploads.discardReason')}
-            />
-          )}
-        </ConfirmDialog>
+        />
       )}
     </View>
   );

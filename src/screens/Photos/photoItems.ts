@@ -6,6 +6,7 @@ import {
 
 import { i18n } from '../../i18n';
 import type { Photo, PhotoDetails, PhotoKind } from '../../services/api';
+import { type Instant, toClinicTime, toInstant } from '../../utils/clinicTime';
 import { formatIsoDate, type IsoDate } from '../../utils/dates';
 
 export interface PhotoCustomer {
@@ -73,6 +74,19 @@ export function suggestPair(
     }
   }
   return undefined;
+}
+
+/** Returns the RFC 3339 instant on `date` with the clinic's time of day at `instant`. */
+export function moveToDate(
+  instant: Instant,
+  date: IsoDate,
+  timezone: string,
+): string {
+  // Daylight saving skips some times on some dates, but never noon.
+  return (
+    toInstant(date, toClinicTime(instant, timezone), timezone) ??
+    toInstant(date, '12:00', timezone)!
+  );
 }
 
 export function formatBodyArea(bodyArea: string): string {

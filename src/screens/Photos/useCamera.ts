@@ -58,7 +58,7 @@ export function useCamera(batch: PhotoBatch) {
       } else if (cameraRef.current) {
         const uri = await cameraRef.current.capturePhoto();
         const { queuedIds, failures } = await dispatch(
-          enqueuePhotos([uri], batch),
+          enqueuePhotos([{ uri }], batch),
         );
         setCapturedIds(ids => [...ids, ...queuedIds]);
         setCaptureFailure(failures[0]);

@@ -11,6 +11,12 @@ export interface CameraViewProps {
   onFailure(reason: 'no_camera' | 'camera_failed'): void;
 }
 
+export interface TemporaryImage {
+  uri: string;
+  /** The capture time in epoch milliseconds, where the platform reports it without a permission. */
+  takenAtMs?: number;
+}
+
 export interface JpegOptions {
   maxEdgePixels: number;
   qualityPercent: number;
@@ -23,7 +29,7 @@ export interface ImageServices {
   hasCameraPermission(): Promise<boolean>;
   requestCameraPermission(): Promise<boolean>;
   /** Resolves to temporary images: none if cancelled, and on older Android more than `limit`. */
-  pickImages(limit: number): Promise<string[] | 'denied'>;
+  pickImages(limit: number): Promise<TemporaryImage[] | 'denied'>;
   /** Returns base64 of an upright JPEG without metadata. It never enlarges the image. */
   encodeJpeg(uri: string, options: JpegOptions): Promise<string>;
   deleteTemporaryImage(uri: string): Promise<void>;

@@ -7,6 +7,7 @@ import type { AppThunk } from '../../store/types';
 import { uploadQueued } from '../../store/uploadsSlice';
 import type { NewPhoto } from '../api';
 import type { FileStorage } from '../device/FileStorage';
+import type { TemporaryImage } from '../device/ImageServices';
 
 export const MAX_PHOTOS_PER_BATCH = 20;
 
@@ -19,6 +20,8 @@ const MIN_FREE_BYTE_COUNT = 30 * 1024 * 1024;
 export interface PhotoBatch {
   customerName: string;
   details: Omit<NewPhoto, 'id' | 'taken_at'>;
+  /** The `taken_at` of an image without a valid `takenAtMs`. The default is the current time. */
+  defaultTakenAt?: string;
 }
 
 export type EnqueueFailure = 'disk_full' | 'unreadable_image' | 'over_limit';
@@ -33,8 +36,19 @@ export async function isDiskFull(files: FileStorage): Promise<boolean> {
   return (await files.getFreeByteCount()) < MIN_FREE_BYTE_COUNT;
 }
 
+function getTakenAt(
+  { takenAtMs = 0 }: TemporaryImage,
+  batch: PhotoBatch,
+  nowMs: number,
+): string {
+  // A camera whose clock was never set writes a zero date, and a wrong clock may write a future one.
+  return takenAtMs > 0 && takenAtMs <= nowMs
+    ? new Date(takenAtMs).toISOString()
+    : (batch.defaultTakenAt ?? new Date(nowMs).toISOString());
+}
+
 function enqueuePhoto(
-  uri: string,
+  image: TemporaryImage,
   batch: PhotoBatch,
 ): AppThunk<Promise<string>> {
   return async (dispatch, getState, services) => {
@@ -42,11 +56,11 @@ function enqueuePhoto(
     const details = {
       ...batch.details,
       id: generateUuid(),
-      taken_at: new Date(getServerTime(getState())).toISOString(),
+      taken_at: getTakenAt(image, batch, getServerTime(getState())),
     };
     const manifest = await saveUpload(services, details, batch.customerName, {
-      image: await images.encodeJpeg(uri, IMAGE_OPTIONS),
-      thumbnail: await images.encodeJpeg(uri, THUMBNAIL_OPTIONS),
+      image: await images.encodeJpeg(image.uri, IMAGE_OPTIONS),
+      thumbnail: await images.encodeJpeg(image.uri, THUMBNAIL_OPTIONS),
     });
     if (getState().session.approvedClinicName === null) {
       // The erasure that follows a revocation may have run before this write.
@@ -63,15 +77,15 @@ function enqueuePhoto(
 
 /** Resizes, encrypts and queues temporary images, and deletes each of them whatever the outcome. */
 export function enqueuePhotos(
-  uris: string[],
+  images: TemporaryImage[],
   batch: PhotoBatch,
 ): AppThunk<Promise<EnqueueResult>> {
   return async (dispatch, _getState, { device }) => {
     const result: EnqueueResult = { queuedIds: [], failures: [] };
-    for (const [index, uri] of uris.entries()) {
+    for (const [index, image] of images.entries()) {
       try {
         if (index < MAX_PHOTOS_PER_BATCH) {
-          result.queuedIds.push(await dispatch(enqueuePhoto(uri, batch)));
+          result.queuedIds.push(await dispatch(enqueuePhoto(image, batch)));
         } else {
           result.failures.push('over_limit');
         }
@@ -81,7 +95,9 @@ export function enqueuePhotos(
         );
       }
       // A failure must not lose the rest of the batch. The next launch repeats the deletion.
-      await device.images.deleteTemporaryImage(uri).catch(() => undefined);
+      await device.images
+        .deleteTemporaryImage(image.uri)
+        .catch(() => undefined);
     }
     return result;
   };

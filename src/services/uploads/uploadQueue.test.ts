@@ -56,10 +56,13 @@ async function restartApp() {
   await startApp();
 }
 
-async function addPhotos(count: number) {
+async function addPhotos(count: number, takenAtMs?: number) {
   const result = await store.dispatch(
     enqueuePhotos(
-      Array.from({ length: count }, () => images.createTemporaryImage()),
+      Array.from({ length: count }, () => ({
+        uri: images.createTemporaryImage(),
+        takenAtMs,
+      })),
       {
         customerName: PHOTO_CUSTOMER.name,
         details: {
@@ -137,6 +140,27 @@ describe('queueing', () => {
       buildFakeJpeg('file:///tmp/1/photo.jpg 400 80'),
     );
   });
+
+  it('dates a photo by its capture time', async () => {
+    await addPhotos(1, Date.parse('2026-11-17T16:02:00Z'));
+
+    const [request] = backend.getRequests(UPLOAD_ROUTE);
+    expect(getUploadDetails(request!).taken_at).toBe(
+      '2026-11-17T16:02:00.000Z',
+    );
+  });
+
+  it.each(['0002-11-30T00:00:00Z', '2099-01-01T00:00:00Z'])(
+    'replaces the invalid capture time %s with the current time',
+    async captureTime => {
+      await addPhotos(1, Date.parse(captureTime));
+
+      const [request] = backend.getRequests(UPLOAD_ROUTE);
+      expect(getUploadDetails(request!).taken_at).toBe(
+        new Date().toISOString(),
+      );
+    },
+  );
 
   it('reassembles an image of several chunks', async () => {
     const jpeg = base64.encode(
@@ -233,6 +257,16 @@ describe('sending', () => {
 
     expect(backend.getRequests(UPLOAD_ROUTE)).toHaveLength(3);
     expect(listStatuses()).toEqual(['queued']);
+  });
+
+  it('uploads a photo once the media directory is writable again', async () => {
+    backend.setError(UPLOAD_ROUTE, 503, 'storage_unavailable');
+    await addPhotos(1);
+    backend.setResponder(UPLOAD_ROUTE, acceptUpload);
+
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(listStatuses()).toEqual(['done']);
   });
 
   it('repeats the same ID after a lost response', async () => {

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { images } from './images';
@@ -46,6 +47,36 @@ it('keeps the images of an import that is still in progress', async () => {
   await images.pickImages(20);
 
   expect(mockPaths).toContain(earlierPath);
+});
+
+it('reports the capture time on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .mocked(launchImageLibrary)
+    .mockImplementation(async ({ includeExtra }) => ({
+      assets: [
+        {
+          uri: 'file:///a.jpg',
+          timestamp: includeExtra ? '2026-11-17T11:02:00.000-0500' : undefined,
+        },
+      ],
+    }));
+
+  const pickedImages = await images.pickImages(20);
+  platform.restore();
+
+  expect(pickedImages).toEqual([
+    { uri: 'file:///a.jpg', takenAtMs: Date.parse('2026-11-17T16:02:00Z') },
+  ]);
+});
+
+it('omits includeExtra on iOS, where it needs access to the whole library', async () => {
+  await images.pickImages(20);
+
+  expect(launchImageLibrary).toHaveBeenLastCalledWith({
+    mediaType: 'photo',
+    selectionLimit: 20,
+  });
 });
 
 it('deletes only images when it clears the temporary files', async () => {

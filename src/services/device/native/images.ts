@@ -5,6 +5,8 @@ import {
   readFile,
   TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
+import { parseISO } from 'date-fns';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 
@@ -53,16 +55,31 @@ export const images: ImageServices = {
       assets = [],
       errorCode,
       errorMessage,
-    } = await launchImageLibrary({ mediaType: 'photo', selectionLimit: limit });
-    const uris = assets.flatMap(asset => asset.uri ?? []);
-    await deleteUnreportedCopies(earlierPaths, uris);
+    } = await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: limit,
+      // Android reads the timestamp from its copy's EXIF. iOS would request access to the whole library.
+      ...(Platform.OS === 'android' && { includeExtra: true }),
+    });
+    const pickedImages = assets.flatMap(({ uri, timestamp }) =>
+      uri
+        ? {
+            uri,
+            takenAtMs: timestamp ? parseISO(timestamp).getTime() : undefined,
+          }
+        : [],
+    );
+    await deleteUnreportedCopies(
+      earlierPaths,
+      pickedImages.map(image => image.uri),
+    );
     if (errorCode === 'permission') {
       return 'denied';
     }
     if (errorCode) {
       throw new Error(`launchImageLibrary: ${errorCode}: ${errorMessage}`);
     }
-    return uris;
+    return pickedImages;
   },
   async encodeJpeg(uri, { maxEdgePixels, qualityPercent }) {
     // The library misapplies a mirrored EXIF orientation only when it also rotates.
