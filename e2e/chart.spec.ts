@@ -101,6 +101,21 @@ test('Book starts an appointment for the chart’s customer', async ({
   ).toContainText(CUSTOMER_NAME);
 });
 
+test('a booking stays open when a phone is rotated', async ({
+  openChartAs,
+}) => {
+  const page = await openChartAs('leo');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(page.getByText('Book', { exact: true })).toBeHidden();
+  await tapButton(page, 'Book');
+  await page.getByLabel('Memo').fill('Prefers mornings');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(page.getByText('Book', { exact: true })).toBeAttached();
+  await expect(page.getByLabel('Memo')).toHaveValue('Prefers mornings');
+});
+
 test('Consent starts with the procedure of today’s visit', async ({
   clinic,
   customerId,

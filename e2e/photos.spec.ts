@@ -228,7 +228,7 @@ test('a swipe shows the next photo', async ({ page }) => {
   await page.mouse.move(200, 400, { steps: 8 });
   await page.mouse.up();
 
-  await expect(viewer.getByText('Photo 2')).toBeVisible();
+  await expect(viewer.getByText('Photo 2 of 3')).toBeVisible();
 });
 
 test('a pinch zooms the photo', async ({ page }) => {

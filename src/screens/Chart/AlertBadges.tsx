@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
+import { useIsCondensed } from '../../components/useIsCondensed';
 import type { Customer } from '../../services/api';
 
 const MAX_BADGE_COUNT = 3;
+const MAX_CONDENSED_BADGE_COUNT = 1;
 
 /** The header's summary of the alerts, for a wrapping row. AlertNotice shows their full text. */
 export function AlertBadges({ alerts }: Pick<Customer, 'alerts'>) {
   const { t } = useTranslation();
+  const maxCount = useIsCondensed()
+    ? MAX_CONDENSED_BADGE_COUNT
+    : MAX_BADGE_COUNT;
   if (alerts === null) {
     return (
       <Badge
@@ -28,14 +33,14 @@ export function AlertBadges({ alerts }: Pick<Customer, 'alerts'>) {
   }
   return (
     <>
-      {alerts.slice(0, MAX_BADGE_COUNT).map((alert, index) => (
+      {alerts.slice(0, maxCount).map((alert, index) => (
         <Badge key={index} tone="error" icon="alert-circle" label={alert} />
       ))}
-      {alerts.length > MAX_BADGE_COUNT && (
+      {alerts.length > maxCount && (
         <Badge
           tone="error"
           label={t('chart.alerts.more', {
-            count: alerts.length - MAX_BADGE_COUNT,
+            count: alerts.length - maxCount,
           })}
         />
       )}

@@ -9,7 +9,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { StateView } from '../../components/StateView';
 import { Text } from '../../components/Text';
-import { api, type Appointment, type Customer } from '../../services/api';
+import { api, type Appointment } from '../../services/api';
 import { usePagedQuery } from '../../services/api/usePagedQuery';
 import { useAppSelector, useIsOffline } from '../../store/hooks';
 import { spacing } from '../../styles';
@@ -71,14 +71,18 @@ const AppointmentRow = memo(
   },
 );
 
-export function AppointmentsTab({ customer }: { customer: Customer }) {
+interface AppointmentsTabProps {
+  customerId: string;
+  onBook(): void;
+}
+
+export function AppointmentsTab({ customerId, onBook }: AppointmentsTabProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const currentMinute = useAppSelector(state => state.clock.currentMinute);
   const [openAppointmentId, setOpenAppointmentId] = useState<string>();
-  const [isBooking, setIsBooking] = useState(false);
   const query = usePagedQuery(api.endpoints.listCustomerAppointments, {
-    id: customer.id,
+    id: customerId,
   });
 
   // The API lists the latest first. Both sections start with the appointment nearest to now.
@@ -111,17 +115,11 @@ export function AppointmentsTab({ customer }: { customer: Customer }) {
               label: t('chart.appointments.book'),
               icon: 'plus',
               disabled: isOffline,
-              onPress: () => setIsBooking(true),
+              onPress: onBook,
             }}
           />
         }
       />
-      {isBooking && (
-        <AppointmentEditor
-          initialValues={{ customer }}
-          onClose={() => setIsBooking(false)}
-        />
-      )}
       {openAppointmentId && (
         <AppointmentEditor
           appointmentId={openAppointmentId}

@@ -1,59 +1,50 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { ChartAction } from './ChartActionOverlay';
 import { Button } from '../../components/Button';
-import { type Customer, useGetChartSummaryQuery } from '../../services/api';
 import { useIsOffline } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
-import { AppointmentEditor } from '../Appointments';
-import { StartConsentSheet } from '../Consent';
-import { AddPhotosFlow } from '../Photos';
 
-export function ChartActions({ customer }: { customer: Customer }) {
+/** Above this font scale, the labels would leave little width for the customer's name. */
+const MAX_LABELLED_FONT_SCALE = 1.3;
+
+export function ChartActions({
+  onAction,
+}: {
+  onAction(action: ChartAction): void;
+}) {
   const { t } = useTranslation();
   const { isCompact, isWide } = useLayout();
+  const hasLargeText =
+    useWindowDimensions().fontScale > MAX_LABELLED_FONT_SCALE;
   const isOffline = useIsOffline();
-  const [openAction, setOpenAction] = useState<'consent' | 'photo' | 'book'>();
-  const visit = useGetChartSummaryQuery({ id: customer.id }).currentData?.visit;
-  const closeAction = () => setOpenAction(undefined);
+  const isBookIconOnly = isCompact || hasLargeText;
+  const areOthersIconOnly = !isWide || hasLargeText;
   return (
     <View style={[styles.actions, isCompact && styles.compactActions]}>
       <Button
         variant="outlined"
         icon="signature-freehand"
-        iconOnly={!isWide}
+        iconOnly={areOthersIconOnly}
         label={t('chart.actions.consent')}
         disabled={isOffline}
-        onPress={() => setOpenAction('consent')}
+        onPress={() => onAction({ type: 'consent' })}
       />
       <Button
         variant="outlined"
         icon="camera-outline"
-        iconOnly={!isWide}
+        iconOnly={areOthersIconOnly}
         label={t('chart.actions.photo')}
-        onPress={() => setOpenAction('photo')}
+        onPress={() => onAction({ type: 'addPhotos' })}
       />
       <Button
-        icon={isCompact ? 'calendar-plus' : 'plus'}
-        iconOnly={isCompact}
+        icon={isBookIconOnly ? 'calendar-plus' : 'plus'}
+        iconOnly={isBookIconOnly}
         label={t('chart.actions.book')}
         disabled={isOffline}
-        onPress={() => setOpenAction('book')}
+        onPress={() => onAction({ type: 'book' })}
       />
-      {openAction === 'consent' && (
-        <StartConsentSheet
-          customerId={customer.id}
-          procedureName={visit?.procedure_type ?? undefined}
-          onClose={closeAction}
-        />
-      )}
-      {openAction === 'photo' && (
-        <AddPhotosFlow customer={customer} onClose={closeAction} />
-      )}
-      {openAction === 'book' && (
-        <AppointmentEditor initialValues={{ customer }} onClose={closeAction} />
-      )}
     </View>
   );
 }

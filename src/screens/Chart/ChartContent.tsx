@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppointmentsTab } from './AppointmentsTab';
+import { type ChartAction, ChartActionOverlay } from './ChartActionOverlay';
 import { ChartHeader } from './ChartHeader';
 import { scrollStyles } from './ChartList';
 import { type ChartTab, ChartTabStrip } from './ChartTabStrip';
@@ -35,7 +36,8 @@ export function ChartContent({
   onRefresh,
 }: ChartContentProps) {
   const dispatch = useAppDispatch();
-  const { isCompact, isWide } = useLayout();
+  const { isCompact, isShort, isWide } = useLayout();
+  const [action, setAction] = useState<ChartAction>();
 
   useEffect(() => {
     dispatch(queueChartOpening(customer.id));
@@ -53,7 +55,9 @@ export function ChartContent({
       </View>
       <View style={isMedium && styles.fill}>
         <LatestPhotos
-          customer={customer}
+          customerId={customer.id}
+          onViewPhoto={photoId => setAction({ type: 'viewPhoto', photoId })}
+          onAddPhotos={() => setAction({ type: 'addPhotos' })}
           onSeeAll={() => onSelectTab('photos')}
         />
       </View>
@@ -67,15 +71,22 @@ export function ChartContent({
     ),
     notes: <NotesTab customerId={customer.id} />,
     procedures: <ProceduresTab customer={customer} />,
-    appointments: <AppointmentsTab customer={customer} />,
+    appointments: (
+      <AppointmentsTab
+        customerId={customer.id}
+        onBook={() => setAction({ type: 'book' })}
+      />
+    ),
     documents: <DocumentsTab customerId={customer.id} />,
     photos: <PhotosTab customer={customer} />,
   };
 
   return (
     <>
-      <Card style={[styles.header, isCompact && styles.compactHeader]}>
-        <ChartHeader customer={customer} />
+      <Card
+        style={[styles.header, (isCompact || isShort) && styles.compactHeader]}
+      >
+        <ChartHeader customer={customer} onAction={setAction} />
         <ChartTabStrip selectedTab={selectedTab} onSelect={onSelectTab} />
       </Card>
       <View style={styles.body}>
@@ -83,6 +94,7 @@ export function ChartContent({
         {isWide && selectedTab !== 'photos' && (
           <ScrollView
             tabIndex={0}
+            keyboardShouldPersistTaps="handled"
             style={[scrollStyles.view, styles.sidebar]}
             contentContainerStyle={scrollStyles.content}
           >
@@ -90,6 +102,13 @@ export function ChartContent({
           </ScrollView>
         )}
       </View>
+      {action && (
+        <ChartActionOverlay
+          customer={customer}
+          action={action}
+          onClose={() => setAction(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AlertBadges } from './AlertBadges';
+import type { ChartAction } from './ChartActionOverlay';
 import { ChartActions } from './ChartActions';
 import { getAge, joinFacts } from './chartText';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useIsCondensed } from '../../components/useIsCondensed';
 import { type Customer, useGetChartSummaryQuery } from '../../services/api';
 import { useClinicToday } from '../../store/hooks';
 import { colors, spacing, useLayout, visitStatusTones } from '../../styles';
@@ -47,14 +49,21 @@ function VisitBadge({ customerId }: { customerId: string }) {
   ) : null;
 }
 
+interface ChartHeaderProps {
+  customer: Customer;
+  onAction(action: ChartAction): void;
+}
+
 /** The customer's identity, today's visit and alerts, which stay in view on every tab. */
-export function ChartHeader({ customer }: { customer: Customer }) {
+export function ChartHeader({ customer, onAction }: ChartHeaderProps) {
   const { t } = useTranslation();
-  const { isCompact, isWide } = useLayout();
+  const { isCompact, isShort, isWide } = useLayout();
+  const isCondensed = useIsCondensed();
+  const hasSmallText = isCompact || isShort;
   const { fontScale } = useWindowDimensions();
   const isNameLong = customer.name.length * fontScale > MAX_SHORT_NAME_LENGTH;
   const today = useClinicToday();
-  const areBadgesBesideName = isWide && !isNameLong;
+  const areBadgesBesideName = (isWide || isShort) && !isNameLong;
   const { birth_date: birthDate, sex } = customer;
   const age = birthDate && String(getAge(birthDate, today));
   const sexAndAge =
@@ -63,20 +72,23 @@ export function ChartHeader({ customer }: { customer: Customer }) {
       : [t(`customers.sexes.${sex}`), age].filter(Boolean).join(', ');
 
   const identifiers = (
-    <Text variant={isCompact ? 'caption' : 'body'} color={colors.textSecondary}>
+    <Text
+      variant={hasSmallText ? 'caption' : 'body'}
+      color={colors.textSecondary}
+    >
       {joinFacts(
         t('customers.chartNumber', { chartNo: customer.chart_no }),
-        sexAndAge,
+        !isCondensed && sexAndAge,
         birthDate && formatIsoDate(birthDate, 'withYear'),
-        customer.phone,
+        !isCondensed && customer.phone,
       )}
     </Text>
   );
   const name = (
     <Text
-      variant={isCompact || isNameLong ? 'section' : 'title'}
+      variant={hasSmallText || isNameLong ? 'section' : 'title'}
       role="heading"
-      numberOfLines={2}
+      numberOfLines={isShort ? 1 : 2}
       style={styles.name}
     >
       {customer.name}
@@ -94,7 +106,7 @@ export function ChartHeader({ customer }: { customer: Customer }) {
       <View style={styles.row}>
         <BackButton />
         <View style={styles.fill}>{!isNameLong && name}</View>
-        <ChartActions customer={customer} />
+        <ChartActions onAction={onAction} />
       </View>
       <View style={styles.compactDetails}>
         {isNameLong && name}
@@ -103,9 +115,9 @@ export function ChartHeader({ customer }: { customer: Customer }) {
       </View>
     </View>
   ) : (
-    <View style={[styles.row, styles.header]}>
+    <View style={[styles.row, styles.header, isShort && styles.shortHeader]}>
       <BackButton />
-      <Avatar name={customer.name} size={56} />
+      {!isShort && <Avatar name={customer.name} size={56} />}
       <View style={styles.details}>
         <View style={styles.badges}>
           {name}
@@ -114,7 +126,7 @@ export function ChartHeader({ customer }: { customer: Customer }) {
         {identifiers}
         {!areBadgesBesideName && <View style={styles.badges}>{badges}</View>}
       </View>
-      <ChartActions customer={customer} />
+      <ChartActions onAction={onAction} />
     </View>
   );
 }
@@ -127,6 +139,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingRight: spacing.xl,
   },
+  shortHeader: { paddingVertical: spacing.xs, paddingRight: spacing.sm },
   compactHeader: {
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,

@@ -1,15 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AddPhotosFlow } from './AddPhotosFlow';
-import {
-  isStoredPhoto,
-  type PhotoCustomer,
-  type PhotoItem,
-} from './photoItems';
+import { isStoredPhoto } from './photoItems';
 import { PhotoRow } from './PhotoTile';
-import { PhotoViewer } from './PhotoViewer';
 import { usePhotoItems } from './usePhotoItems';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -20,20 +13,24 @@ import { colors, MIN_TOUCH_SIZE, spacing } from '../../styles';
 
 const PHOTO_COUNT = 3;
 
-export function LatestPhotos({
-  customer,
-  onSeeAll,
-}: {
-  customer: PhotoCustomer;
+interface LatestPhotosProps {
+  customerId: string;
+  onViewPhoto(photoId: string): void;
+  onAddPhotos(): void;
   onSeeAll(): void;
-}) {
+}
+
+export function LatestPhotos({
+  customerId,
+  onViewPhoto,
+  onAddPhotos,
+  onSeeAll,
+}: LatestPhotosProps) {
   const { t } = useTranslation();
-  const { items, query } = usePhotoItems(customer.id);
+  const { items, query } = usePhotoItems(customerId);
   const { currentData: summary } = useGetPhotoFilterOptionsQuery({
-    id: customer.id,
+    id: customerId,
   });
-  const [viewedItem, setViewedItem] = useState<PhotoItem>();
-  const [isAdding, setIsAdding] = useState(false);
   const queuedCount = items.filter(item => !isStoredPhoto(item)).length;
 
   return (
@@ -61,7 +58,7 @@ export function LatestPhotos({
         <PhotoRow
           items={items.slice(0, PHOTO_COUNT)}
           columnCount={PHOTO_COUNT}
-          onPress={setViewedItem}
+          onPress={item => onViewPhoto(item.id)}
         />
       )}
       {items.length === 0 && !query.items && <QueryFallback query={query} />}
@@ -72,20 +69,9 @@ export function LatestPhotos({
             variant="tonal"
             icon="camera-outline"
             label={t('photos.empty.action')}
-            onPress={() => setIsAdding(true)}
+            onPress={onAddPhotos}
           />
         </View>
-      )}
-      {viewedItem && (
-        <PhotoViewer
-          items={items}
-          initialItem={viewedItem}
-          onEndReached={query.fetchNextPage}
-          onClose={() => setViewedItem(undefined)}
-        />
-      )}
-      {isAdding && (
-        <AddPhotosFlow customer={customer} onClose={() => setIsAdding(false)} />
       )}
     </Card>
   );

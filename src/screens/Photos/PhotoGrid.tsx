@@ -46,6 +46,8 @@ interface PhotoGridProps {
   query: PagedQuery<Photo>;
   selectedIds: string[];
   isSelecting: boolean;
+  /** Scrolls with the photos. */
+  header?: ReactElement;
   emptyState: ReactElement;
   onPress(item: PhotoItem): void;
 }
@@ -54,6 +56,7 @@ interface PhotoGridProps {
 export function PhotoGrid({
   items,
   query,
+  header,
   emptyState,
   ...rowProps
 }: PhotoGridProps) {
@@ -78,6 +81,8 @@ export function PhotoGrid({
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       onEndReached={query.fetchNextPage}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={query.items && <PagedListFooter query={query} />}
       renderItem={({ item: row }) => (
@@ -101,5 +106,6 @@ export function PhotoGrid({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg },
+  header: { paddingBottom: spacing.md },
   row: { gap: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -17,6 +17,8 @@ import { ZoomableImage } from './ZoomableImage';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import type { Photo } from '../../services/api';
+import type { PagedQuery } from '../../services/api/usePagedQuery';
 import { useClinicTimezone, useClinicToday } from '../../store/hooks';
 import { colors, spacing } from '../../styles';
 import { toClinicTime } from '../../utils/clinicTime';
@@ -25,8 +27,9 @@ const PREFETCH_DISTANCE = 5;
 
 interface PhotoViewerProps {
   items: PhotoItem[];
-  initialItem: PhotoItem;
-  onEndReached?(): void;
+  initialPhotoId: string;
+  /** The source of `items`, if it has pages. */
+  query?: PagedQuery<Photo>;
   onDeleted?(id: string): void;
   onClose(): void;
 }
@@ -34,15 +37,15 @@ interface PhotoViewerProps {
 /** Mounts one full-size photo at a time. It closes when that photo leaves `items`. */
 export function PhotoViewer({
   items,
-  initialItem,
-  onEndReached,
+  initialPhotoId,
+  query,
   onDeleted,
   onClose,
 }: PhotoViewerProps) {
   const { t } = useTranslation();
   const today = useClinicToday();
   const timezone = useClinicTimezone();
-  const [currentId, setCurrentId] = useState(initialItem.id);
+  const [currentId, setCurrentId] = useState(initialPhotoId);
   const [dialog, setDialog] = useState<'edit' | 'delete'>();
   const index = items.findIndex(({ id }) => id === currentId);
   const item = items[index];
@@ -60,7 +63,7 @@ export function PhotoViewer({
   function moveBy(step: number) {
     setCurrentId(items[index + step]?.id ?? currentId);
     if (index + PREFETCH_DISTANCE >= items.length) {
-      onEndReached?.();
+      query?.fetchNextPage();
     }
   }
 
@@ -129,7 +132,12 @@ export function PhotoViewer({
               <Text color={colors.onPrimary}>{item.note}</Text>
             )}
             <Text variant="caption" color={colors.onDarkSecondary}>
-              {t('photos.viewer.position', { position: index + 1 })}
+              {t(
+                query?.hasNextPage
+                  ? 'photos.viewer.position'
+                  : 'photos.viewer.positionOfTotal',
+                { position: index + 1, total: items.length },
+              )}
             </Text>
           </ScrollView>
           <Button

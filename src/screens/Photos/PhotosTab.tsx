@@ -7,20 +7,22 @@ import { ComparisonOverlay, ComparisonPanel } from './Comparison';
 import { PhotoFilters } from './PhotoFilters';
 import { PhotoGrid } from './PhotoGrid';
 import type { PhotoCustomer, PhotoFilter, PhotoItem } from './photoItems';
+import { PhotoToolbar } from './PhotoToolbar';
 import { PhotoViewer } from './PhotoViewer';
 import { useComparison } from './useComparison';
 import { usePhotoItems } from './usePhotoItems';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { QueryFallback } from '../../components/QueryFallback';
 import { StateView } from '../../components/StateView';
+import { useIsCondensed } from '../../components/useIsCondensed';
 import { getErrorMessage } from '../../services/api';
 import { spacing, useLayout } from '../../styles';
 
 export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
   const { t } = useTranslation();
-  const { isWide, isCompact } = useLayout();
+  const { isWide } = useLayout();
+  const isCondensed = useIsCondensed();
   const [filter, setFilter] = useState<PhotoFilter>({});
   const [source, setSource] = useState<PhotoSource>();
   const [viewedItem, setViewedItem] = useState<PhotoItem>();
@@ -62,42 +64,19 @@ export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
     );
   }
 
-  return (
-    <View style={styles.tab}>
-      <View style={[styles.toolbar, isWide && styles.row]}>
-        <View style={isWide && styles.fill}>
+  const controls = (
+    <View style={styles.controls}>
+      <PhotoToolbar
+        filters={
           <PhotoFilters
             customerId={customer.id}
             filter={filter}
             onChange={setFilter}
           />
-        </View>
-        <View style={styles.actions}>
-          {items.length > 1 && (
-            <Button
-              variant="outlined"
-              icon="compare"
-              iconOnly={isCompact}
-              label={t('photos.compare.action')}
-              onPress={comparison.startSelecting}
-              style={!isWide && !isCompact && styles.fill}
-            />
-          )}
-          <Button
-            variant="outlined"
-            icon="image-multiple-outline"
-            label={t('photos.library')}
-            onPress={() => setSource('library')}
-            style={!isWide && styles.fill}
-          />
-          <Button
-            icon="camera-outline"
-            label={t('photos.camera')}
-            onPress={() => setSource('camera')}
-            style={!isWide && styles.fill}
-          />
-        </View>
-      </View>
+        }
+        onCompare={items.length > 1 ? comparison.startSelecting : undefined}
+        onAdd={setSource}
+      />
       {selection && (
         <Notice
           tone="primary"
@@ -123,6 +102,12 @@ export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
           action={{ label: t('common.tryAgain'), onPress: query.refetch }}
         />
       )}
+    </View>
+  );
+
+  return (
+    <View style={[styles.tab, !isCondensed && styles.bottomMargin]}>
+      {!isCondensed && controls}
       <View style={styles.panes}>
         <Card style={styles.gridCard}>
           <PhotoGrid
@@ -130,6 +115,7 @@ export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
             query={query}
             selectedIds={(selection ?? panelPair ?? []).map(item => item.id)}
             isSelecting={selection !== undefined}
+            header={isCondensed ? controls : undefined}
             emptyState={renderEmptyState()}
             onPress={selection ? comparison.toggleItem : setViewedItem}
           />
@@ -150,8 +136,8 @@ export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
       {viewedItem && (
         <PhotoViewer
           items={items}
-          initialItem={viewedItem}
-          onEndReached={query.fetchNextPage}
+          initialPhotoId={viewedItem.id}
+          query={query}
           onDeleted={comparison.removeItem}
           onClose={() => setViewedItem(undefined)}
         />
@@ -170,11 +156,9 @@ export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, gap: spacing.md, paddingBottom: spacing.lg },
-  toolbar: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  tab: { flex: 1, gap: spacing.md },
+  bottomMargin: { paddingBottom: spacing.lg },
+  controls: { gap: spacing.md },
   panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   gridCard: { flex: 1.2, padding: 0, overflow: 'hidden' },
-  fill: { flex: 1 },
 });

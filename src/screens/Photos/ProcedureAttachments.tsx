@@ -76,7 +76,7 @@ export function ProcedureAttachments({
       {viewedItem && (
         <PhotoViewer
           items={items}
-          initialItem={viewedItem}
+          initialPhotoId={viewedItem.id}
           onClose={() => setViewedItem(undefined)}
         />
       )}
