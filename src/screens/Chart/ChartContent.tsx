@@ -15,8 +15,8 @@ import { NotesTab } from './notes/NotesTab';
 import { SummaryCard } from './SummaryCard';
 import type { Customer } from '../../services/api';
 import { useAppDispatch } from '../../store/hooks';
+import { recordChartOpened } from '../../store/recentCustomersSlice';
 import { spacing, useLayout } from '../../styles';
-import { recordChartOpened } from '../Customers';
 import { LatestPhotos, PhotosTab } from '../Photos';
 
 const SIDEBAR_WIDTH = 308;

@@ -4,7 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../styles';
+import {
+  colors,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  useLayout,
+} from '../../styles';
 
 const CHART_TABS = [
   'info',
@@ -27,6 +33,7 @@ interface ChartTabStripProps {
 
 export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [offsets, setOffsets] = useState<Partial<Record<ChartTab, number>>>({});
   const offset = offsets[selectedTab] ?? 0;
@@ -52,6 +59,7 @@ export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
           <Touchable
             key={tab}
             role="tab"
+            aria-label={t(`chart.tabs.${tab}`)}
             aria-selected={tab === selectedTab}
             onPress={() => onSelect(tab)}
             onLayout={({ nativeEvent: { layout } }) =>
@@ -63,7 +71,9 @@ export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
               variant={tab === selectedTab ? 'button' : 'bodyStrong'}
               color={colors.onPrimary}
             >
-              {t(`chart.tabs.${tab}`)}
+              {t(
+                `chart.tabs.${isCompact && tab === 'procedures' ? 'proceduresShort' : tab}`,
+              )}
             </Text>
             {tab === selectedTab && <View style={styles.indicator} />}
           </Touchable>

@@ -30,11 +30,15 @@ export function AlertsField({ value, onChange, error }: AlertsFieldProps) {
   }
 
   function setAlert(index: number, text: string) {
-    onChange(alerts.map((alert, other) => (other === index ? text : alert)));
+    onChange(
+      alerts.map((alert, otherIndex) => (otherIndex === index ? text : alert)),
+    );
   }
 
   function removeAlert(index: number) {
-    const remaining = alerts.filter((_alert, other) => other !== index);
+    const remaining = alerts.filter(
+      (_alert, otherIndex) => otherIndex !== index,
+    );
     // "None known" is a clinical statement, so only its own pill sets it.
     onChange(remaining.length > 0 ? remaining : ['']);
   }

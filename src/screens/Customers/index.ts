@@ -2,4 +2,3 @@ export { CustomerEditor } from './CustomerEditor';
 export { CustomerPicker } from './CustomerPicker';
 export { CustomersScreen } from './CustomersScreen';
 export { SelectedCustomer } from './SelectedCustomer';
-export { recordChartOpened } from '../../store/recentCustomersSlice';

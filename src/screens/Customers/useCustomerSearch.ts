@@ -10,7 +10,7 @@ import {
 import { useAppSelector, useIsOffline } from '../../store/hooks';
 import { isNameMatch } from '../../utils/names';
 
-const TYPING_DELAY_MS = 120;
+const DEBOUNCE_DELAY_MS = 120;
 
 export interface CustomerSearch {
   /** The text that was last sent. */
@@ -25,7 +25,7 @@ export interface CustomerSearch {
 function useDebouncedText(text: string): string {
   const [debouncedText, setDebouncedText] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), TYPING_DELAY_MS);
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text]);
   return debouncedText;

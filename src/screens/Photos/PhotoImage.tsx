@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { getErrorMessage } from '../../services/api';
 import { useAppServices } from '../../services/AppServices';
+import { useIsOffline } from '../../store/hooks';
 import { colors, radius, spacing } from '../../styles';
 
 interface ImageLayerProps {
@@ -33,13 +34,14 @@ export function ImageLayer({ uri, resizeMode, opacity }: ImageLayerProps) {
 /** Give it `key={photoId}` wherever the photo can change. */
 export function Thumbnail({ photoId }: { photoId: string }) {
   const { uri, error } = usePhotoImage(photoId, 'thumbnail');
+  const errorIcon = useIsOffline() ? 'cloud-off-outline' : 'image-off-outline';
   if (uri) {
     return <ImageLayer uri={uri} resizeMode="cover" />;
   }
   return (
     <View style={[styles.layer, styles.placeholder]}>
       <Icon
-        name={error ? 'image-off-outline' : 'image-outline'}
+        name={error ? errorIcon : 'image-outline'}
         size={28}
         color={colors.outline}
       />

@@ -17,11 +17,13 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { StateView } from '../../components/StateView';
 import { useIsCondensed } from '../../components/useIsCondensed';
 import { getErrorMessage } from '../../services/api';
+import { useIsOffline } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
 
 export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
+  const isOffline = useIsOffline();
   const isCondensed = useIsCondensed();
   const [filter, setFilter] = useState<PhotoFilter>({});
   const [source, setSource] = useState<PhotoSource>();
@@ -90,6 +92,13 @@ export function PhotosTab({ customer }: { customer: PhotoCustomer }) {
             label: t('common.cancel'),
             onPress: comparison.stopSelecting,
           }}
+        />
+      )}
+      {isOffline && Boolean(query.items?.length) && (
+        <Notice
+          tone="neutral"
+          icon="cloud-off-outline"
+          message={t('photos.offline')}
         />
       )}
       {!query.items && query.error !== undefined && items.length > 0 && (

@@ -56,7 +56,7 @@ export function ShutterBar({
         onPress={onCapture}
         style={[styles.shutter, isDisabled && styles.disabled]}
       >
-        <View style={styles.shutterCentre}>
+        <View style={styles.shutterCenter}>
           {isSaving && <ActivityIndicator aria-hidden color={colors.primary} />}
         </View>
       </Touchable>
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     borderRadius: radius.pill,
   },
-  shutterCentre: {
+  shutterCenter: {
     flex: 1,
     justifyContent: 'center',
     borderRadius: radius.pill,

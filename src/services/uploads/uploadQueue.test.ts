@@ -118,8 +118,16 @@ describe('queueing', () => {
     );
     expect(contents).toHaveLength(6);
     expect(contents.join()).not.toMatch(/\xff\xd8\xff\xe0|photo\.jpg|Minji/);
-    expect(images.temporaryUris.size).toBe(0);
   });
+
+  it.each([1, 21])(
+    'deletes every temporary image of a batch of %i',
+    async count => {
+      await addPhotos(count);
+
+      expect(images.temporaryUris.size).toBe(0);
+    },
+  );
 
   it('keeps no photo that is saved after the device was revoked', async () => {
     await store.dispatch(eraseRevokedDevice());
@@ -175,12 +183,11 @@ describe('queueing', () => {
     ).toBe(true);
   });
 
-  it('takes 20 images of a larger batch, and deletes all the temporary files', async () => {
+  it('takes 20 images of a larger batch', async () => {
     const { queuedIds, failures } = await addPhotos(21);
 
     expect(queuedIds).toHaveLength(20);
     expect(failures).toEqual(['over_limit']);
-    expect(images.temporaryUris.size).toBe(0);
   });
 
   it('reports a full disk and leaves no partial upload', async () => {
@@ -216,12 +223,19 @@ describe('queueing', () => {
 });
 
 describe('sending', () => {
-  it('uploads at once on reconnect, and then leaves nothing on the device', async () => {
+  it('uploads at once on reconnect', async () => {
     await addPhotos(3);
 
     await reconnectDevice();
 
     expect(listStatuses()).toEqual(['done', 'done', 'done']);
+  });
+
+  it('leaves nothing on the device after an upload', async () => {
+    await addPhotos(1);
+
+    await reconnectDevice();
+
     expect(await device.files.listFiles()).toEqual([]);
     expect(await listUploadKeys()).toEqual([]);
   });

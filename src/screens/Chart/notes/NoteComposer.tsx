@@ -10,9 +10,8 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { InputBox } from '../../../components/InputBox';
 import { Notice } from '../../../components/Notice';
-import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Text } from '../../../components/Text';
-import { useProfile } from '../../../store/hooks';
+import { useIsOffline, useProfile } from '../../../store/hooks';
 import { colors, spacing } from '../../../styles';
 
 interface ComposerFormProps {
@@ -25,6 +24,7 @@ interface ComposerFormProps {
 
 function ComposerForm({ onReset, ...props }: ComposerFormProps) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const { bodyField, saveAction, error, draftHint, reloadNote } = useNoteForm({
     ...props,
     onSaved: () => onReset(null),
@@ -48,7 +48,13 @@ function ComposerForm({ onReset, ...props }: ComposerFormProps) {
           onPress: () => onReset({ body: bodyField.value }),
         }}
       />
-      <OfflineNotice />
+      {isOffline && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          message={t('chart.notes.offline')}
+        />
+      )}
       <View style={styles.footer}>
         <Text
           variant="caption"

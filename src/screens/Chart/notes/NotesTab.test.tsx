@@ -5,18 +5,18 @@ import { NotesTab } from './NotesTab';
 import { FakeBackend } from '../../../../dev/testing/FakeBackend';
 import { createFakeDeviceServices } from '../../../../dev/testing/fakeDeviceServices';
 import {
-  buildChartCustomer,
   buildChartNote,
   CLINICIAN,
   setChartResponses,
 } from '../../../../dev/testing/fixtures/chart';
+import { buildCustomer } from '../../../../dev/testing/fixtures/customers';
 import { buildProfile } from '../../../../dev/testing/fixtures/session';
 import {
   createTestRuntime,
   renderWithApp,
 } from '../../../../dev/testing/renderWithApp';
 
-const customer = buildChartCustomer();
+const customer = buildCustomer();
 const NOTES_PATH = `/customers/${customer.id}/notes`;
 const NOTE_PATH = `/notes/${buildChartNote().id}`;
 

@@ -5,14 +5,14 @@ import {
   subscribeToChart,
 } from './chartCache';
 import {
-  buildChartCustomer,
   buildChartNote,
   setChartResponses,
 } from '../../../../dev/testing/fixtures/chart';
+import { buildCustomer } from '../../../../dev/testing/fixtures/customers';
 import { createTestRuntime } from '../../../../dev/testing/renderWithApp';
 import { api, type ChartNote } from '../../../services/api';
 import { serverUnreachable } from '../../../store/connectionSlice';
-import { recordChartOpened } from '../../Customers';
+import { recordChartOpened } from '../../../store/recentCustomersSlice';
 
 type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>;
 
@@ -25,7 +25,7 @@ async function storeChart(
   id: string,
   notes: ChartNote[] = [],
 ) {
-  const customer = buildChartCustomer({ id });
+  const customer = buildCustomer({ id });
   setChartResponses(backend, customer, notes);
   store.dispatch(recordChartOpened(customer));
   store.dispatch(subscribeToChart(id));

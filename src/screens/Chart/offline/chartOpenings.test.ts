@@ -1,5 +1,5 @@
 import { queueChartOpening, sendChartOpenings } from './chartOpenings';
-import { buildChartCustomer } from '../../../../dev/testing/fixtures/chart';
+import { buildCustomer } from '../../../../dev/testing/fixtures/customers';
 import {
   buildProfile,
   buildSignInResult,
@@ -8,7 +8,7 @@ import { createTestRuntime } from '../../../../dev/testing/renderWithApp';
 import { signOut } from '../../../services/api/signOut';
 import { startSession } from '../../../store/sessionSlice';
 
-const customerId = buildChartCustomer().id;
+const customerId = buildCustomer().id;
 const ROUTE = `POST /customers/${customerId}/chart-openings`;
 
 /** Leaves one unsent opening, after one failed request, and a reachable server. */

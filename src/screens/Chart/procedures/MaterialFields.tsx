@@ -40,7 +40,9 @@ function MaterialRow({ form, index }: MaterialFieldsProps & { index: number }) {
   const removeMaterial = () =>
     form.setFieldValue(
       'materials',
-      form.values.materials.filter((_material, position) => position !== index),
+      form.values.materials.filter(
+        (_material, otherIndex) => otherIndex !== index,
+      ),
     );
 
   return (

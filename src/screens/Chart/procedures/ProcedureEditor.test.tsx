@@ -3,18 +3,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ProcedureEditor } from './ProcedureEditor';
 import { FakeBackend } from '../../../../dev/testing/FakeBackend';
 import {
-  buildChartCustomer,
   buildProcedureRecord,
   CLINICIAN,
   setChartResponses,
 } from '../../../../dev/testing/fixtures/chart';
+import { buildCustomer } from '../../../../dev/testing/fixtures/customers';
 import { renderWithApp } from '../../../../dev/testing/renderWithApp';
 import type { ProcedureRecord } from '../../../services/api';
 
-const customer = buildChartCustomer();
+const customer = buildCustomer();
 const record = buildProcedureRecord();
 const material = record.materials[0]!;
-const RECORD_PATH = `/procedure-records/${record.id}`;
+const RECORD_PATH = `/procedures/${record.id}`;
 
 /** Opens `record`, to which the server has since applied `storedChanges`. */
 async function renderEditor(storedChanges: Partial<ProcedureRecord>) {
