@@ -48,15 +48,15 @@ export function ConflictNotice<Values extends object>({
 
   const fields = formatFields(storedValues);
   const lines = names.map(name =>
-    t('customers.conflict.field', {
+    t('common.conflict.field', {
       label: fields[name].label,
-      text: truncateText(fields[name].text) || t('customers.conflict.blank'),
+      text: truncateText(fields[name].text) || t('common.conflict.blank'),
     }),
   );
   return (
     <Notice
       tone="warning"
-      message={[t('customers.conflict.message'), ...lines].join('\n')}
+      message={[t('common.conflict.message'), ...lines].join('\n')}
     />
   );
 }
