@@ -70,11 +70,17 @@ test('a day under way', async ({ demoClinic, openDevice }) => {
   await captureScreen(page, 'today-card-actions');
   await closeDialog(page);
 
+  await showColumn(page, 'Discharged');
+  await chooseCardAction(page, 'Hannah Brooks', 'Book next visit');
+  await expect(page.getByText(/^Next free times/)).toBeVisible();
+  await captureScreen(page, 'today-next-visit');
+  await closeDialog(page);
+
   await tapHeaderControl(page, 'Rooms', 'Show by room');
   await expect(getRegion(page, 'Lounge')).toBeVisible();
   await captureScreen(page, 'today-rooms');
 
-  if (isPhone()) {
+  if (await page.getByRole('button', { name: 'Board options' }).isVisible()) {
     await page.getByRole('button', { name: 'Board options' }).tap();
     await captureScreen(page, 'today-menu');
     await page.getByRole('button', { name: /^Events/ }).tap();

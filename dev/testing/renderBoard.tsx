@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { FakeBackend } from './FakeBackend';
 import { buildBoard } from './fixtures/board';
@@ -8,8 +9,19 @@ import type { Profile, StreamEvent, Visit } from '../../src/services/api';
 import { streamEventReceived } from '../../src/services/stream/eventStream';
 import { clockUpdated } from '../../src/store/clockSlice';
 
+const TABLET_WINDOW = { width: 820, height: 1180, scale: 2, fontScale: 1 };
+
+interface BoardOptions {
+  profile?: Profile;
+  window?: Partial<typeof TABLET_WINDOW>;
+}
+
 /** Renders the Today screen, and resolves once `visits` have loaded. */
-export async function renderBoard(visits: Visit[], profile?: Profile) {
+export async function renderBoard(
+  visits: Visit[],
+  { profile, window }: BoardOptions = {},
+) {
+  Dimensions.set({ window: { ...TABLET_WINDOW, ...window } });
   const backend = new FakeBackend();
   backend.setResponse('GET /board', buildBoard(visits));
   backend.setResponse('GET /staff', []);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import type { Appointment } from '../../services/api';
 import { useClinicTimezone } from '../../store/hooks';
 import { colors, spacing } from '../../styles';
@@ -19,13 +20,19 @@ export const AppointmentRow = memo(function AppointmentRowContent({
   onPress,
 }: AppointmentRowProps) {
   const timezone = useClinicTimezone();
+  const hasLargeText = useHasLargeText();
   const isCancelled = appointment.status === 'cancelled';
+  const badge = <AppointmentStatusBadge appointment={appointment} />;
   return (
-    <Touchable onPress={() => onPress(appointment.id)} style={styles.row}>
+    <Touchable
+      onPress={() => onPress(appointment.id)}
+      style={[styles.row, hasLargeText && styles.stackedRow]}
+    >
       <Text variant="bodyStrong" style={isCancelled && styles.cancelled}>
         {toClinicTime(appointment.start_at, timezone)}
       </Text>
-      <View style={styles.texts}>
+      {hasLargeText && badge}
+      <View style={hasLargeText ? styles.stackedTexts : styles.texts}>
         <Text
           variant="bodyStrong"
           numberOfLines={2}
@@ -37,9 +44,7 @@ export const AppointmentRow = memo(function AppointmentRowContent({
           {appointment.procedure_type} · {appointment.staff_name}
         </Text>
       </View>
-      <View style={styles.status}>
-        <AppointmentStatusBadge appointment={appointment} />
-      </View>
+      {!hasLargeText && <View style={styles.status}>{badge}</View>}
     </Touchable>
   );
 });
@@ -53,7 +58,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   texts: { flex: 1 },
+  stackedTexts: { width: '100%' },
   status: { maxWidth: '35%' },
   cancelled: {
     color: colors.textSecondary,

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StaffFilter } from '../../components/StaffFilter';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { useIsOffline } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
 import { formatIsoDate, type IsoDate } from '../../utils/dates';
@@ -36,6 +37,7 @@ export function CalendarHeader({
 }: CalendarHeaderProps) {
   const { t } = useTranslation();
   const { isCompact, isWide } = useLayout();
+  const hasLargeText = useHasLargeText();
   const isOffline = useIsOffline();
   const isMonth = view === 'month';
   const title = formatIsoDate(date, isMonth ? 'month' : 'short');
@@ -80,11 +82,11 @@ export function CalendarHeader({
         staffId={staffId}
         onChange={onChangeStaff}
         variant={staffId === null ? 'outlined' : 'tonal'}
-        iconOnly={isCompact}
+        iconOnly={isCompact || hasLargeText}
       />
       <Button
         icon="plus"
-        iconOnly={!isWide}
+        iconOnly={!isWide || hasLargeText}
         label={t('calendar.newAppointment')}
         disabled={isOffline}
         onPress={onCreate}

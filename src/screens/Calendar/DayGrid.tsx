@@ -42,11 +42,8 @@ interface DayGridProps {
   onRefresh(): PromiseLike<unknown>;
 }
 
-function getMinColumnWidth({ blocks }: GridColumn): number {
-  return Math.max(
-    MIN_COLUMN_WIDTH,
-    ...blocks.map(block => block.laneCount * MIN_LANE_WIDTH),
-  );
+function countLanes({ blocks }: GridColumn): number {
+  return Math.max(1, ...blocks.map(block => block.laneCount));
 }
 
 /** Scrolls both ways, while the staff names stay above and the hours stay beside the columns. */
@@ -71,9 +68,13 @@ export function DayGrid({ model, date, actions, onRefresh }: DayGridProps) {
   );
   const axisWidth = AXIS_WIDTH * fontScale;
   const height = getTop(scale, end);
-  const equalWidth = (viewportWidth - axisWidth) / model.columns.length;
+  const availableWidth = viewportWidth - axisWidth;
   const getColumnWidth = (column: GridColumn) =>
-    Math.max(equalWidth, getMinColumnWidth(column) * fontScale);
+    Math.max(
+      availableWidth / model.columns.length,
+      Math.min(MIN_COLUMN_WIDTH * fontScale, availableWidth),
+      countLanes(column) * MIN_LANE_WIDTH * fontScale,
+    );
 
   function scrollToInitialTime() {
     const now = getServerTime(store.getState());

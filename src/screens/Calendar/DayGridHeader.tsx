@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { useClinicTimezone } from '../../store/hooks';
-import { colors, eventKindTones, spacing } from '../../styles';
+import { colors, eventKindTones, spacing, useLayout } from '../../styles';
 import { formatEventPeriod } from '../../utils/formatEventPeriod';
 
 interface DayGridHeaderProps {
@@ -25,10 +25,11 @@ export function DayGridHeader({
   getColumnWidth,
 }: DayGridHeaderProps) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const timezone = useClinicTimezone();
   return (
     <View style={styles.header}>
-      {bands.length > 0 && (
+      {bands.length > 0 && !isShort && (
         <View style={styles.events}>
           {bands.map(({ event }) => (
             <Badge

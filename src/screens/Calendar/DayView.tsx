@@ -12,7 +12,7 @@ import {
   useListOpeningHoursQuery,
 } from '../../services/api';
 import { useClinicTimezone } from '../../store/hooks';
-import { spacing } from '../../styles';
+import { spacing, useLayout } from '../../styles';
 import { addDaysToDate, type IsoDate } from '../../utils/dates';
 
 interface DayViewProps {
@@ -22,6 +22,7 @@ interface DayViewProps {
 }
 
 export function DayView({ date, staffId, actions }: DayViewProps) {
+  const { isShort } = useLayout();
   const timezone = useClinicTimezone();
   const { schedule, error, refetch } = useDaySchedule(date, staffId);
   const hoursQuery = useListOpeningHoursQuery();
@@ -51,7 +52,7 @@ export function DayView({ date, staffId, actions }: DayViewProps) {
     Promise.all([refetch(), hoursQuery.refetch(), previousDateQuery.refetch()]);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isShort && styles.shortCard]}>
       {model ? (
         <DayGrid
           key={date}
@@ -74,4 +75,5 @@ export function DayView({ date, staffId, actions }: DayViewProps) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, marginBottom: spacing.lg, padding: 0, overflow: 'hidden' },
+  shortCard: { marginBottom: spacing.sm },
 });

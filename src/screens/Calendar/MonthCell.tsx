@@ -138,7 +138,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   fullCell: { minHeight: 110, alignItems: 'flex-start', padding: spacing.xs },
-  compactCell: { alignItems: 'center', paddingBottom: 2 },
+  compactCell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: 2,
+  },
   selected: {
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,

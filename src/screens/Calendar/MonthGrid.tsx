@@ -4,6 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { MAX_CELL_FONT_SCALE, MonthCell } from './MonthCell';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import type { CalendarDay } from '../../services/api';
 import { useClinicToday } from '../../store/hooks';
 import { colors, spacing, useLayout } from '../../styles';
@@ -32,7 +33,8 @@ export function MonthGrid({
   onSwipe,
 }: MonthGridProps) {
   const layout = useLayout();
-  const isCompact = layout.isCompact || layout.isShort;
+  const hasLargeText = useHasLargeText();
+  const isCompact = layout.isCompact || layout.isShort || hasLargeText;
   const today = useClinicToday();
   const monthStart = getMonthStart(selectedDate);
   const weeks = useMemo(() => listMonthWeeks(monthStart), [monthStart]);

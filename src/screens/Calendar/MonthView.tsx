@@ -6,7 +6,7 @@ import type { EditorActions } from './types';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useListCalendarDaysQuery } from '../../services/api';
 import { useIsOffline } from '../../store/hooks';
-import { radius, spacing, useLayout } from '../../styles';
+import { radius, spacing, useLayout, useScaledWidth } from '../../styles';
 import type { IsoDate } from '../../utils/dates';
 import { getMonthStart } from '../../utils/monthGrid';
 
@@ -20,7 +20,7 @@ interface MonthViewProps {
   onSwipe(monthOffset: number): void;
 }
 
-/** The month and the selected day's list: side by side when wide, otherwise in one scrolling column. */
+/** The month and the selected day's list: side by side in landscape, otherwise in one scrolling column. */
 export function MonthView({
   date,
   staffId,
@@ -28,7 +28,9 @@ export function MonthView({
   onSelectDate,
   onSwipe,
 }: MonthViewProps) {
-  const { isWide } = useLayout();
+  const { isCompact, isShort, isWide } = useLayout();
+  const hasSidebar = isWide || (isShort && !isCompact);
+  const sidebarWidth = useScaledWidth(SIDEBAR_WIDTH);
   const isOffline = useIsOffline();
   const query = useListCalendarDaysQuery({
     month: getMonthStart(date),
@@ -36,7 +38,7 @@ export function MonthView({
   });
 
   const month = (
-    <View style={[styles.month, !isWide && styles.monthAboveList]}>
+    <View style={[styles.month, !hasSidebar && styles.monthAboveList]}>
       {!query.currentData && !isOffline && (
         <ErrorNotice error={query.error} onRetry={query.refetch} />
       )}
@@ -50,12 +52,12 @@ export function MonthView({
   );
   const listProps = { date, staffId, actions, onRefresh: query.refetch };
 
-  return isWide ? (
-    <View style={styles.wide}>
+  return hasSidebar ? (
+    <View style={[styles.wide, isShort && styles.short]}>
       <ScrollView style={styles.grid} contentContainerStyle={styles.month}>
         {month}
       </ScrollView>
-      <View style={styles.sidebar}>
+      <View style={[styles.sidebar, { width: sidebarWidth }]}>
         {/* Another date starts at the top of its list. */}
         <DayList key={date} {...listProps} />
       </View>
@@ -74,12 +76,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingBottom: spacing.xl,
   },
+  short: { paddingBottom: spacing.sm },
   narrow: { flex: 1, paddingBottom: spacing.sm },
   grid: { flex: 1 },
   month: { flexGrow: 1, gap: spacing.sm },
   monthAboveList: { marginBottom: spacing.md },
   sidebar: {
-    width: SIDEBAR_WIDTH,
+    maxWidth: '50%',
     borderRadius: radius.card,
     overflow: 'hidden',
   },

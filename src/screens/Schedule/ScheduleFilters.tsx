@@ -24,10 +24,10 @@ export function ScheduleFilters({
   onChangeDate,
 }: ScheduleFiltersProps) {
   const { t } = useTranslation();
-  const { isWide, pagePadding } = useLayout();
+  const { isShort, isWide, pagePadding } = useLayout();
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   return (
-    <View style={[styles.filters, isWide && styles.wideFilters]}>
+    <View style={[styles.filters, (isWide || isShort) && styles.singleRow]}>
       <View style={styles.buttons}>
         {/* The wide layout chooses the date in its month overview. */}
         {!isWide && (
@@ -76,7 +76,7 @@ export function ScheduleFilters({
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingBottom: spacing.md },
-  wideFilters: { flexDirection: 'row', alignItems: 'center' },
+  singleRow: { flexDirection: 'row', alignItems: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   kinds: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

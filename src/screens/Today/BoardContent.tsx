@@ -7,13 +7,13 @@ import { type BoardView, VISIT_STATUSES } from './boardView';
 import { RoomGrid } from './RoomGrid';
 import { COLUMN_PADDING, StatusColumn } from './StatusColumn';
 import type { BoardData } from './useBoard';
+import { useBoardLayout } from './useBoardLayout';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { QueryFallback } from '../../components/QueryFallback';
 import { StateView } from '../../components/StateView';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import type { VisitStatus } from '../../services/api';
 import { useIsOffline } from '../../store/hooks';
-import { useLayout } from '../../styles';
 
 function RefreshableState({
   board,
@@ -49,7 +49,7 @@ export function BoardContent({
   onClearFilter,
 }: BoardContentProps) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isSingleColumn } = useBoardLayout();
   const { openDialog } = useBoardActions();
   const isOffline = useIsOffline();
 
@@ -58,7 +58,7 @@ export function BoardContent({
       return <RoomGrid board={board} />;
     }
     if (board.visits.length > 0) {
-      const statuses = isCompact ? [selectedStatus] : VISIT_STATUSES;
+      const statuses = isSingleColumn ? [selectedStatus] : VISIT_STATUSES;
       return statuses.map(status => (
         <StatusColumn key={status} board={board} status={status} />
       ));

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useBoardActions } from './BoardActions';
 import { BoardMenu, type BoardControls } from './BoardMenu';
 import type { BoardData } from './useBoard';
+import { useBoardLayout } from './useBoardLayout';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -12,6 +13,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StaffFilter } from '../../components/StaffFilter';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { useAppSelector, useIsOffline } from '../../store/hooks';
 import { colors, useLayout } from '../../styles';
 import { formatIsoDate } from '../../utils/dates';
@@ -42,7 +44,7 @@ function ConnectionBadge() {
 function DateButton({ board }: { board: BoardData }) {
   const { t } = useTranslation();
   const { openDialog } = useBoardActions();
-  const label = formatIsoDate(board.date, 'long');
+  const label = formatIsoDate(board.date, useHasLargeText() ? 'short' : 'long');
   return (
     <Touchable
       aria-label={`${label}. ${t('today.chooseDate')}`}
@@ -62,7 +64,8 @@ export function BoardHeader(controls: BoardControls) {
   const { board, view, filter, onChangeView, onChangeFilter, onShowToday } =
     controls;
   const { t } = useTranslation();
-  const { isCompact, isShort, isWide } = useLayout();
+  const { isWide } = useLayout();
+  const { isSingleColumn, hasMenu } = useBoardLayout();
   const { openDialog } = useBoardActions();
   const isOffline = useIsOffline();
   const isSearching = filter.name !== null;
@@ -78,12 +81,12 @@ export function BoardHeader(controls: BoardControls) {
         <Button
           variant="onBand"
           icon="calendar-today-outline"
-          iconOnly={isCompact}
+          iconOnly={isSingleColumn}
           label={t('today.backToToday')}
           onPress={onShowToday}
         />
       )}
-      {isCompact || isShort ? (
+      {hasMenu ? (
         <BoardMenu {...controls} />
       ) : (
         <>
@@ -127,7 +130,7 @@ export function BoardHeader(controls: BoardControls) {
       <Button
         variant="outlined"
         icon="plus"
-        iconOnly={isCompact}
+        iconOnly={isSingleColumn}
         label={t('today.newAppointment')}
         disabled={isOffline}
         onPress={() => openDialog({ kind: 'newAppointment' })}

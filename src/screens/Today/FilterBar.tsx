@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BoardFilter } from './boardView';
+import { useBoardLayout } from './useBoardLayout';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import { useStaffOptions } from '../../components/useStaffOptions';
-import { useLayout } from '../../styles';
 
 interface FilterBarProps {
   filter: BoardFilter;
@@ -16,7 +16,7 @@ interface FilterBarProps {
 /** The search field, and the staff filter where the header has no space to name it. */
 export function FilterBar({ filter, onChange }: FilterBarProps) {
   const { t } = useTranslation();
-  const { isCompact, isShort, isWide } = useLayout();
+  const { hasMenu, hasSidebar } = useBoardLayout();
   const staffName = useStaffOptions().find(
     option => option.value === filter.staffId,
   )?.label;
@@ -32,7 +32,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
               onChangeText={name => onChange({ ...filter, name })}
             />
           </View>
-          {(isCompact || isShort) && (
+          {hasMenu && (
             <Button
               variant="text"
               label={t('common.close')}
@@ -42,7 +42,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
           )}
         </View>
       )}
-      {filter.staffId !== null && (!isWide || isShort) && (
+      {filter.staffId !== null && !hasSidebar && (
         <View style={styles.bar}>
           <Notice
             tone="primary"

@@ -10,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import type { Visit, VisitStatus } from '../../services/api';
 import { useAppDispatch, useIsOffline } from '../../store/hooks';
 import { colors, radius, spacing, tones } from '../../styles';
@@ -25,6 +26,7 @@ export function RoomDialog({ visit, status, onClose }: RoomDialogProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
+  const hasLargeText = useHasLargeText();
   const options = useRoomOptions();
   const stepTitleKey =
     status === 'waiting'
@@ -41,7 +43,11 @@ export function RoomDialog({ visit, status, onClose }: RoomDialogProps) {
           onClose();
           dispatch(changeVisit(visit, { status, room_id: value }));
         }}
-        style={[styles.option, isCurrent && styles.current]}
+        style={[
+          styles.option,
+          hasLargeText && styles.fullWidth,
+          isCurrent && styles.current,
+        ]}
       >
         <Icon
           name={icon}
@@ -102,6 +108,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     borderRadius: radius.control,
   },
+  fullWidth: { flexBasis: '100%' },
   current: { borderColor: colors.primary, backgroundColor: colors.background },
   labels: { flex: 1 },
 });

@@ -5,15 +5,18 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { listOccupants, RoomTile } from './RoomTile';
 import { COLUMN_PADDING } from './StatusColumn';
 import type { BoardData } from './useBoard';
+import { useBoardLayout } from './useBoardLayout';
 import { StateView } from '../../components/StateView';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useAppSelector, usePermission } from '../../store/hooks';
-import { spacing, useLayout } from '../../styles';
+import { spacing } from '../../styles';
 
 export function RoomGrid({ board }: { board: BoardData }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact } = useLayout();
+  const { isSingleColumn } = useBoardLayout();
+  const hasLargeText = useHasLargeText();
   const canAdminister = usePermission('administer');
   const refreshProps = usePullToRefresh(board.query.refetch);
   const rooms = useAppSelector(state => state.board.rooms);
@@ -26,17 +29,19 @@ export function RoomGrid({ board }: { board: BoardData }) {
   if (visibleRooms.length === 0) {
     const setUpAction = {
       label: t('today.rooms.setUp'),
-      onPress: () => navigation.navigate('Tabs', { screen: 'Admin' }),
+      onPress: () =>
+        navigation.navigate('Tabs', {
+          screen: 'Admin',
+          params: { section: 'rooms' },
+        }),
     };
     return (
-      <View style={styles.empty}>
-        <StateView
-          icon="door-open"
-          title={t('today.rooms.emptyTitle')}
-          message={t('today.rooms.emptyMessage')}
-          action={canAdminister ? setUpAction : undefined}
-        />
-      </View>
+      <StateView
+        icon="door-open"
+        title={t('today.rooms.emptyTitle')}
+        message={t('today.rooms.emptyMessage')}
+        action={canAdminister ? setUpAction : undefined}
+      />
     );
   }
   return (
@@ -44,12 +49,16 @@ export function RoomGrid({ board }: { board: BoardData }) {
       tabIndex={0}
       refreshControl={<RefreshControl {...refreshProps} />}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={isCompact ? styles.list : styles.grid}
+      contentContainerStyle={isSingleColumn ? styles.list : styles.grid}
     >
       {visibleRooms.map(room => (
         <View
           key={room?.id ?? 'none'}
-          style={[styles.cell, !isCompact && styles.gridCell]}
+          style={[
+            styles.cell,
+            !isSingleColumn &&
+              (hasLargeText ? styles.halfCell : styles.thirdCell),
+          ]}
         >
           <RoomTile board={board} room={room} />
         </View>
@@ -59,7 +68,6 @@ export function RoomGrid({ board }: { board: BoardData }) {
 }
 
 const styles = StyleSheet.create({
-  empty: { flex: 1 },
   list: { paddingBottom: spacing.lg },
   grid: {
     flexGrow: 1,
@@ -69,5 +77,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   cell: { padding: COLUMN_PADDING },
-  gridCell: { width: '33.33%', minHeight: 128 },
+  halfCell: { width: '50%' },
+  thirdCell: { width: '33.33%', minHeight: 128 },
 });

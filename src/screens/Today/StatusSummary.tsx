@@ -5,6 +5,7 @@ import { useBoardActions } from './BoardActions';
 import { VISIT_STATUSES } from './boardView';
 import { DropTarget } from './drag/DropTarget';
 import type { BoardData } from './useBoard';
+import { useBoardLayout } from './useBoardLayout';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -35,7 +36,8 @@ export function StatusSummary({
   onSelect,
 }: StatusSummaryProps) {
   const { t } = useTranslation();
-  const { isCompact, isShort } = useLayout();
+  const { isShort } = useLayout();
+  const { isSingleColumn } = useBoardLayout();
   const { moveToStatus } = useBoardActions();
 
   function renderCount(status: VisitStatus, index: number) {
@@ -52,7 +54,7 @@ export function StatusSummary({
         onDrop={visit => moveToStatus(visit, status)}
         style={styles.cell}
       >
-        {isCompact ? (
+        {isSingleColumn ? (
           <Touchable
             role="tab"
             aria-selected={isSelected}
@@ -98,8 +100,8 @@ export function StatusSummary({
 
   return (
     <Card
-      role={isCompact ? 'tablist' : undefined}
-      style={[styles.card, isCompact && styles.compactCard]}
+      role={isSingleColumn ? 'tablist' : undefined}
+      style={[styles.card, isSingleColumn && styles.compactCard]}
     >
       {VISIT_STATUSES.map(renderCount)}
     </Card>

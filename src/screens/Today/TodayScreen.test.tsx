@@ -177,3 +177,21 @@ test('the next visit starts with the customer of the card', async () => {
 
   expect(await screen.findByText(/^#10517/)).toBeOnTheScreen();
 });
+
+test('a search on a phone opens the column that has the match', async () => {
+  const { user } = await renderBoard([buildWaitingVisit()], {
+    window: { width: 390 },
+  });
+  await user.press(screen.getByRole('button', { name: 'Board options' }));
+  await user.press(screen.getByRole('button', { name: /Find by name/ }));
+
+  await user.type(screen.getByLabelText('Find by name'), 'mira');
+
+  expect(withinRegion('Waiting').getByText('Mira Holt')).toBeOnTheScreen();
+});
+
+test('large text on an upright tablet shows one column', async () => {
+  await renderBoard([buildVisit()], { window: { fontScale: 2 } });
+
+  expect(screen.queryByLabelText('Waiting')).toBeNull();
+});

@@ -21,6 +21,7 @@ import { EventRow, EventSidebar } from './EventSidebar';
 import { FilterBar } from './FilterBar';
 import { StatusSummary } from './StatusSummary';
 import { useBoard } from './useBoard';
+import { useBoardLayout } from './useBoardLayout';
 import { Screen } from '../../components/Screen';
 import type { VisitStatus } from '../../services/api';
 import { useClinicToday } from '../../store/hooks';
@@ -28,8 +29,12 @@ import { colors, useLayout } from '../../styles';
 import type { IsoDate } from '../../utils/dates';
 import { SetupReminder } from '../Admin';
 
+/** How far the teal band reaches behind the first card. */
+const BAND_OVERLAP = 36;
+
 export function TodayScreen() {
-  const { isCompact, isShort, isWide, pagePadding } = useLayout();
+  const { isShort, pagePadding } = useLayout();
+  const { hasMenu, hasSidebar } = useBoardLayout();
   const today = useClinicToday();
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const [selectedView, setSelectedView] = useState<BoardView>('status');
@@ -66,6 +71,7 @@ export function TodayScreen() {
         <View
           style={[
             styles.header,
+            isShort && styles.shortHeader,
             { marginHorizontal: -pagePadding, paddingHorizontal: pagePadding },
           ]}
         >
@@ -78,7 +84,7 @@ export function TodayScreen() {
             onShowToday={() => setSelectedDate(null)}
           />
         </View>
-        {!isCompact && !isShort && !isWide && <EventRow board={board} />}
+        {!hasMenu && !hasSidebar && <EventRow board={board} />}
         <View style={styles.body}>
           <View style={styles.board}>
             <DragProvider>
@@ -97,7 +103,7 @@ export function TodayScreen() {
               />
             </DragProvider>
           </View>
-          {isWide && <EventSidebar board={board} />}
+          {hasSidebar && <EventSidebar board={board} />}
         </View>
       </Screen>
       {dialog && (
@@ -114,7 +120,15 @@ export function TodayScreen() {
 
 const styles = StyleSheet.create({
   // Extends the band when large text or wrapped buttons make the header taller than it.
-  header: { backgroundColor: colors.primary },
+  header: {
+    paddingBottom: BAND_OVERLAP,
+    marginBottom: -BAND_OVERLAP,
+    backgroundColor: colors.primary,
+  },
+  shortHeader: {
+    paddingBottom: BAND_OVERLAP / 2,
+    marginBottom: -BAND_OVERLAP / 2,
+  },
   body: { flex: 1, flexDirection: 'row', gap: 14 },
   board: { flex: 1 },
 });

@@ -96,10 +96,9 @@ test('the toast undoes exactly the step that it announced', async () => {
 });
 
 test('a nurse is not offered undo', async () => {
-  const { backend, user } = await renderBoard(
-    [waitingVisit],
-    buildProfile({ role: 'nurse', permissions: [] }),
-  );
+  const { backend, user } = await renderBoard([waitingVisit], {
+    profile: buildProfile({ role: 'nurse', permissions: [] }),
+  });
   backend.setResponse(`PUT ${VISIT_PATH}`, startedVisit);
 
   await user.press(getStartButton());

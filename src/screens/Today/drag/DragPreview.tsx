@@ -7,7 +7,8 @@ import { Text } from '../../../components/Text';
 import { colors, radius, shadows, spacing } from '../../../styles';
 
 const WIDTH = 240;
-/** Keeps the preview above the finger. */
+/** The preview has a fixed size, so that it stays above the finger. */
+const MAX_FONT_SCALE = 1.2;
 const VERTICAL_OFFSET = 84;
 
 interface DragPreviewProps {
@@ -43,13 +44,18 @@ export function DragPreview({ name, targetLabel, position }: DragPreviewProps) {
         >
           <Avatar name={name} size={36} />
           <View style={styles.labels}>
-            <Text variant="cardTitle" numberOfLines={1}>
+            <Text
+              variant="cardTitle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {name}
             </Text>
             <Text
               variant="captionStrong"
               color={colors.onPrimaryContainer}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {targetLabel
                 ? t('today.drag.target', { target: targetLabel })
