@@ -4,7 +4,8 @@ export const fontFamilies = {
   bold: 'Cairo-Bold',
 } as const;
 
-// Cairo has tall metrics, so every style sets lineHeight and drops Android's font padding.
+// iOS raises and clips text whose lineHeight is below its font's ascent plus descent, which is
+// 1.24 em in our copy of Cairo. Android's font padding would add Cairo's much taller glyph bounds.
 function defineTextStyle(
   fontFamily: string,
   fontSize: number,
