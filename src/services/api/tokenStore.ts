@@ -24,7 +24,10 @@ export function createTokenStore(keychain: StringStorage): TokenStore {
     async getTokens(staffId) {
       if (!tokensByStaffId.has(staffId)) {
         const json = await keychain.getItem(buildKey(staffId));
-        tokensByStaffId.set(staffId, parseJson(json, tokensSchema));
+        // A sign-in or sign-out during the read takes precedence over its result.
+        if (!tokensByStaffId.has(staffId)) {
+          tokensByStaffId.set(staffId, parseJson(json, tokensSchema));
+        }
       }
       return tokensByStaffId.get(staffId) ?? null;
     },
