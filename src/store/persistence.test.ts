@@ -123,11 +123,19 @@ describe('the cache', () => {
     expect(getCachedCustomers(runtime)).toEqual([customer]);
   });
 
-  test('is erased at the last sign-out, and takes no late write', async () => {
+  test('takes no write after the last sign-out', async () => {
+    const { store, services, profile } = await createUsedRuntime();
+    await store.dispatch(signOut(profile.staff_id));
+
+    await services.cache.writeEntry('chart.1', customer);
+
+    expect(await services.cache.listKeys()).toEqual([]);
+  });
+
+  test('is erased at the last sign-out', async () => {
     const runtime = await createUsedRuntime();
 
     await runtime.store.dispatch(signOut(runtime.profile.staff_id));
-    await runtime.services.cache.writeEntry('chart.1', customer);
     await jest.advanceTimersByTimeAsync(THROTTLE_SETTLE_MS);
 
     expect(getCachedCustomers(runtime)).toEqual([]);
@@ -182,7 +190,7 @@ describe('a device revocation', () => {
     expect(getCachedCustomers(runtime)).toEqual([]);
   });
 
-  test('replaces the data key and keeps the device secret', async () => {
+  test('replaces the data key', async () => {
     const runtime = await createUsedRuntime();
     const { keychain } = runtime.device;
     const previousKey = await keychain.getItem('data-key');
@@ -190,7 +198,14 @@ describe('a device revocation', () => {
     await revokeDevice(runtime);
 
     expect(await keychain.getItem('data-key')).not.toBe(previousKey);
-    expect(await keychain.getItem('device-secret')).toBe(
+  });
+
+  test('keeps the device secret', async () => {
+    const runtime = await createUsedRuntime();
+
+    await revokeDevice(runtime);
+
+    expect(await runtime.device.keychain.getItem('device-secret')).toBe(
       runtime.services.identity.secret,
     );
   });

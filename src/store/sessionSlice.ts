@@ -110,7 +110,6 @@ export const sessionSlice = createSlice({
 export const {
   sessionsRestored,
   deviceApproved,
-  deviceApprovalLost,
   deviceRevoked,
   sessionStarted,
   sessionUnlocked,
@@ -172,7 +171,7 @@ export function returnToDeviceGate(): AppThunk<Promise<void>> {
     const removals = staffIds.map(staffId =>
       dispatch(endSession(staffId, null)),
     );
-    dispatch(deviceApprovalLost());
+    dispatch(sessionSlice.actions.deviceApprovalLost());
     await Promise.all(removals);
   };
 }

@@ -10,7 +10,7 @@ const KEY_PREFIX = 'cache.';
 const OFFLINE_LIFETIME_MS = 12 * millisecondsInHour;
 const CLOCK_ADJUSTMENT_TOLERANCE_MS = 5 * millisecondsInMinute;
 
-export interface CacheEntry<Value> {
+interface CacheEntry<Value> {
   value: Value;
   /** Epoch milliseconds on the device's clock. */
   savedAt: number;
