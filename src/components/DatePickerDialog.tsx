@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
+import { Button, ButtonRow } from './Button';
 import { Dialog } from './Dialog';
 import { MonthPicker } from './MonthPicker';
 import { useClinicToday } from '../store/hooks';
+import { useLayout } from '../styles';
 import type { IsoDate } from '../utils/dates';
 import { getMonthStart } from '../utils/monthGrid';
 
@@ -27,6 +28,7 @@ export function DatePickerDialog({
   onClose,
 }: DatePickerDialogProps) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const today = useClinicToday();
   const [month, setMonth] = useState(getMonthStart(value ?? today));
 
@@ -38,25 +40,24 @@ export function DatePickerDialog({
     onSelect(date);
   }
 
+  const actions = (
+    <>
+      <Button
+        variant="text"
+        label={t('common.today')}
+        disabled={!isAllowed(today)}
+        onPress={() => selectDate(today)}
+      />
+      <Button variant="outlined" label={t('common.close')} onPress={onClose} />
+    </>
+  );
+
+  // In a short window, pinned actions would cover the last weeks of the month.
   return (
     <Dialog
       title={title}
       onClose={onClose}
-      actions={
-        <>
-          <Button
-            variant="text"
-            label={t('common.today')}
-            disabled={!isAllowed(today)}
-            onPress={() => selectDate(today)}
-          />
-          <Button
-            variant="outlined"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </>
-      }
+      actions={isShort ? undefined : actions}
     >
       <MonthPicker
         month={month}
@@ -65,6 +66,7 @@ export function DatePickerDialog({
         onSelect={selectDate}
         isAllowed={isAllowed}
       />
+      {isShort && <ButtonRow>{actions}</ButtonRow>}
     </Dialog>
   );
 }

@@ -64,6 +64,7 @@ export function Dialog({
         style={[styles.dialog, { maxWidth, marginBottom }]}
       >
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingTop: padding }]}
         >

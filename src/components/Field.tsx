@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, spacing } from '../styles';
+import { useFieldRef } from './FormScrollView';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -20,9 +21,10 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }) {
+  const fieldRef = useFieldRef(Boolean(error));
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       <Text variant="caption" color={colors.textSecondary}>
         {label}
       </Text>

@@ -15,6 +15,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Follow the title on its line. */
   badges?: ReactNode;
+  /** For a row on a white surface, such as a sheet. */
+  isOutlined?: boolean;
   onPress?(): void;
   /** Buttons at the end of the row, in place of the chevron. */
   trailing?: ReactNode;
@@ -29,6 +31,7 @@ export function ListRow({
   detail,
   leading,
   badges,
+  isOutlined,
   onPress,
   trailing,
   children,
@@ -52,7 +55,7 @@ export function ListRow({
     </>
   );
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isOutlined && styles.outlined]}>
       <View style={styles.row}>
         {onPress ? (
           <Touchable onPress={() => onPress()} style={styles.main}>
@@ -71,6 +74,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm, paddingVertical: 0 },
+  outlined: { borderWidth: 1, borderColor: colors.divider, boxShadow: 'none' },
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
     flex: 1,

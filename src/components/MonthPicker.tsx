@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useClinicToday } from '../store/hooks';
-import { colors, MIN_TOUCH_SIZE, radius } from '../styles';
+import { colors, MIN_TOUCH_SIZE, radius, useLayout } from '../styles';
 import { Button } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,11 +31,12 @@ export function MonthPicker({
 }: MonthPickerProps) {
   const { t } = useTranslation();
   const today = useClinicToday();
+  const { isShort } = useLayout();
   const weeks = listMonthWeeks(month);
 
   function renderDay(date: IsoDate) {
     if (!isInMonth(date, month)) {
-      return <View key={date} style={styles.day} />;
+      return <View key={date} style={styles.blankDay} />;
     }
     const isSelected = date === value;
     const textColor = isAllowed(date) ? colors.text : colors.outline;
@@ -49,6 +50,7 @@ export function MonthPicker({
         onPress={() => onSelect(date)}
         style={[
           styles.day,
+          isShort && styles.shortDay,
           date === today && styles.today,
           isSelected && styles.selected,
         ]}
@@ -122,6 +124,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  shortDay: { minHeight: 44 },
+  blankDay: { flex: 1 },
   today: { backgroundColor: colors.primaryContainer },
   selected: { backgroundColor: colors.primary },
 });

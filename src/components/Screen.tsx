@@ -24,6 +24,8 @@ export function Screen({ hasBand = false, children }: ScreenProps) {
   const isOffline = useIsOffline();
   const topInset = isOffline ? 0 : insets.top;
   const bandHeight = isShort ? SHORT_BAND_HEIGHT : BAND_HEIGHT;
+  // In a wide window, the status bar's clock lies over the white rail.
+  const isStatusBarOnBand = hasBand && !isOffline && !isWide;
   // The rail takes the left inset, and the bottom tabs take the bottom one.
   const padding = {
     paddingTop: topInset,
@@ -37,7 +39,7 @@ export function Screen({ hasBand = false, children }: ScreenProps) {
       <View style={[styles.screen, padding]}>
         {isFocused && (
           <StatusBar
-            barStyle={hasBand && !isOffline ? 'light-content' : 'dark-content'}
+            barStyle={isStatusBarOnBand ? 'light-content' : 'dark-content'}
           />
         )}
         {hasBand && (

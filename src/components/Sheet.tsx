@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, shadows, spacing, useLayout, useScaledWidth } from '../styles';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
+import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -30,7 +31,8 @@ interface SheetProps {
   /** The main action. It stays above the keyboard: in the footer, or in a short window's header. */
   action?: {
     label: string;
-    onPress(): void;
+    /** Returns a promise if it validates asynchronously, as Formik's `submitForm` does. */
+    onPress(): unknown;
     disabled?: boolean;
     loading?: boolean;
   };
@@ -61,6 +63,7 @@ export function Sheet({
   const isKeyboardVisible = useIsKeyboardVisible();
   const insets = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const [translateX] = useState(() => new Animated.Value(sideWidth));
 
   useEffect(() => {
@@ -74,6 +77,14 @@ export function Sheet({
 
   const requestClose = () =>
     isDirty ? setIsConfirmingDiscard(true) : onClose();
+
+  async function submitForm() {
+    // The keyboard would cover the errors of the lower fields.
+    Keyboard.dismiss();
+    await action?.onPress();
+    setSubmitCount(count => count + 1);
+  }
+
   const padding = { paddingHorizontal: isCompact ? pagePadding : spacing.xxl };
   const safeArea = {
     paddingTop: insets.top,
@@ -85,11 +96,7 @@ export function Sheet({
     <Button
       {...action}
       style={isShort ? styles.headerAction : styles.fill}
-      onPress={() => {
-        // The keyboard would cover the errors of the lower fields.
-        Keyboard.dismiss();
-        action.onPress();
-      }}
+      onPress={submitForm}
     />
   );
 
@@ -127,13 +134,12 @@ export function Sheet({
             />
           </View>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.fill}
-              contentContainerStyle={[styles.content, padding]}
+            <FormScrollView
+              submitCount={submitCount}
+              contentStyle={[styles.content, padding]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.fill, styles.content, padding]}>
               {children}

@@ -9,6 +9,7 @@ import {
   colors,
   MIN_TOUCH_SIZE,
   radius,
+  RAIL_WIDTH,
   spacing,
   typography,
   useLayout,
@@ -23,7 +24,7 @@ const SHORT_TABS_CLEARANCE = 52;
 export function ToastHost() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast.current);
-  const { isWide, isShort } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const insets = useSafeAreaInsets();
   const hasUploadsStrip = useAppSelector(state => selectUnsentCount(state) > 0);
   useAnnouncement(toast?.message);
@@ -31,7 +32,7 @@ export function ToastHost() {
     return null;
   }
   const tabsClearance =
-    (isShort ? SHORT_TABS_CLEARANCE : BOTTOM_TABS_CLEARANCE) +
+    (isLandscapePhone ? SHORT_TABS_CLEARANCE : BOTTOM_TABS_CLEARANCE) +
     (hasUploadsStrip ? MIN_TOUCH_SIZE : 0);
   const bottom = insets.bottom + (isWide ? spacing.lg : tabsClearance);
   return (
@@ -43,15 +44,23 @@ export function ToastHost() {
       action={
         toast.action && { ...toast.action, labelStyle: typography.button }
       }
-      wrapperStyle={[styles.wrapper, { bottom }]}
+      wrapperStyle={[styles.wrapper, isWide && styles.besideRail, { bottom }]}
       style={styles.toast}
     >
-      <Text color={colors.onPrimary}>{toast.message}</Text>
+      <Text
+        color={colors.onPrimary}
+        maxFontSizeMultiplier={1.5}
+        numberOfLines={4}
+      >
+        {toast.message}
+      </Text>
     </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', paddingBottom: 0 },
+  // A centred toast would cover the buttons of a side sheet.
+  besideRail: { alignItems: 'flex-start', left: RAIL_WIDTH + spacing.md },
   toast: { width: 440, maxWidth: '92%', borderRadius: radius.control },
 });

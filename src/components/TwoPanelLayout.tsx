@@ -22,31 +22,34 @@ interface TwoPanelLayoutProps {
   children: ReactNode;
 }
 
-/** The page before the app opens: a dark panel beside the content, or above it in a narrow window. */
+/** The page before the app opens: a dark panel beside the content, or above it in a narrow, tall window. */
 export function TwoPanelLayout({ panel, children }: TwoPanelLayoutProps) {
   const { t } = useTranslation();
-  const { isWide, isCompact, isShort } = useLayout();
-  const isSideBySide = isWide || isShort;
+  const { isWide, isCompact, isShort, isLandscapePhone } = useLayout();
+  const isSideBySide = isWide || isLandscapePhone;
   const maxWidth = useScaledWidth(CONTENT_WIDTH);
   const insets = useSafeAreaInsets();
   const padding = isCompact || isShort ? spacing.xxl : WIDE_PANEL_PADDING;
   const panelPadding = {
-    paddingTop: insets.top + padding,
+    paddingTop: padding,
     paddingRight: (isSideBySide ? 0 : insets.right) + padding,
     paddingBottom: (isSideBySide ? insets.bottom : 0) + padding,
     paddingLeft: insets.left + padding,
   };
+  const verticalPadding = isShort ? spacing.md : spacing.xxl;
   const mainPadding = {
-    paddingTop: (isSideBySide ? insets.top : 0) + spacing.xxl,
+    paddingTop: verticalPadding,
     paddingRight: insets.right + spacing.xxl,
-    paddingBottom: insets.bottom + spacing.xxl,
+    paddingBottom: insets.bottom + verticalPadding,
     paddingLeft: (isSideBySide ? 0 : insets.left) + spacing.xxl,
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <StatusBar barStyle="light-content" />
+      <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         bounces={false}
         contentContainerStyle={[
           styles.panels,
@@ -74,6 +77,7 @@ export function TwoPanelLayout({ panel, children }: TwoPanelLayoutProps) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.background },
+  statusBarBackground: { backgroundColor: colors.primaryDark },
   panels: { flexGrow: 1 },
   sideBySide: { flexDirection: 'row' },
   panel: {

@@ -20,10 +20,15 @@ import { usePendingRequestCount } from '../screens/Admin';
 import { PendingUploadsIndicator } from '../screens/Photos';
 import { useAppDispatch, usePermission, useProfile } from '../store/hooks';
 import { appLocked } from '../store/lockSlice';
-import { colors, MIN_TOUCH_SIZE, spacing, useLayout } from '../styles';
+import {
+  colors,
+  MIN_TOUCH_SIZE,
+  RAIL_WIDTH,
+  spacing,
+  useLayout,
+} from '../styles';
 import { getInitials } from '../utils/names';
 
-const RAIL_WIDTH = 88;
 const MIN_STACKED_ITEM_WIDTH = 60;
 const MIN_INLINE_ITEM_WIDTH = 110;
 
@@ -44,14 +49,16 @@ export function NavigationBar({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { isWide, isCompact, isShort } = useLayout();
+  const { isWide, isCompact, isLandscapePhone } = useLayout();
   const insets = useSafeAreaInsets();
   const { display_name: name } = useProfile();
   const canAdminister = usePermission('administer');
   const pendingRequestCount = usePendingRequestCount();
   const [isAccountOpen, setIsAccountOpen] = useState(false);
   const tabs = TABS.filter(tab => tab.name !== 'Admin' || canAdminister);
-  const minItemWidth = isShort ? MIN_INLINE_ITEM_WIDTH : MIN_STACKED_ITEM_WIDTH;
+  const minItemWidth = isLandscapePhone
+    ? MIN_INLINE_ITEM_WIDTH
+    : MIN_STACKED_ITEM_WIDTH;
   // The two further items are Lock and the account, whose dialog always offers Lock.
   const hasLockItem =
     useWindowDimensions().width >= (tabs.length + 2) * minItemWidth;

@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { colors, MIN_TOUCH_SIZE, radius, spacing, useLayout } from '../styles';
+
+/** In a narrower window, such as iPad's Slide Over, only the selected tab has room for its label. */
+const ALL_LABELS_MIN_WIDTH = 360;
 
 interface NavigationItemProps {
   label: string;
@@ -21,19 +24,30 @@ export function NavigationItem({
   selected,
   badgeCount = 0,
 }: NavigationItemProps) {
-  const { isShort, isWide } = useLayout();
-  const isInline = isShort && !isWide;
+  const { isLandscapePhone } = useLayout();
+  const { width } = useWindowDimensions();
   const color = selected ? colors.onPrimaryContainer : colors.textSecondary;
+  const labelText = (selected || width >= ALL_LABELS_MIN_WIDTH) && (
+    <Text
+      variant={selected ? 'captionStrong' : 'caption'}
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.15}
+    >
+      {label}
+    </Text>
+  );
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'tab'}
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
       aria-selected={selected}
       onPress={onPress}
-      style={[styles.item, isInline && styles.inlineItem]}
+      style={styles.item}
     >
       <View style={[styles.indicator, selected && styles.selected]}>
         <Icon name={icon} size={23} color={color} />
+        {isLandscapePhone && labelText}
         {badgeCount > 0 && (
           <View style={styles.badge}>
             <Text variant="captionStrong" allowFontScaling={false}>
@@ -42,30 +56,21 @@ export function NavigationItem({
           </View>
         )}
       </View>
-      <Text
-        variant={selected ? 'captionStrong' : 'caption'}
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-      >
-        {label}
-      </Text>
+      {!isLandscapePhone && labelText}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   item: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
-  inlineItem: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    paddingRight: spacing.sm,
-  },
   indicator: {
-    width: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     height: 34,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.primaryContainer },

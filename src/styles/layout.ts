@@ -23,9 +23,11 @@ export const shadows = {
 } as const;
 
 export const MIN_TOUCH_SIZE = 48;
+export const RAIL_WIDTH = 88;
 
 const MEDIUM_MIN_WIDTH = 700;
 const WIDE_MIN_WIDTH = 1000;
+const LANDSCAPE_MIN_WIDTH = 560;
 const TALL_MIN_HEIGHT = 500;
 
 const MAX_WIDTH_SCALE = 1.4;
@@ -35,18 +37,23 @@ export interface Layout {
   isCompact: boolean;
   /** Wide enough for the navigation rail and a sidebar. */
   isWide: boolean;
-  /** A phone in landscape, which has no height for tall headers or footers. */
+  /** No height for tall headers or footers: a phone in landscape or in split screen. */
   isShort: boolean;
+  /** Short, with the width to put beside each other what is otherwise stacked. */
+  isLandscapePhone: boolean;
   pagePadding: number;
 }
 
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const isCompact = width < MEDIUM_MIN_WIDTH;
+  const isWide = width >= WIDE_MIN_WIDTH;
+  const isShort = height < TALL_MIN_HEIGHT;
   return {
     isCompact,
-    isWide: width >= WIDE_MIN_WIDTH,
-    isShort: height < TALL_MIN_HEIGHT,
+    isWide,
+    isShort,
+    isLandscapePhone: isShort && !isWide && width >= LANDSCAPE_MIN_WIDTH,
     pagePadding: isCompact ? spacing.lg : spacing.xl,
   };
 }
