@@ -3265,6 +3265,23 @@ components:
         - heading
         - paragraph
         - list_item
+    ConsentSpan:
+      description: A part of a block's text that has one format.
+      type: object
+      required:
+        - text
+        - bold
+        - underline
+        - strikethrough
+      properties:
+        text:
+          type: string
+        bold:
+          type: boolean
+        underline:
+          type: boolean
+        strikethrough:
+          type: boolean
     ConsentBlock:
       type: object
       required:
@@ -3279,6 +3296,13 @@ components:
           description: Plain text that may hold line feeds.
         bold:
           type: boolean
+          description: Applies to all of the text.
+        spans:
+          description: All of `text` in order. Absent if `bold` is the block's only format.
+          type: array
+          x-go-type-skip-optional-pointer: true
+          items:
+            $ref: '#/components/schemas/ConsentSpan'
     ConsentTemplateDetails:
       description: Any text may hold the placeholders `[Customer name]` and `[Procedure]`.
       type: object
@@ -3311,6 +3335,27 @@ components:
                 maxLength: 10000
               bold:
                 type: boolean
+              spans:
+                description: Their texts must concatenate to `text`.
+                type: array
+                maxItems: 10000
+                items:
+                  type: object
+                  required:
+                    - text
+                    - bold
+                    - underline
+                    - strikethrough
+                  properties:
+                    text:
+                      type: string
+                      maxLength: 10000
+                    bold:
+                      type: boolean
+                    underline:
+                      type: boolean
+                    strikethrough:
+                      type: boolean
         required_checks:
           type: array
           maxItems: 30

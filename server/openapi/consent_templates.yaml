@@ -92,6 +92,15 @@ paths:
 components:
   schemas:
     ConsentBlockKind: { type: string, enum: [heading, paragraph, list_item] }
+    ConsentSpan:
+      description: A part of a block's text that has one format.
+      type: object
+      required: [text, bold, underline, strikethrough]
+      properties:
+        text: { type: string }
+        bold: { type: boolean }
+        underline: { type: boolean }
+        strikethrough: { type: boolean }
     ConsentBlock:
       type: object
       required: [kind, text, bold]
@@ -99,7 +108,12 @@ components:
         kind: { $ref: '#/components/schemas/ConsentBlockKind' }
         text:
           { type: string, description: Plain text that may hold line feeds. }
-        bold: { type: boolean }
+        bold: { type: boolean, description: Applies to all of the text. }
+        spans:
+          description: All of `text` in order. Absent if `bold` is the block's only format.
+          type: array
+          x-go-type-skip-optional-pointer: true
+          items: { $ref: '#/components/schemas/ConsentSpan' }
     ConsentTemplateDetails:
       description: Any text may hold the placeholders `[Customer name]` and `[Procedure]`.
       type: object
@@ -118,6 +132,18 @@ components:
               kind: { $ref: '#/components/schemas/ConsentBlockKind' }
               text: { type: string, pattern: '\S', maxLength: 10000 }
               bold: { type: boolean }
+              spans:
+                description: Their texts must concatenate to `text`.
+                type: array
+                maxItems: 10000
+                items:
+                  type: object
+                  required: [text, bold, underline, strikethrough]
+                  properties:
+                    text: { type: string, maxLength: 10000 }
+                    bold: { type: boolean }
+                    underline: { type: boolean }
+                    strikethrough: { type: boolean }
         required_checks:
           type: array
           maxItems: 30

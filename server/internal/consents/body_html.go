@@ -9,7 +9,7 @@ import (
 	"dayward/internal/api"
 )
 
-var bodyPolicy = bluemonday.NewPolicy().AllowElements("h2", "p", "ul", "li", "strong", "br")
+var bodyPolicy = bluemonday.NewPolicy().AllowElements("h2", "p", "ul", "li", "strong", "u", "s", "br")
 
 var tagByBlockKind = map[api.ConsentBlockKind]string{
 	api.ConsentBlockKindHeading:   "h2",
@@ -21,7 +21,7 @@ var tagByBlockKind = map[api.ConsentBlockKind]string{
 func renderBodyHTML(blocks []api.ConsentBlock) string {
 	var body strings.Builder
 	for _, block := range blocks {
-		content := strings.ReplaceAll(html.EscapeString(normalizeLines(block.Text)), "\n", "<br>")
+		content := renderSpans(readBlockText(block).normalizeWhiteSpace().splitIntoSpans())
 		if block.Bold {
 			content = wrapInTag("strong", content)
 		}
@@ -33,6 +33,24 @@ func renderBodyHTML(blocks []api.ConsentBlock) string {
 	}
 	// Adjacent list items share one list.
 	return bodyPolicy.Sanitize(strings.ReplaceAll(body.String(), "</ul><ul>", ""))
+}
+
+func renderSpans(spans []api.ConsentSpan) string {
+	var markup strings.Builder
+	for _, span := range spans {
+		content := strings.ReplaceAll(html.EscapeString(span.Text), "\n", "<br>")
+		if span.Bold {
+			content = wrapInTag("strong", content)
+		}
+		if span.Underline {
+			content = wrapInTag("u", content)
+		}
+		if span.Strikethrough {
+			content = wrapInTag("s", content)
+		}
+		markup.WriteString(content)
+	}
+	return markup.String()
 }
 
 func wrapInTag(tag, content string) string {

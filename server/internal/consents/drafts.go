@@ -70,15 +70,13 @@ func buildSnapshot(ctx context.Context, tx pgx.Tx, principal auth.Principal, bod
 	if body.LatinSpellings.Customer != nil {
 		printedName = *body.LatinSpellings.Customer
 	}
-	fillText := func(text string) string {
-		return fillPlaceholders(text, normalizeLine(printedName), snapshot.ProcedureName)
-	}
-	snapshot.Title = fillText(template.Title)
+	values := placeholderValues{customerName: normalizeLine(printedName), procedureName: snapshot.ProcedureName}
+	snapshot.Title = values.fillText(template.Title)
 	for index, block := range snapshot.Blocks {
-		snapshot.Blocks[index].Text = fillText(block.Text)
+		snapshot.Blocks[index] = values.fillBlock(block)
 	}
 	for index, check := range snapshot.RequiredChecks {
-		snapshot.RequiredChecks[index] = fillText(check)
+		snapshot.RequiredChecks[index] = values.fillText(check)
 	}
 	return snapshot, nil
 }

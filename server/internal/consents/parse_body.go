@@ -17,8 +17,10 @@ var markupPattern = regexp.MustCompile(`(?is)</?([a-z][\w:-]*)` +
 	`(?:\s+(?:[\w:-]+\s*=\s*(?:"[^"]*"|'[^']*'|[^\s<>"']+)|checked|compact|disabled|hidden|noshade|nowrap|open|readonly|required|selected))*\s*/?>` +
 	`|<!--.*?-->|<(?:!doctype|!\[if|!\[endif|\?xml)[^<>]*>|<`)
 
-// flatteningPolicy keeps the text and only those elements that cannot nest.
-var flatteningPolicy = bluemonday.NewPolicy().AllowElements("p", "br").AddSpaceWhenStrippingTag(true)
+// flatteningPolicy keeps only those elements that cannot nest. It removes struck-through text, which
+// would otherwise read as part of the agreement.
+var flatteningPolicy = bluemonday.NewPolicy().AllowElements("p", "br").SkipElementsContent("s", "del", "strike").
+	AddSpaceWhenStrippingTag(true)
 
 // escapeLiteralBrackets escapes each "<" that starts no HTML markup. The HTML parser would
 // otherwise read "a<b" or "<initials>" as a tag and drop its text.
@@ -40,7 +42,6 @@ func isElementName(tagName string) bool {
 }
 
 // parseBodyHTML converts any HTML to blocks, keeping all of its visible text.
-// A block is bold only if all of its text is.
 func parseBodyHTML(bodyHTML string) ([]api.ConsentBlock, error) {
 	escapedHTML := escapeLiteralBrackets(bodyHTML)
 	document, err := html.ParseWithOptions(strings.NewReader(escapedHTML), html.ParseOptionEnableScripting(false))
@@ -53,7 +54,7 @@ func parseBodyHTML(bodyHTML string) ([]api.ConsentBlock, error) {
 	}
 	// A body without any tag is plain text, whose line feeds are significant.
 	isPlainText := !strings.Contains(escapedHTML, "<")
-	collector := blockCollector{blocks: []api.ConsentBlock{}}
+	collector := blockCollector{styleSheet: parseStyleSheet(document), blocks: []api.ConsentBlock{}}
 	collector.visitNode(document, textStyle{kind: api.ConsentBlockKindParagraph, keepsLineFeeds: isPlainText})
 	collector.endBlock()
 	return collector.blocks, nil
@@ -62,17 +63,17 @@ func parseBodyHTML(bodyHTML string) ([]api.ConsentBlock, error) {
 // textStyle is what a node inherits from its ancestors.
 type textStyle struct {
 	kind           api.ConsentBlockKind
-	isBold         bool
+	format         textFormat
 	keepsLineFeeds bool
 }
 
 type blockCollector struct {
-	blocks []api.ConsentBlock
+	styleSheet styleSheet
+	blocks     []api.ConsentBlock
 	// The remaining fields describe the block in progress.
-	text           strings.Builder
-	kind           api.ConsentBlockKind
-	hasRegularText bool
-	numberPrefix   string
+	text         formattedText
+	kind         api.ConsentBlockKind
+	numberPrefix string
 }
 
 func (c *blockCollector) visitNode(node *html.Node, style textStyle) {
@@ -80,21 +81,20 @@ func (c *blockCollector) visitNode(node *html.Node, style textStyle) {
 		c.appendText(node.Data, style)
 		return
 	}
+	style.format = c.styleSheet.computeFormat(node, style.format)
 	switch node.DataAtom {
 	case atom.Head, atom.Script, atom.Style, atom.Template:
 		return
 	case atom.Br:
-		c.text.WriteString("\n")
+		c.text.appendText("\n", style.format)
 	case atom.Img:
 		c.appendText(" "+getAttribute(node, "alt")+" ", style)
 	case atom.Td, atom.Th:
-		if strings.TrimSpace(c.text.String()) != "" {
-			c.text.WriteString(" | ")
+		if c.kind != "" {
+			c.text.appendText(" | ", textFormat{})
 		}
 	case atom.Sup:
-		c.text.WriteString("^") // Keeps 10<sup>3</sup> from reading as 103.
-	case atom.B, atom.Strong:
-		style.isBold = true
+		c.text.appendText("^", style.format) // Keeps 10<sup>3</sup> from reading as 103.
 	case atom.Pre:
 		style.keepsLineFeeds = true
 	case atom.H1, atom.H2, atom.H3, atom.H4, atom.H5, atom.H6:
@@ -124,21 +124,21 @@ func (c *blockCollector) appendText(text string, style textStyle) {
 	if !style.keepsLineFeeds {
 		text = strings.ReplaceAll(text, "\n", " ")
 	}
-	c.text.WriteString(text)
 	if strings.TrimSpace(text) != "" {
+		if c.numberPrefix != "" {
+			c.text.appendText(c.numberPrefix, style.format)
+			c.numberPrefix = ""
+		}
 		c.kind = style.kind
-		c.hasRegularText = c.hasRegularText || !style.isBold
 	}
+	c.text.appendText(text, style.format)
 }
 
 func (c *blockCollector) endBlock() {
 	if c.kind != "" {
-		text := c.numberPrefix + normalizeLines(c.text.String())
-		c.blocks = append(c.blocks, api.ConsentBlock{Kind: c.kind, Text: text, Bold: !c.hasRegularText})
-		c.numberPrefix = ""
+		c.blocks = append(c.blocks, c.text.normalizeWhiteSpace().buildBlock(c.kind))
 	}
-	c.text.Reset()
-	c.kind, c.hasRegularText = "", false
+	c.text, c.kind = formattedText{}, ""
 }
 
 // formatItemNumber returns the marker of an item in an <ol>, honouring its start and alphabetic type.

@@ -2,12 +2,15 @@ package consents
 
 import (
 	"context"
+	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"dayward/internal/api"
+	"dayward/internal/apierror"
 	"dayward/internal/auth"
 	"dayward/internal/postgres"
 )
@@ -58,10 +61,13 @@ func (h *Handler) GetConsentTemplate(ctx context.Context, request api.GetConsent
 // CreateConsentTemplate stores an active template at version 1.
 func (h *Handler) CreateConsentTemplate(ctx context.Context, request api.CreateConsentTemplateRequestObject) (api.CreateConsentTemplateResponseObject, error) {
 	body := request.Body
-	args := buildTemplateArgs(auth.GetPrincipal(ctx).ClinicID, body.ID, api.ConsentTemplateDetails{
-		Title: body.Title, Blocks: body.Blocks, RequiredChecks: body.RequiredChecks,
-	})
 	template, err := h.writeTemplate(ctx, func(tx pgx.Tx) (templateRow, error) {
+		args, err := buildTemplateArgs(auth.GetPrincipal(ctx).ClinicID, body.ID, api.ConsentTemplateDetails{
+			Title: body.Title, Blocks: body.Blocks, RequiredChecks: body.RequiredChecks,
+		})
+		if err != nil {
+			return templateRow{}, err
+		}
 		return postgres.InsertOnce[templateRow](ctx, tx, `
 			INSERT INTO consent_templates (id, clinic_id, title, body_html, required_checks)
 			VALUES (@id, @clinic_id, @title, @body_html, @required_checks)
@@ -79,9 +85,13 @@ func (h *Handler) UpdateConsentTemplate(ctx context.Context, request api.UpdateC
 		if err := postgres.LockUnmodifiedRow(ctx, tx, "consent_templates", clinicID, request.ID, request.Params.IfUnmodifiedSince); err != nil {
 			return templateRow{}, err
 		}
+		args, err := buildTemplateArgs(clinicID, request.ID, *request.Body)
+		if err != nil {
+			return templateRow{}, err
+		}
 		return postgres.QueryOne[templateRow](ctx, tx, `
 			UPDATE consent_templates SET title = @title, body_html = @body_html, required_checks = @required_checks
-			WHERE id = @id RETURNING `+templateColumns, buildTemplateArgs(clinicID, request.ID, *request.Body))
+			WHERE id = @id RETURNING `+templateColumns, args)
 	})
 	return api.UpdateConsentTemplate200JSONResponse(template), err
 }
@@ -121,12 +131,24 @@ func loadTemplate(ctx context.Context, db postgres.Querier, clinicID, id uuid.UU
 	return row.parseTemplate()
 }
 
-func buildTemplateArgs(clinicID, id uuid.UUID, details api.ConsentTemplateDetails) pgx.NamedArgs {
+func buildTemplateArgs(clinicID, id uuid.UUID, details api.ConsentTemplateDetails) (pgx.NamedArgs, error) {
+	if slices.ContainsFunc(details.Blocks, hasMismatchedSpans) {
+		return nil, apierror.NewInvalidFields(map[string]string{"blocks": "format"})
+	}
 	return pgx.NamedArgs{
 		"id":              id,
 		"clinic_id":       clinicID,
 		"title":           normalizeLine(details.Title),
 		"body_html":       renderBodyHTML(details.Blocks),
 		"required_checks": normalizeChecks(details.RequiredChecks),
+	}, nil
+}
+
+// hasMismatchedSpans reports whether block has spans that do not concatenate to its text.
+func hasMismatchedSpans(block api.ConsentBlock) bool {
+	var text strings.Builder
+	for _, span := range block.Spans {
+		text.WriteString(span.Text)
 	}
+	return len(block.Spans) > 0 && text.String() != block.Text
 }

@@ -16,6 +16,7 @@ func buildNewTemplate() api.NewConsentTemplate {
 		{Kind: api.ConsentBlockKindHeading, Text: "Risks"},
 		{Kind: api.ConsentBlockKindParagraph, Text: "If a<b & <script>", Bold: true},
 		{Kind: api.ConsentBlockKindListItem, Text: "Redness"},
+		{Kind: api.ConsentBlockKindListItem, Text: "No scars", Spans: []api.ConsentSpan{{Text: "No", Strikethrough: true}, {Text: " scars"}}},
 	}}
 }
 
@@ -28,6 +29,17 @@ func TestCreateTemplateReturnsItsBlocks(t *testing.T) {
 
 	apitest.RequireStatus(t, response, http.StatusCreated)
 	assert.Equal(t, body.Blocks, response.JSON201.Blocks)
+}
+
+func TestCreateTemplateRejectsSpansThatDifferFromText(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	body := buildNewTemplate()
+	body.Blocks[0].Spans = []api.ConsentSpan{{Text: "Benefits"}}
+
+	response := apitest.Must(f.SignIn(apitest.Admin).CreateConsentTemplateWithResponse(t.Context(), body))
+
+	apitest.RequireError(t, response, http.StatusUnprocessableEntity, "invalid_request")
 }
 
 func TestCreateTemplateRetryReturnsStoredRow(t *testing.T) {

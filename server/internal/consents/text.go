@@ -1,23 +1,10 @@
 package consents
 
 import (
-	"regexp"
 	"strings"
 
 	"golang.org/x/text/unicode/norm"
 )
-
-var placeholderPattern = regexp.MustCompile(`(?i)\[\s*(customer\s+name|procedure)\s*\]`)
-
-// fillPlaceholders substitutes in one pass, so a value that looks like a placeholder stays literal.
-func fillPlaceholders(text, customerName, procedureName string) string {
-	return placeholderPattern.ReplaceAllStringFunc(text, func(placeholder string) string {
-		if strings.Contains(strings.ToLower(placeholder), "procedure") {
-			return procedureName
-		}
-		return customerName
-	})
-}
 
 // normalizeLine returns text in NFC, trimmed, with each run of white space as one space.
 func normalizeLine(text string) string {

@@ -1769,11 +1769,20 @@ export type OpeningInterval = {
   closes_at: string;
 };
 export type ConsentBlockKind = 'heading' | 'paragraph' | 'list_item';
+export type ConsentSpan = {
+  text: string;
+  bold: boolean;
+  underline: boolean;
+  strikethrough: boolean;
+};
 export type ConsentBlock = {
   kind: ConsentBlockKind;
   /** Plain text that may hold line feeds. */
   text: string;
+  /** Applies to all of the text. */
   bold: boolean;
+  /** All of `text` in order. Absent if `bold` is the block's only format. */
+  spans?: ConsentSpan[];
 };
 export type ConsentTemplate = {
   id: string;
@@ -1790,6 +1799,13 @@ export type ConsentTemplateDetails = {
     kind: ConsentBlockKind;
     text: string;
     bold: boolean;
+    /** Their texts must concatenate to `text`. */
+    spans?: {
+      text: string;
+      bold: boolean;
+      underline: boolean;
+      strikethrough: boolean;
+    }[];
   }[];
   required_checks: string[];
 };
