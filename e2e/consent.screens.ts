@@ -10,6 +10,7 @@ import {
   insertTemplates,
   leaveSigningMode,
   openDocuments,
+  signConsent,
   startSigning,
   TEMPLATE_TITLE,
 } from './support/consent';
@@ -17,6 +18,10 @@ import { expect, test } from './support/fixtures';
 
 const LONG_NAME =
   'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff y Fernández';
+
+const FORMATTED_BODY_HTML = `
+  <p>[Customer name] agrees to <del>six sessions</del> <ins>one session</ins> of [Procedure].</p>
+  <ul><li>Stay out of the sun for <b>two weeks</b>.</li><li><s>Photographs may be used in advertising.</s></li></ul>`;
 
 test('starting and signing a consent', async ({ clinic, openDevice }) => {
   await insertTemplates(clinic);
@@ -64,6 +69,9 @@ test('a long name and a failed upload', async ({ clinic, openDevice }) => {
 
   await leaveSigningMode(page);
   await expect(page.getByText('Not uploaded yet')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Documents' })).toBeInViewport({
+    ratio: 0.99,
+  });
   await captureScreen(page, 'consent-documents-pending');
 });
 
@@ -85,6 +93,50 @@ test('a signed record', async ({ demoClinic, openDevice }) => {
   await getButton(page, 'Void this form').tap();
   await page.getByLabel('Reason').fill('Wrong procedure');
   await captureScreen(page, 'consent-void');
+});
+
+test('a desktop template with struck text, signed and voided', async ({
+  clinic,
+  openDevice,
+}) => {
+  await insertTemplates(clinic);
+  await clinic.query(
+    'UPDATE consent_templates SET body_html = $2 WHERE clinic_id = $1',
+    [clinic.id, FORMATTED_BODY_HTML],
+  );
+  await clinic.insertCustomer('Minji Kim');
+  const page = await openDevice(clinic, 'dana');
+  await openDocuments(page, 'Minji Kim');
+  await signConsent(page);
+  await page.getByRole('button', { name: /Witness/ }).tap();
+  await getButton(page, 'Void this form').tap();
+  await page.getByLabel('Reason').fill('Signed for the wrong procedure.');
+  await getButton(page, 'Void consent').tap();
+  await page.getByText(/^Voided on/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'consent-record-voided');
+
+  await getButton(page, 'Close Voided consent form').tap();
+  await captureScreen(page, 'consent-documents-voided');
+
+  await openAdminSection(page, 'Consent templates');
+  await page.getByRole('button', { name: TEMPLATE_TITLE }).tap();
+  await getButton(page, 'Edit').tap();
+  await captureScreen(page, 'consent-template-formatted');
+});
+
+test('a timeout when signing starts', async ({ clinic, openDevice }) => {
+  await insertTemplates(clinic);
+  await clinic.insertCustomer('Minji Kim');
+  const page = await openDevice(clinic, 'priya');
+  await openDocuments(page, 'Minji Kim');
+  await fillStartSheet(page);
+  await captureScreen(page, 'consent-start');
+
+  // Never answered, so the request runs into the app's timeout.
+  await page.route('**/api/consents', () => {});
+  await getButton(page, 'Start signing').tap();
+  await expect(getButton(page, 'Try again')).toBeVisible({ timeout: 25_000 });
+  await captureScreen(page, 'consent-start-timeout');
 });
 
 test('consent templates', async ({ demoClinic, openDevice }) => {
@@ -113,4 +165,8 @@ test('a clinic without templates', async ({ clinic, openDevice }) => {
   await getButton(page, 'Collect consent').last().tap();
   await expect(page.getByText('No consent templates yet')).toBeVisible();
   await captureScreen(page, 'consent-start-empty');
+
+  await getButton(page, 'New template').tap();
+  await expect(page.getByLabel('Title')).toBeVisible();
+  await captureScreen(page, 'consent-template-new');
 });

@@ -1,8 +1,10 @@
 import { type PDFDocument, type PDFPage, PageSizes } from '@cantoo/pdf-lib';
 
 import { toPrintedText } from './printedText';
+import { createPlainSpan, sliceSpans } from './spans';
 import type { TextStyle, Typesetter } from './Typesetter';
 import { wrapText } from './wrapText';
+import type { ConsentSpan } from '../api';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
 const BOTTOM_MARGIN = 72;
@@ -54,20 +56,45 @@ export class PageFlow {
   }
 
   writeParagraph(
-    text: string,
+    content: string | ConsentSpan[],
     style: TextStyle,
     { indent = 0, drawMarker }: ParagraphOptions = {},
   ): void {
+    const spans =
+      typeof content === 'string' ? [createPlainSpan(content)] : content;
     const lineHeight = style.size * LINE_HEIGHT_RATIO;
-    const lines = this.wrapLines(text, style, CONTENT_WIDTH - indent);
+    const lines = this.wrapSpans(spans, style, CONTENT_WIDTH - indent);
     lines.forEach((line, index) => {
       this.reserveHeight(lineHeight);
       const position = { x: MARGIN + indent, y: this.y - style.size };
       if (index === 0) {
         drawMarker?.(this.page, position.y);
       }
-      this.typesetter.drawLine(this.page, line, position, style);
+      this.typesetter.drawSpans(this.page, line, position, style);
       this.addSpace(lineHeight);
+    });
+  }
+
+  private wrapSpans(
+    spans: ConsentSpan[],
+    style: TextStyle,
+    maxWidth: number,
+  ): ConsentSpan[][] {
+    const printedSpans = spans.map(span => ({
+      ...span,
+      text: toPrintedText(span.text),
+    }));
+    const text = printedSpans.map(span => span.text).join('');
+    // Bold is the wider face, so its width is an upper bound for partly bold text.
+    const isBold = style.isBold || spans.some(span => span.bold);
+    const lines = wrapText(text, maxWidth, word =>
+      this.typesetter.measureText(word, { ...style, isBold }),
+    );
+    let lineEnd = 0;
+    return lines.map(line => {
+      const lineStart = text.indexOf(line, lineEnd);
+      lineEnd = lineStart + line.length;
+      return sliceSpans(printedSpans, lineStart, lineEnd);
     });
   }
 }

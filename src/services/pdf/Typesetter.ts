@@ -14,10 +14,14 @@ import {
   REGULAR_FONT,
   selectFonts,
 } from './fonts';
+import type { ConsentSpan } from '../api';
 import type { DocumentServices } from '../device/DocumentServices';
 
 /** The CJK fonts ship in one weight. An outline of this fraction of the font size makes them bold. */
 const SYNTHETIC_BOLD_RATIO = 0.03;
+/** Offsets above the baseline, and the line's thickness, as fractions of the font size. */
+const DECORATION_OFFSET_RATIOS = { underline: -0.14, strikethrough: 0.29 };
+const DECORATION_THICKNESS_RATIO = 0.07;
 
 export interface TextStyle {
   size: number;
@@ -93,6 +97,33 @@ export class Typesetter {
         ...syntheticBold,
       });
       runX += this.measureText(text, style);
+    }
+  }
+
+  /** Draws one line whose parts have formats of their own. `y` is the baseline. */
+  drawSpans(
+    page: PDFPage,
+    spans: ConsentSpan[],
+    { x, y }: { x: number; y: number },
+    style: TextStyle,
+  ): void {
+    let spanX = x;
+    for (const span of spans) {
+      const spanStyle = { ...style, isBold: style.isBold || span.bold };
+      const width = this.measureText(span.text, spanStyle);
+      this.drawLine(page, span.text, { x: spanX, y }, spanStyle);
+      for (const decoration of ['underline', 'strikethrough'] as const) {
+        if (span[decoration]) {
+          const lineY = y + style.size * DECORATION_OFFSET_RATIOS[decoration];
+          page.drawLine({
+            start: { x: spanX, y: lineY },
+            end: { x: spanX + width, y: lineY },
+            thickness: style.size * DECORATION_THICKNESS_RATIO,
+            color: style.color,
+          });
+        }
+      }
+      spanX += width;
     }
   }
 

@@ -1,3 +1,4 @@
+import { PDFPage } from '@cantoo/pdf-lib';
 import { execFileSync } from 'node:child_process';
 
 import { buildConsentPdf, findUnprintableCharacters } from '.';
@@ -5,6 +6,7 @@ import { createFakeDocuments } from '../../../dev/testing/fakeDocuments';
 import {
   buildConsentSignature,
   buildConsentSnapshot,
+  buildStruckBlock,
   CONSENT_ID,
 } from '../../../dev/testing/fixtures/consent';
 
@@ -82,6 +84,22 @@ test('a long text continues over numbered pages without losing a word', async ()
 
   expect(text.match(/word\d+/g)).toEqual(words);
   expect(text).toMatch(/Page (\d) of \1/);
+});
+
+test('a line crosses the struck text, and no other', async () => {
+  const drawText = jest.spyOn(PDFPage.prototype, 'drawText');
+  const drawLine = jest.spyOn(PDFPage.prototype, 'drawLine');
+
+  await buildPdf({ blocks: [buildStruckBlock()] });
+
+  const optionsByText = Object.fromEntries(drawText.mock.calls);
+  const { x, y, size } = optionsByText['do not'];
+  const crossingLines = drawLine.mock.calls
+    .map(([line]) => line)
+    .filter(({ start }) => start.y > y && start.y < y + size / 2);
+  expect(crossingLines).toMatchObject([
+    { start: { x }, end: { x: optionsByText[' agree.'].x } },
+  ]);
 });
 
 test('the ticked checks move to the page of the signature', async () => {

@@ -1,6 +1,7 @@
 import { colorString, LineCapStyle } from '@cantoo/pdf-lib';
 
 import { CONTENT_WIDTH, MARGIN, type PageFlow } from './PageFlow';
+import { listSpans } from './spans';
 import type { TextStyle } from './Typesetter';
 import { colors } from '../../styles';
 import {
@@ -8,7 +9,7 @@ import {
   getStrokeBounds,
   type SignatureStroke,
 } from '../../utils/signature';
-import type { ConsentBlock } from '../api';
+import type { ConsentBlock, ConsentSpan } from '../api';
 
 const TEXT_COLOR = colorString(colors.text).rgb;
 const SECONDARY_COLOR = colorString(colors.textSecondary).rgb;
@@ -57,23 +58,27 @@ export function drawFields(flow: PageFlow, fields: [string, string][]): void {
   }
 }
 
-export function drawHeading(flow: PageFlow, text: string): void {
+export function drawHeading(
+  flow: PageFlow,
+  content: string | ConsentSpan[],
+): void {
   flow.addSpace(PARAGRAPH_GAP);
   flow.reserveHeight(HEADING_KEEP_HEIGHT);
-  flow.writeParagraph(text, TEXT_STYLES.heading);
+  flow.writeParagraph(content, TEXT_STYLES.heading);
   flow.addSpace(PARAGRAPH_GAP / 2);
 }
 
 export function drawBlock(flow: PageFlow, block: ConsentBlock): void {
   const style = { ...TEXT_STYLES.body, isBold: block.bold };
+  const spans = listSpans(block);
   switch (block.kind) {
     case 'heading':
-      return drawHeading(flow, block.text);
+      return drawHeading(flow, spans);
     case 'paragraph':
-      flow.writeParagraph(block.text, style);
+      flow.writeParagraph(spans, style);
       return flow.addSpace(PARAGRAPH_GAP);
     case 'list_item':
-      flow.writeParagraph(block.text, style, {
+      flow.writeParagraph(spans, style, {
         indent: LIST_INDENT,
         drawMarker: (page, y) =>
           page.drawCircle({

@@ -11,6 +11,15 @@ export async function buildConsentPdf(
   return builder.buildConsentPdf(documents, content);
 }
 
+export async function markPdfVoid(
+  documents: DocumentServices,
+  pdf: Uint8Array,
+  caption: string,
+): Promise<Uint8Array> {
+  const marker = await import('./markPdfVoid');
+  return marker.markPdfVoid(documents, pdf, caption);
+}
+
 /** Returns each distinct character of `texts` that no PDF font can print. */
 export async function findUnprintableCharacters(
   documents: DocumentServices,
@@ -20,4 +29,5 @@ export async function findUnprintableCharacters(
   return (await selectFonts(documents, texts)).unprintableCharacters;
 }
 
-export { getPrintedNames, listPrintedTexts } from './printedText';
+export { listPrintedTexts } from './printedText';
+export { createPlainSpan, listSpans, sliceSpans } from './spans';

@@ -1,3 +1,4 @@
+import { listSpans } from './spans';
 import type { ConsentSnapshot } from '../api';
 
 /** Returns NFC text without invisible characters, and with line feeds as its only special white space. */
@@ -27,7 +28,7 @@ export function listPrintedTexts(snapshot: ConsentSnapshot): string[] {
     snapshot.chart_no,
     snapshot.procedure_name,
     snapshot.title,
-    ...snapshot.blocks.map(block => block.text),
+    ...snapshot.blocks.flatMap(listSpans).map(span => span.text),
     ...snapshot.required_checks,
   ].filter(text => text !== undefined);
 }

@@ -12,6 +12,7 @@ import { Sheet } from '../../../components/Sheet';
 import { type ApiError, useGetConsentQuery } from '../../../services/api';
 import {
   useAppDispatch,
+  useClinicTimezone,
   useIsOffline,
   usePermission,
 } from '../../../store/hooks';
@@ -28,6 +29,7 @@ export function ConsentRecordSheet({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
+  const timezone = useClinicTimezone();
   const canVoid = usePermission('void_consent');
   const query = useGetConsentQuery({ id: consentId });
   const [isSharing, setIsSharing] = useState(false);
@@ -42,14 +44,18 @@ export function ConsentRecordSheet({
     }
     setShareError(undefined);
     setIsSharing(true);
-    setShareError(await dispatch(shareConsentPdf(record.summary)));
+    setShareError(await dispatch(shareConsentPdf(record.summary, timezone)));
     setIsSharing(false);
   }
 
   return (
     <>
       <Sheet
-        title={t('consent.documents.record')}
+        title={t(
+          record && !isSigned
+            ? 'consent.documents.voidedRecord'
+            : 'consent.documents.record',
+        )}
         onClose={onClose}
         action={
           record && {

@@ -14,7 +14,7 @@ import { SignatureCanvas } from '../SignatureCanvas';
 
 const MAX_PAD_WIDTH = 520;
 /** The pad takes at most this fraction of the window's height, leaving space to scroll by. */
-const MAX_HEIGHT_RATIO = 0.5;
+const MAX_HEIGHT_RATIO = 0.7;
 /** Closer samples, in canvas units, are finger jitter. */
 const MIN_POINT_DISTANCE = 4;
 

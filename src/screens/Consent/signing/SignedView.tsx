@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { StateView } from '../../../components/StateView';
@@ -17,24 +17,21 @@ export function SignedView({ draftId, onExit }: SignedViewProps) {
   const uploadState = upload?.error ? 'queued' : 'uploading';
   return (
     <Card style={styles.card}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <StateView
-          icon="check"
-          tone="success"
-          title={t('consent.signed.title')}
-          message={t(`consent.signed.${upload ? uploadState : 'saved'}`)}
-          action={{
-            label: t('consent.signed.exit'),
-            icon: 'lock-outline',
-            onPress: onExit,
-          }}
-        />
-      </ScrollView>
+      <StateView
+        icon="check"
+        tone="success"
+        title={t('consent.signed.title')}
+        message={t(`consent.signed.${upload ? uploadState : 'saved'}`)}
+        action={{
+          label: t('consent.signed.exit'),
+          icon: 'lock-outline',
+          onPress: onExit,
+        }}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1, marginBottom: spacing.xl },
-  content: { flexGrow: 1 },
 });

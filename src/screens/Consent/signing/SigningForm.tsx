@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import type { ConsentSnapshot } from '../../../services/api';
 import { useClinicToday } from '../../../store/hooks';
-import { spacing, useLayout } from '../../../styles';
+import { spacing, useLayout, useScaledWidth } from '../../../styles';
 import { formatIsoDate } from '../../../utils/dates';
 import { ConsentText } from '../ConsentText';
 import { FieldSummary } from '../FieldSummary';
@@ -26,6 +26,7 @@ interface SigningFormProps {
 export function SigningForm({ snapshot, textScale }: SigningFormProps) {
   const { t } = useTranslation();
   const { isWide, isCompact } = useLayout();
+  const panelWidth = useScaledWidth(PANEL_WIDTH);
   const today = useClinicToday();
   const fields = [
     {
@@ -76,7 +77,7 @@ export function SigningForm({ snapshot, textScale }: SigningFormProps) {
           {document}
         </ScrollView>
       </Card>
-      <Card style={styles.panel}>
+      <Card style={[styles.panel, { width: panelWidth }]}>
         <ScrollView contentContainerStyle={styles.panelContent}>
           {inputs}
         </ScrollView>
@@ -97,7 +98,7 @@ const styles = StyleSheet.create({
   document: { gap: spacing.sm },
   documentCard: { flex: 1, padding: 0 },
   documentPadding: { paddingHorizontal: 40, paddingVertical: 32 },
-  panel: { width: PANEL_WIDTH, padding: 0 },
+  panel: { maxWidth: '50%', padding: 0 },
   panelPadding: { padding: spacing.xxl },
   panelContent: { padding: spacing.xxl, paddingBottom: 0 },
   panelFooter: { padding: spacing.xxl, paddingTop: spacing.sm },

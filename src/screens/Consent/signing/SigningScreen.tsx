@@ -23,7 +23,7 @@ export function SigningScreen({ draft }: { draft: ConsentDraft }) {
   const dispatch = useAppDispatch();
   const phase = useAppSelector(state => state.signing.phase);
   const isSigned = phase === 'signed';
-  const { isCompact, pagePadding } = useLayout();
+  const { isCompact, isShort, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
   const [isTextLarge, setIsTextLarge] = useState(false);
   const [isExiting, setIsExiting] = useState(false);
@@ -52,7 +52,7 @@ export function SigningScreen({ draft }: { draft: ConsentDraft }) {
   return (
     <View style={[styles.screen, padding]}>
       <StatusBar barStyle="dark-content" />
-      <View style={styles.header}>
+      <View style={[styles.header, isShort && styles.shortHeader]}>
         <Logo />
         <Text
           variant={isCompact ? 'cardTitle' : 'section'}
@@ -114,5 +114,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.lg,
   },
+  shortHeader: { paddingVertical: spacing.sm },
   clinicName: { flex: 1 },
 });

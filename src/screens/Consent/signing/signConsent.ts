@@ -5,7 +5,10 @@ import { getServerTime } from '../../../store/clockSlice';
 import { signingPhaseChanged } from '../../../store/signingSlice';
 import type { AppThunk } from '../../../store/types';
 import { queueConsentUpload } from '../uploads/consentUploads';
-import { savePendingConsent } from '../uploads/pendingConsentStorage';
+import {
+  deletePendingConsent,
+  savePendingConsent,
+} from '../uploads/pendingConsentStorage';
 
 function waitForNextFrame(): Promise<void> {
   return new Promise(resolve => requestAnimationFrame(() => resolve()));
@@ -40,6 +43,10 @@ export function signConsent(): AppThunk<Promise<void>> {
         signature,
       };
       await savePendingConsent(encryptedStorage, consent, base64.encode(pdf));
+      if (getState().session.approvedClinicName === null) {
+        // The erasure that follows a revocation may have run before this write.
+        return await deletePendingConsent(encryptedStorage, id);
+      }
       dispatch(queueConsentUpload(consent));
       dispatch(signingPhaseChanged({ draftId: id, phase: 'signed' }));
     } catch {

@@ -1,10 +1,12 @@
 import type { FormikProps } from 'formik';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NameRole, StartConsentValues } from './startConsentValues';
 import { Field } from '../../../components/Field';
 import { bindTextField, getFieldError } from '../../../components/formFields';
+import { Notice } from '../../../components/Notice';
 import { Pill, PillRow } from '../../../components/Pill';
 import { TextField } from '../../../components/TextField';
 import type { ConsentTemplate, Customer } from '../../../services/api';
@@ -31,14 +33,18 @@ export function StartConsentFields({
   const { t } = useTranslation();
   const { values } = form;
   const renderSpellingField = (role: NameRole) => (
-    <TextField
-      key={role}
-      label={t(`consent.start.spellings.${role}`)}
-      autoCapitalize="words"
-      autoCorrect={false}
-      autoFocus={role === rolesToSpell[0]}
-      {...bindTextField(form, role)}
-    />
+    <Fragment key={role}>
+      {role === rolesToSpell[0] && (
+        <Notice tone="warning" message={t('consent.start.spellingRequired')} />
+      )}
+      <TextField
+        label={t(`consent.start.spellings.${role}`)}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={role === rolesToSpell[0]}
+        {...bindTextField(form, role)}
+      />
+    </Fragment>
   );
   return (
     <>

@@ -2,18 +2,21 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { StartConsentSheet } from './StartConsentSheet';
 import { FakeBackend } from '../../../../dev/testing/FakeBackend';
+import { buildAdminProfile } from '../../../../dev/testing/fixtures/admin';
 import {
   buildConsentDraft,
   buildConsentSnapshot,
   buildConsentTemplate,
 } from '../../../../dev/testing/fixtures/consent';
 import { buildCustomer } from '../../../../dev/testing/fixtures/customers';
+import { buildProfile } from '../../../../dev/testing/fixtures/session';
 import { renderWithApp } from '../../../../dev/testing/renderWithApp';
 import { selectIsSigning } from '../../../store/signingSlice';
 
 async function renderSheet({
   templates = [buildConsentTemplate()],
   snapshot = buildConsentSnapshot(),
+  profile = buildProfile(),
 } = {}) {
   const customer = buildCustomer();
   const backend = new FakeBackend();
@@ -26,7 +29,7 @@ async function renderSheet({
       procedureName="Laser toning"
       onClose={jest.fn()}
     />,
-    { backend },
+    { backend, profile },
   );
 }
 
@@ -55,6 +58,14 @@ test('a deactivated template is not offered', async () => {
   await renderSheet({ templates: [buildConsentTemplate({ active: false })] });
 
   expect(await screen.findByText('No consent templates yet')).toBeOnTheScreen();
+});
+
+test('an administrator can write the first template from the sheet', async () => {
+  await renderSheet({ templates: [], profile: buildAdminProfile() });
+
+  await pressControl('button', 'New template');
+
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
 });
 
 test('a form with an unprintable character does not enter signing mode', async () => {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StartConsentFields } from './StartConsentFields';
@@ -16,6 +17,7 @@ import {
 import { useIsOffline, usePermission } from '../../../store/hooks';
 import { colors } from '../../../styles';
 import { formatCharacters } from '../formatting';
+import { TemplateEditor } from '../templates/TemplateEditor';
 
 interface StartConsentSheetProps {
   customerId: string;
@@ -42,26 +44,36 @@ export function StartConsentSheet({
       customerName: customer?.name,
       procedureName,
     });
+  const [isCreatingTemplate, setIsCreatingTemplate] = useState(false);
   const title = t('consent.start.title');
 
+  if (isCreatingTemplate) {
+    return <TemplateEditor onClose={() => setIsCreatingTemplate(false)} />;
+  }
   if (!customer || !templates) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={title} isScrollable={false} onClose={onClose}>
         <QueryFallback query={customer ? templatesQuery : customerQuery} />
       </Sheet>
     );
   }
   if (templates.length === 0) {
+    const createAction = {
+      label: t('consent.templates.create'),
+      icon: 'plus',
+      disabled: isOffline,
+      onPress: () => setIsCreatingTemplate(true),
+    } as const;
+    const closeAction = { label: t('common.close'), onPress: onClose };
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={title} isScrollable={false} onClose={onClose}>
         <StateView
           icon="file-sign"
           title={t('consent.templates.emptyTitle')}
           message={t(
-            isAdministrator
-              ? 'consent.start.emptyForAdministrator'
-              : 'consent.start.empty',
+            isAdministrator ? 'consent.templates.empty' : 'consent.start.empty',
           )}
+          action={isAdministrator ? createAction : closeAction}
         />
       </Sheet>
     );
@@ -82,12 +94,6 @@ export function StartConsentSheet({
       }}
       notice={
         <>
-          {rolesToSpell.some(role => form.values[role].trim() === '') && (
-            <Notice
-              tone="warning"
-              message={t('consent.start.spellingRequired')}
-            />
-          )}
           {unprintableCharacters.length > 0 && (
             <Notice
               message={t('consent.start.unprintableForm', {
@@ -100,9 +106,6 @@ export function StartConsentSheet({
           ) : (
             <ErrorNotice error={error} onRetry={form.submitForm} />
           )}
-          <Text variant="caption" color={colors.textSecondary}>
-            {t('consent.start.hint')}
-          </Text>
         </>
       }
     >
@@ -112,6 +115,9 @@ export function StartConsentSheet({
         templates={templates}
         rolesToSpell={rolesToSpell}
       />
+      <Text variant="caption" color={colors.textSecondary}>
+        {t('consent.start.hint')}
+      </Text>
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { type FormikHelpers, useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 import {
@@ -10,6 +10,7 @@ import {
   validatePrintedValues,
   validateStartConsent,
 } from './startConsentValues';
+import { useIsMounted } from '../../../components/useIsMounted';
 import { useStartConsentMutation } from '../../../services/api';
 import { useAppServices } from '../../../services/AppServices';
 import {
@@ -41,13 +42,7 @@ export function useStartConsentForm({
   );
   const [error, setError] = useState<unknown>();
   // Closing the sheet during the request cancels the start.
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   async function startSigning(
     values: StartConsentValues,

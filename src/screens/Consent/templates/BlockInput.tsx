@@ -2,13 +2,16 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { replaceBlockText } from './replaceBlockText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Pill, PillRow } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
 import type { ConsentBlock } from '../../../services/api';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../../styles';
+import { ConsentText, SHEET_TEXT_SCALE } from '../ConsentText';
 
 export const BLOCK_KINDS = ['heading', 'paragraph', 'list_item'] as const;
 
@@ -52,10 +55,13 @@ export function BlockInput({
     const { start = text.length, end = text.length } = selection.current ?? {};
     const cursor = start + placeholder.length;
     selection.current = { start: cursor, end: cursor };
-    onChange({
-      ...block,
-      text: text.slice(0, start) + placeholder + text.slice(end),
-    });
+    onChange(
+      replaceBlockText(
+        block,
+        text.slice(0, start) + placeholder + text.slice(end),
+        start,
+      ),
+    );
   }
 
   return (
@@ -71,18 +77,29 @@ export function BlockInput({
           },
         )}
         value={block.text}
+        placeholder={
+          blockNumber === 1 ? t('consent.editor.textHint') : undefined
+        }
         error={error}
         multiline={!isHeading}
         autoFocus={isActive && block.text === '' && blockNumber > 1}
         onFocus={onActivate}
         onChangeText={text => {
+          onChange(replaceBlockText(block, text, selection.current?.start));
           selection.current = undefined;
-          onChange({ ...block, text });
         }}
         onSelectionChange={event => {
           selection.current = event.nativeEvent.selection;
         }}
       />
+      {block.spans && (
+        <View style={styles.formatted}>
+          <Text variant="caption" color={colors.textSecondary}>
+            {t('consent.editor.formatted')}
+          </Text>
+          <ConsentText blocks={[block]} textScale={SHEET_TEXT_SCALE} />
+        </View>
+      )}
       {isActive && (
         <>
           <PillRow role="radiogroup" aria-label={t('consent.editor.kind')}>
@@ -157,6 +174,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.background,
   },
+  formatted: { marginTop: spacing.xs },
   toolbar: { flexDirection: 'row', gap: spacing.xs },
   boldToggle: {
     width: MIN_TOUCH_SIZE,

@@ -24,6 +24,9 @@ export function CheckListEditor({
           key={index}
           label={t('consent.editor.check', { checkNumber: index + 1 })}
           value={check}
+          placeholder={
+            index === 0 ? t('consent.editor.checkExample') : undefined
+          }
           error={getError(check)}
           multiline
           onChangeText={text => onChange(replaceItem(checks, index, text))}

@@ -99,6 +99,7 @@ export function TemplateEditor({ template, onClose }: TemplateEditorProps) {
         <>
           <TextField
             label={t('consent.editor.title')}
+            placeholder={t('consent.editor.titleExample')}
             {...titleField}
             error={titleField.error ?? describeUnprintable(values.title)}
           />
