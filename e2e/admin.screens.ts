@@ -1,11 +1,12 @@
 import {
+  openAdminMenu,
   openAdminSection,
   sendAccessRequest,
   tapDialogButton,
 } from './support/admin';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
-import { submitSignIn } from './support/signIn';
+import { LONG_STAFF_NAME, submitSignIn } from './support/signIn';
 
 test('access request', async ({ clinic, openDevice }) => {
   const page = await openDevice(clinic);
@@ -106,11 +107,17 @@ test('admin in a new clinic', async ({ clinic, openDevice }) => {
   await expect(reminder).toBeVisible();
   await captureScreen(page, 'admin-setup-reminder');
   await reminder.tap();
-  await expect(page.getByRole('tab', { name: 'Get started' })).toBeVisible();
+  await expect(page.getByText('Add your rooms')).toBeVisible();
+  await captureScreen(page, 'admin-setup');
+
+  await openAdminMenu(page);
   await captureScreen(page, 'admin-menu');
 
+  await openAdminSection(page, 'Opening hours');
+  await expect(page.getByRole('button', { name: /^Next:/ })).toBeVisible();
+  await captureScreen(page, 'admin-setup-next-step');
+
   for (const { section, text, fileName } of [
-    { section: 'Get started', text: 'Add your rooms', fileName: 'setup' },
     { section: 'Rooms', text: 'No rooms yet', fileName: 'rooms-empty' },
     {
       section: 'Requests',
@@ -122,6 +129,50 @@ test('admin in a new clinic', async ({ clinic, openDevice }) => {
     await expect(page.getByText(text)).toBeVisible();
     await captureScreen(page, `admin-${fileName}`);
   }
+});
+
+test('admin loading and timeout', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic, 'dana');
+  // Never answered, so the request runs into the app's timeout.
+  await page.route('**/api/audit-log*', () => {});
+  await openAdminSection(page, 'Audit log');
+  await captureScreen(page, 'admin-loading');
+
+  await expect(page.getByText('This is taking too long')).toBeVisible({
+    timeout: 25_000,
+  });
+  await captureScreen(page, 'admin-timeout');
+});
+
+test('admin not permitted', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic, 'dana');
+  // The answer between a change of role and the arrival of the new profile.
+  await page.route('**/api/memberships', route =>
+    route.fulfill({ status: 403, json: { code: 'forbidden' } }),
+  );
+  await openAdminSection(page, 'Staff');
+  await expect(page.getByText('You don’t have access to this')).toBeVisible();
+  await captureScreen(page, 'admin-not-permitted');
+});
+
+test('admin with a long staff name', async ({ clinic, openDevice }) => {
+  await clinic.query(
+    `WITH new_staff AS (
+       INSERT INTO staff (auth_subject, groupware_staff_id, display_name)
+       VALUES (gen_random_uuid(), 'mfeather-' || substr(gen_random_uuid()::text, 1, 4), $2) RETURNING id)
+     INSERT INTO memberships (clinic_id, staff_id, role, status)
+     SELECT $1, id, 'clinician', 'active' FROM new_staff`,
+    [clinic.id, LONG_STAFF_NAME],
+  );
+  const page = await openDevice(clinic, 'dana');
+  await openAdminSection(page, 'Staff');
+  const row = page.getByRole('button', { name: LONG_STAFF_NAME });
+  await row.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'admin-staff-long-name');
+
+  await row.tap();
+  await tapDialogButton(page, 'Change role');
+  await captureScreen(page, 'admin-change-role');
 });
 
 test('admin offline', async ({ demoClinic, openDevice }) => {

@@ -1,4 +1,5 @@
 import { chooseRole, openAdminSection, tapDialogButton } from './support/admin';
+import { insertTemplates } from './support/consent';
 import { expect, test } from './support/fixtures';
 
 test('the setup steps lead to the first room and the opening hours', async ({
@@ -16,13 +17,26 @@ test('the setup steps lead to the first room and the opening hours', async ({
   await page.getByRole('button', { name: 'Add room' }).tap();
   await page.getByLabel('Name', { exact: true }).fill('Laser room');
   await tapDialogButton(page, 'Save');
-  await openAdminSection(page, 'Get started');
-  await page.getByRole('button', { name: /Set your opening hours/ }).tap();
+  await page.getByRole('button', { name: /^Next: Set your opening/ }).tap();
   await page.getByRole('button', { name: 'Set opening hours' }).tap();
   await tapDialogButton(page, 'Save');
   await openAdminSection(page, 'Get started');
 
   await expect(page.getByText('Done', { exact: true })).toHaveCount(2);
+});
+
+test('the last setup step leads to the overview', async ({
+  clinic,
+  openDevice,
+}) => {
+  const page = await openDevice(clinic, 'dana');
+  await openAdminSection(page, 'Consent templates');
+  await expect(page.getByRole('tab', { name: 'Get started' })).toBeVisible();
+  await insertTemplates(clinic);
+
+  await page.getByRole('button', { name: 'Finish setup' }).tap();
+
+  await expect(page.getByText('Your clinic is ready.')).toBeVisible();
 });
 
 test('the last administrator keeps their role', async ({

@@ -1,18 +1,22 @@
 import { expect, type Page } from '@playwright/test';
 
-export async function openAdminSection(
-  page: Page,
-  name: string,
-): Promise<void> {
+export async function openAdminMenu(page: Page): Promise<void> {
   await page.getByRole('tab', { name: /^Admin/ }).tap();
-  const menuItem = page.getByRole('tab', { name });
+  const menuItem = page.getByRole('tab', { name: 'Requests' });
   // On a phone, an open section hides the menu.
   const backButton = page.getByRole('button', { name: 'Back to Admin' });
   await expect(menuItem.or(backButton)).toBeVisible();
   if (await backButton.isVisible()) {
     await backButton.tap();
   }
-  await menuItem.tap();
+}
+
+export async function openAdminSection(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await openAdminMenu(page);
+  await page.getByRole('tab', { name }).tap();
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 

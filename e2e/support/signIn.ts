@@ -3,6 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { VIEWPORTS } from './environment';
 import { logins } from '../../dev/logins';
 
+export const LONG_STAFF_NAME =
+  'Dr. Maximiliana Featherstonehaugh-Cholmondeley de Santa Cruz';
+
 export async function submitSignIn(
   page: Page,
   staffId: string,

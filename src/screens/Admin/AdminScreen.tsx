@@ -1,10 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ComponentType, useCallback, useState } from 'react';
+import { type RouteProp, useFocusEffect } from '@react-navigation/native';
+import { type ComponentType, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { AuditLogSection } from './AuditLogSection';
 import { DevicesSection } from './DevicesSection';
+import { NextSetupStep } from './NextSetupStep';
 import { OpeningHoursSection } from './OpeningHoursSection';
 import { ProcedureTypesSection } from './ProcedureTypesSection';
 import { RequestsSection } from './RequestsSection';
@@ -32,16 +33,27 @@ const SECTIONS: Record<SectionName, ComponentType<SetupSectionProps>> = {
   auditLog: AuditLogSection,
 };
 
+interface AdminScreenProps {
+  route: RouteProp<{ Admin: { section: SectionName } | undefined }, 'Admin'>;
+}
+
 /** The menu beside a section on tablets, and one at a time on phones. */
-export function AdminScreen() {
+export function AdminScreen({ route: { params } }: AdminScreenProps) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const needsSetup = useRemainingSetupStepCount() > 0;
-  const [chosenName, setChosenName] = useState<SectionName>();
+  const [chosenName, setChosenName] = useState(params?.section);
   const defaultName = needsSetup ? 'setup' : 'requests';
   const shownName = isCompact ? chosenName : (chosenName ?? defaultName);
   const isMenuHidden = isCompact && chosenName !== undefined;
   const Section = shownName && SECTIONS[shownName];
+
+  // Each link to a section passes a new params object, also if it names the same section.
+  useEffect(() => {
+    if (params) {
+      setChosenName(params.section);
+    }
+  }, [params]);
 
   useFocusEffect(
     useCallback(() => {
@@ -82,9 +94,13 @@ export function AdminScreen() {
             onSelect={setChosenName}
           />
         )}
-        {Section && (
+        {shownName && Section && (
           <View style={styles.content}>
             <Section onOpenSection={setChosenName} />
+            <NextSetupStep
+              sectionName={shownName}
+              onOpenSection={setChosenName}
+            />
           </View>
         )}
       </View>

@@ -144,6 +144,7 @@ export function OpeningHoursEditor({
             onPress={() =>
               setPeriods([...periods, { opens_at: '', closes_at: '' }])
             }
+            style={styles.addPeriod}
           />
         )}
         {periods.length > 1 && (
@@ -161,5 +162,6 @@ export function OpeningHoursEditor({
 const styles = StyleSheet.create({
   period: { flexDirection: 'row', gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  addPeriod: { maxWidth: '100%' },
   fill: { flex: 1 },
 });

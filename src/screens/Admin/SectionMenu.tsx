@@ -10,7 +10,13 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, radius, spacing, useLayout } from '../../styles';
+import {
+  colors,
+  radius,
+  spacing,
+  useLayout,
+  useScaledWidth,
+} from '../../styles';
 
 const SIDE_MENU_WIDTH = 244;
 
@@ -27,6 +33,7 @@ export function SectionMenu({
 }: SectionMenuProps) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const sideWidth = useScaledWidth(SIDE_MENU_WIDTH);
   const counts: Partial<Record<SectionName, number>> = {
     setup: useRemainingSetupStepCount(),
     requests: usePendingRequestCount(),
@@ -55,7 +62,9 @@ export function SectionMenu({
         </Text>
         {count > 0 && (
           <View style={styles.count}>
-            <Text variant="captionStrong">{count}</Text>
+            <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+              {count}
+            </Text>
           </View>
         )}
         {isCompact && <Icon name="chevron-right" />}
@@ -64,7 +73,7 @@ export function SectionMenu({
   }
 
   return (
-    <View style={isCompact ? styles.fill : styles.side}>
+    <View style={isCompact ? styles.fill : { width: sideWidth }}>
       <ScrollView contentContainerStyle={styles.content}>
         <Card role="tablist" style={styles.card}>
           {names.map(renderItem)}
@@ -76,7 +85,6 @@ export function SectionMenu({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  side: { width: SIDE_MENU_WIDTH },
   content: { padding: 2, paddingBottom: spacing.lg },
   card: { padding: spacing.sm },
   item: {

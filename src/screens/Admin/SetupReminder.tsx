@@ -24,7 +24,12 @@ export function SetupReminder() {
         }
         title={t('admin.setup.reminder')}
         detail={t('admin.setup.remaining', { count: remainingCount })}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Admin' })}
+        onPress={() =>
+          navigation.navigate('Tabs', {
+            screen: 'Admin',
+            params: { section: 'setup' },
+          })
+        }
       />
     </View>
   );

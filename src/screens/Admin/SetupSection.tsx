@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SECTION_ICONS, type SectionName, SETUP_STEPS } from './sections';
 import { SettingsList } from './SettingsList';
@@ -7,7 +8,12 @@ import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import { useGetAdminSummaryQuery } from '../../services/api';
+import { spacing } from '../../styles';
+
+/** Sections that a new clinic should visit, but can work without. */
+const OPTIONAL_SECTIONS = ['procedureTypes', 'staff'] as const;
 
 export interface SetupSectionProps {
   onOpenSection(name: SectionName): void;
@@ -38,6 +44,22 @@ export function SetupSection({ onOpenSection }: SetupSectionProps) {
           }
         />
       }
+      footer={
+        <>
+          <Text variant="cardTitle" role="heading" style={styles.optionalTitle}>
+            {t('admin.setup.optional')}
+          </Text>
+          {OPTIONAL_SECTIONS.map(name => (
+            <ListRow
+              key={name}
+              leading={<IconCircle size={44} icon={SECTION_ICONS[name]} />}
+              title={t(`admin.setup.steps.${name}.title`)}
+              detail={t(`admin.setup.steps.${name}.detail`)}
+              onPress={() => onOpenSection(name)}
+            />
+          ))}
+        </>
+      }
       renderItem={({ id, isDone }) => (
         <ListRow
           leading={
@@ -58,3 +80,7 @@ export function SetupSection({ onOpenSection }: SetupSectionProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  optionalTitle: { marginTop: spacing.lg, marginBottom: spacing.sm },
+});

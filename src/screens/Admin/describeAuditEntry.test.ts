@@ -34,6 +34,14 @@ test.each([
     'Priya Nair booked an appointment for Mira Holt',
   ],
   [
+    { entity: 'consent_document', changed_columns: ['signed_at', 'status'] },
+    'Priya Nair recorded the signature on a consent form for Mira Holt',
+  ],
+  [
+    { entity: 'consent_document', changed_columns: ['status', 'void_reason'] },
+    'Priya Nair voided a consent form for Mira Holt',
+  ],
+  [
     { entity: 'room', entity_name: 'Lounge' },
     'Priya Nair changed the room “Lounge”',
   ],

@@ -18,12 +18,25 @@ function describeObject({
   });
 }
 
+/** Signing and voiding are stored as updates, but "changed" would suggest that a form's text was edited. */
+function classifyAction({ entity, action, changed_columns }: AuditEntry) {
+  if (entity === 'consent_document' && action === 'update') {
+    if (changed_columns.includes('void_reason')) {
+      return 'void';
+    }
+    if (changed_columns.includes('signed_at')) {
+      return 'sign';
+    }
+  }
+  return action;
+}
+
 /** Returns a sentence such as "Dana Okafor changed the room “Lounge”". */
 export function describeAuditEntry(entry: AuditEntry): string {
-  const { entity, action } = entry;
+  const action = classifyAction(entry);
   return i18n.t(
     [
-      `admin.auditLog.sentences.${entity}_${action}`,
+      `admin.auditLog.sentences.${entry.entity}_${action}`,
       `admin.auditLog.sentences.${action}`,
     ],
     {
