@@ -11,6 +11,7 @@ import { expect, test } from './support/fixtures';
 import {
   enterPin,
   lockApp,
+  LONG_STAFF_NAME,
   signInAsSomeoneElse,
   submitSignIn,
 } from './support/signIn';
@@ -42,6 +43,24 @@ test('PIN set-up', async ({ clinic, openDevice }) => {
   await submitSignIn(page, 'priya');
   await expect(page.getByText('Choose a PIN')).toBeVisible();
   await captureScreen(page, 'pin-setup');
+});
+
+test('lock screen with a long staff name', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic);
+  // Every clinic shares the staff rows, so the name changes only in this page's responses.
+  await page.route('**/api/**', async route => {
+    const response = await route.fetch();
+    const body = await response.text();
+    await route.fulfill({
+      response,
+      body: body.replaceAll('Dr. Omar Haddad', LONG_STAFF_NAME),
+    });
+  });
+  await submitSignIn(page, 'omar');
+  await expect(
+    page.getByRole('radio', { name: LONG_STAFF_NAME }),
+  ).toBeVisible();
+  await captureScreen(page, 'lock-long-name');
 });
 
 test('offline banner', async ({ demoClinic, openDevice }) => {

@@ -70,7 +70,7 @@ test('the password replaces a forgotten PIN', async ({
   const page = await openDevice(clinic, 'leo');
   await lockApp(page);
   await page.getByRole('button', { name: 'Forgot PIN?' }).tap();
-  await page.getByLabel('Password').fill(logins.password);
+  await page.getByLabel('Password', { exact: true }).fill(logins.password);
   await page.getByRole('button', { name: 'Continue' }).tap();
   await choosePin(page, OTHER_PIN);
 

@@ -102,6 +102,18 @@ test('a server with several clinics asks for the clinic code', async () => {
   expect(await screen.findByLabelText('Clinic code')).toBeOnTheScreen();
 });
 
+test('an unknown clinic code is an error on its field', async () => {
+  const { backend } = await renderGate(replyUnregistered);
+  backend.setError(REQUEST_ROUTE, 422, 'clinic_code_required');
+  await userEvent.press(await findRequestButton());
+  await userEvent.type(await screen.findByLabelText('Clinic code'), 'WRONG');
+  backend.setError(REQUEST_ROUTE, 422, 'clinic_code_unknown');
+
+  await userEvent.press(await findRequestButton());
+
+  expect(await screen.findByText(/No clinic has this code/)).toBeOnTheScreen();
+});
+
 test('a rate-limited request says to wait', async () => {
   const { backend } = await renderGate(replyUnregistered);
   backend.setError(REQUEST_ROUTE, 429, 'rate_limited');

@@ -75,6 +75,7 @@ export function DeviceGateScreen() {
           variant="display"
           color={colors.primaryDark}
           selectable
+          allowFontScaling={false}
           adjustsFontSizeToFit
           numberOfLines={1}
           style={styles.code}

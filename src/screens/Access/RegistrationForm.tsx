@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { bindTextField } from '../../components/formFields';
+import { bindTextField, getFieldError } from '../../components/formFields';
 import { TextField } from '../../components/TextField';
 import {
+  getErrorMessage,
   schemas,
   toApiError,
   useRequestDeviceRegistrationMutation,
@@ -19,12 +20,16 @@ const formSchema = schemas.RequestDeviceRegistrationBody.pick({
   clinic_code: true,
 });
 
+/** The clinic code's field shows these itself. */
+const CLINIC_CODE_ERRORS = ['clinic_code_required', 'clinic_code_unknown'];
+
 export function RegistrationForm() {
   const { t } = useTranslation();
   const { identity } = useAppServices();
   const [requestRegistration, { error }] =
     useRequestDeviceRegistrationMutation();
   const [needsClinicCode, setNeedsClinicCode] = useState(false);
+  const errorCode = toApiError(error).code;
 
   const form = useFormik({
     initialValues: { label: identity.model, clinic_code: '' },
@@ -54,12 +59,22 @@ export function RegistrationForm() {
         <TextField
           {...bindTextField(form, 'clinic_code')}
           label={t('access.gate.clinicCode')}
+          hint={t('access.errors.clinic_code_required')}
+          error={
+            errorCode === 'clinic_code_unknown'
+              ? getErrorMessage(error)
+              : getFieldError(form, 'clinic_code')
+          }
           autoCapitalize="characters"
           autoCorrect={false}
           autoFocus
+          enterKeyHint="go"
+          onSubmitEditing={() => form.submitForm()}
         />
       )}
-      <ErrorNotice error={error} onRetry={form.submitForm} />
+      {!(needsClinicCode && CLINIC_CODE_ERRORS.includes(errorCode)) && (
+        <ErrorNotice error={error} onRetry={form.submitForm} />
+      )}
       <Button
         label={t('access.gate.request')}
         loading={form.isSubmitting}

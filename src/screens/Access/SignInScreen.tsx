@@ -8,6 +8,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { bindTextField } from '../../components/formFields';
 import type { InputHandle } from '../../components/InputBox';
 import { Notice } from '../../components/Notice';
+import { PasswordField } from '../../components/PasswordField';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { translateErrorCode } from '../../i18n';
@@ -34,7 +35,6 @@ export function SignInScreen({ onClose }: SignInScreenProps) {
   const { identity } = useAppServices();
   const endReason = useAppSelector(state => state.session.endReason);
   const passwordInput = useRef<InputHandle>(null);
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [error, setError] = useState<unknown>();
 
   const form = useFormik({
@@ -63,19 +63,6 @@ export function SignInScreen({ onClose }: SignInScreenProps) {
     },
   });
 
-  const visibilityButton = (
-    <Button
-      variant="text"
-      iconOnly
-      icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-      label={t(
-        isPasswordVisible
-          ? 'access.signIn.hidePassword'
-          : 'access.signIn.showPassword',
-      )}
-      onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-    />
-  );
   return (
     <WelcomePage
       title={t('access.signIn.title')}
@@ -95,17 +82,9 @@ export function SignInScreen({ onClose }: SignInScreenProps) {
         submitBehavior="submit"
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
-      <TextField
+      <PasswordField
         {...bindTextField(form, 'password')}
         ref={passwordInput}
-        label={t('access.signIn.password')}
-        icon="lock-outline"
-        trailing={visibilityButton}
-        secureTextEntry={!isPasswordVisible}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="go"
         onSubmitEditing={() => form.submitForm()}
       />
       <ErrorNotice error={error} onRetry={form.submitForm} />

@@ -16,17 +16,20 @@ interface WelcomePageProps {
 /** The frame of the device gate, sign-in and access request. */
 export function WelcomePage({ title, message, children }: WelcomePageProps) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isShort } = useLayout();
+  const hasLargePanel = !isCompact && !isShort;
   const clinicName = useAppSelector(state => state.session.approvedClinicName);
   const panel = (
     <View>
       <Text
-        variant={isCompact ? 'section' : 'display'}
+        variant={hasLargePanel ? 'display' : 'section'}
         color={colors.onPrimary}
       >
         {clinicName ?? t('access.tagline')}
       </Text>
-      <Text color={colors.onDarkSecondary}>{t('access.taglineDetail')}</Text>
+      {hasLargePanel && (
+        <Text color={colors.onDarkSecondary}>{t('access.taglineDetail')}</Text>
+      )}
     </View>
   );
   return (

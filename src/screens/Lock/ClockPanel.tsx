@@ -23,7 +23,11 @@ export function ClockPanel({ clinic }: { clinic: Clinic }) {
       >
         {toClinicTime(currentMinute, clinic.timezone)}
       </Text>
-      <Text variant="consent" color={colors.onDarkSecondary}>
+      <Text
+        variant="consent"
+        maxFontSizeMultiplier={1.3}
+        color={colors.onDarkSecondary}
+      >
         {date} · {clinic.name}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { checkPin } from './credentialChecks';
@@ -8,6 +8,7 @@ import { PasswordForm } from './PasswordForm';
 import { PinPad } from './PinPad';
 import { PromptHeading } from './PromptHeading';
 import { Button } from '../../components/Button';
+import { useIsMounted } from '../../components/useIsMounted';
 import { getErrorMessage, type Profile } from '../../services/api';
 import { useAppDispatch } from '../../store/hooks';
 
@@ -58,13 +59,7 @@ export function CredentialPrompt({
   }, [step.name]);
 
   // A slow check must not unlock after its prompt was cancelled or another person was chosen.
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
   function reportSuccess() {
     if (isMounted.current) {
       onSuccess();

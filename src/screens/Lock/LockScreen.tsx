@@ -49,7 +49,7 @@ function unlockSession(staffId: string): AppThunk {
 export function LockScreen({ reason }: { reason: LockReason }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isCompact } = useLayout();
+  const { isCompact, isShort } = useLayout();
   const profiles = useAppSelector(selectSortedProfiles);
   const isRestricted = useAppSelector(selectIsLockRestricted);
   const endReason = useAppSelector(state => state.session.endReason);
@@ -84,9 +84,12 @@ export function LockScreen({ reason }: { reason: LockReason }) {
     return <SignInScreen onClose={showPinPad} />;
   }
 
+  const hasLargePanel = !isCompact && !isShort;
   const panel = (
     <View style={styles.panel}>
-      {(!isCompact || isRestricted) && <ClockPanel clinic={profile.clinic} />}
+      {(hasLargePanel || isRestricted) && (
+        <ClockPanel clinic={profile.clinic} />
+      )}
       {!isRestricted && (
         <StaffSwitcher
           profiles={profiles}

@@ -6,7 +6,7 @@ import { checkPassword } from './credentialChecks';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { bindTextField } from '../../components/formFields';
-import { TextField } from '../../components/TextField';
+import { PasswordField } from '../../components/PasswordField';
 import { schemas } from '../../services/api';
 import { useAppDispatch } from '../../store/hooks';
 import { validateWithSchema } from '../../utils/validation';
@@ -33,15 +33,8 @@ export function PasswordForm({ staffId, onVerified }: PasswordFormProps) {
   });
   return (
     <>
-      <TextField
+      <PasswordField
         {...bindTextField(form, 'password')}
-        label={t('access.signIn.password')}
-        icon="lock-outline"
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="go"
         onSubmitEditing={() => form.submitForm()}
       />
       <ErrorNotice error={error} onRetry={form.submitForm} />

@@ -10,13 +10,26 @@ import {
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, fontFamilies, radius, shadows, spacing } from '../../styles';
+import {
+  colors,
+  fontFamilies,
+  radius,
+  shadows,
+  spacing,
+  useLayout,
+} from '../../styles';
 
 const PIN_LENGTH = 6;
-const DIGIT_ROWS = [
+const KEY_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
+  ['spinner', '0', 'delete'],
+];
+/** Four rows do not fit on a phone that is held sideways. */
+const SHORT_WINDOW_KEY_ROWS = [
+  ['1', '2', '3', '4', '5', 'delete'],
+  ['6', '7', '8', '9', '0', 'spinner'],
 ];
 const FULL_SIZE_MIN_WINDOW_SIDE = 700;
 
@@ -28,6 +41,7 @@ interface PinPadProps {
 export function PinPad({ onComplete }: PinPadProps) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const { isShort } = useLayout();
   const [digits, setDigits] = useState('');
   const isBusy = digits.length === PIN_LENGTH;
   const keySize = {
@@ -43,21 +57,53 @@ export function PinPad({ onComplete }: PinPadProps) {
     }
   }
 
-  const renderDigitKey = (digit: string) => (
-    <Touchable
-      key={digit}
-      disabled={isBusy}
-      onPress={() => appendDigit(digit)}
-      style={[styles.key, styles.digitKey, keySize]}
-    >
-      <Text variant="title" maxFontSizeMultiplier={1.5} style={styles.digit}>
-        {digit}
-      </Text>
-    </Touchable>
-  );
+  function renderKey(key: string) {
+    switch (key) {
+      case 'spinner':
+        return (
+          <View key={key} style={styles.key}>
+            {isBusy && (
+              <ActivityIndicator
+                color={colors.primary}
+                aria-label={t('common.loading')}
+              />
+            )}
+          </View>
+        );
+      case 'delete':
+        return (
+          <Touchable
+            key={key}
+            aria-label={t('lock.pad.deleteDigit')}
+            disabled={isBusy}
+            onPress={() => setDigits(digits.slice(0, -1))}
+            style={styles.key}
+          >
+            <Icon name="backspace-outline" size={26} color={colors.text} />
+          </Touchable>
+        );
+      default:
+        return (
+          <Touchable
+            key={key}
+            disabled={isBusy}
+            onPress={() => appendDigit(key)}
+            style={[styles.key, styles.digitKey, keySize]}
+          >
+            <Text
+              variant="title"
+              maxFontSizeMultiplier={1.5}
+              style={styles.digit}
+            >
+              {key}
+            </Text>
+          </Touchable>
+        );
+    }
+  }
 
   return (
-    <View style={styles.pad}>
+    <View style={[styles.pad, isShort && styles.shortPad]}>
       <View
         accessible
         role="img"
@@ -75,36 +121,18 @@ export function PinPad({ onComplete }: PinPadProps) {
           />
         ))}
       </View>
-      {DIGIT_ROWS.map(row => (
+      {(isShort ? SHORT_WINDOW_KEY_ROWS : KEY_ROWS).map(row => (
         <View key={row[0]} style={styles.row}>
-          {row.map(renderDigitKey)}
+          {row.map(renderKey)}
         </View>
       ))}
-      <View style={styles.row}>
-        <View style={styles.key}>
-          {isBusy && (
-            <ActivityIndicator
-              color={colors.primary}
-              aria-label={t('common.loading')}
-            />
-          )}
-        </View>
-        {renderDigitKey('0')}
-        <Touchable
-          aria-label={t('lock.pad.deleteDigit')}
-          disabled={isBusy}
-          onPress={() => setDigits(digits.slice(0, -1))}
-          style={styles.key}
-        >
-          <Icon name="backspace-outline" size={26} color={colors.text} />
-        </Touchable>
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pad: { width: '100%', maxWidth: 300, alignSelf: 'center', gap: spacing.md },
+  shortPad: { maxWidth: 400, gap: spacing.sm },
   dots: {
     flexDirection: 'row',
     justifyContent: 'center',

@@ -12,12 +12,12 @@ import { colors, useLayout } from '../../styles';
 export function PinSetupScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isCompact } = useLayout();
+  const { isCompact, isShort } = useLayout();
   const { staff_id: staffId, display_name: name } = useProfile();
   const panel = (
     <View>
       <Text
-        variant={isCompact ? 'section' : 'display'}
+        variant={isCompact || isShort ? 'section' : 'display'}
         color={colors.onPrimary}
       >
         {t('lock.setup.greeting', { name })}

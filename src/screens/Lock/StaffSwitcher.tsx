@@ -15,6 +15,9 @@ import {
 } from '../../styles';
 
 const MAX_LIST_HEIGHT = 320;
+const SHORT_MAX_LIST_HEIGHT = 170;
+/** Larger text would push the PIN pad out of a phone's window. */
+const MAX_FONT_SCALE = 1.4;
 
 interface StaffSwitcherProps {
   profiles: Profile[];
@@ -31,8 +34,12 @@ export function StaffSwitcher({
   onAdd,
 }: StaffSwitcherProps) {
   const { t } = useTranslation();
-  const { isWide, isCompact } = useLayout();
-  const title = t(isCompact ? 'lock.staff.titleOnPhone' : 'lock.staff.title');
+  const { isWide, isCompact, isShort } = useLayout();
+  const isRow = !isWide && !isShort;
+  const maxColumnHeight = isShort ? SHORT_MAX_LIST_HEIGHT : MAX_LIST_HEIGHT;
+  const title = t(
+    isCompact || isShort ? 'lock.staff.titleOnPhone' : 'lock.staff.title',
+  );
 
   function renderProfile({
     staff_id: staffId,
@@ -48,16 +55,22 @@ export function StaffSwitcher({
         onPress={() => onSelect(staffId)}
         style={[
           styles.option,
-          !isWide && styles.rowOption,
+          isRow && styles.rowOption,
           isSelected && styles.selected,
         ]}
       >
         <Avatar name={name} />
         <View style={styles.labels}>
-          <Text variant="cardTitle" color={colors.onPrimary} numberOfLines={2}>
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="cardTitle"
+            color={colors.onPrimary}
+            numberOfLines={2}
+          >
             {name}
           </Text>
           <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             variant="caption"
             color={isSelected ? colors.onPrimary : colors.onDarkSecondary}
           >
@@ -71,20 +84,29 @@ export function StaffSwitcher({
 
   return (
     <View style={styles.list}>
-      <Text color={colors.onDarkSecondary}>{title}</Text>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        color={colors.onDarkSecondary}
+      >
+        {title}
+      </Text>
       <ScrollView
         role="radiogroup"
         aria-label={title}
-        horizontal={!isWide}
+        horizontal={isRow}
         nestedScrollEnabled
-        style={isWide ? styles.column : styles.row}
-        contentContainerStyle={[styles.list, !isWide && styles.rowContent]}
+        style={isRow ? styles.row : { maxHeight: maxColumnHeight }}
+        contentContainerStyle={[styles.list, isRow && styles.rowContent]}
       >
         {profiles.map(renderProfile)}
       </ScrollView>
       <Touchable onPress={onAdd} style={styles.add}>
         <Icon name="plus" color={colors.onDarkAccent} />
-        <Text color={colors.onDarkAccent} style={styles.labels}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          color={colors.onDarkAccent}
+          style={styles.labels}
+        >
           {t('lock.staff.add')}
         </Text>
       </Touchable>
@@ -94,7 +116,6 @@ export function StaffSwitcher({
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  column: { maxHeight: MAX_LIST_HEIGHT },
   row: { marginHorizontal: -spacing.xxl },
   rowContent: { paddingHorizontal: spacing.xxl },
   option: {
