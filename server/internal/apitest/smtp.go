@@ -10,6 +10,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
@@ -22,10 +23,22 @@ const (
 	mailBufferCount = 100
 )
 
+// The only credentials that an SMTPServer accepts. It also accepts mail without any.
+const (
+	SMTPUsername = "dayward"
+	SMTPPassword = "smtp-test-password"
+)
+
+// SMTPConnection is the state of the connection that delivered a message.
+type SMTPConnection struct {
+	IsEncrypted, IsAuthenticated bool
+}
+
 // ReceivedMail is a decoded message. To is the envelope's recipient.
 type ReceivedMail struct {
 	To, Subject, Body string
 	Header            netmail.Header
+	Connection        SMTPConnection
 }
 
 // SMTPServer is a real SMTP listener on loopback.
@@ -38,14 +51,24 @@ type SMTPServer struct {
 }
 
 // StartSMTPServer listens until the test ends.
-func StartSMTPServer(t testing.TB) *SMTPServer {
-	listener := Must(net.Listen("tcp", "127.0.0.1:0"))
+func StartSMTPServer(t testing.TB, options ...func(*smtp.Server)) *SMTPServer {
+	return ServeSMTP(t, Must(net.Listen("tcp", "127.0.0.1:0")), options...)
+}
+
+// ServeSMTP is StartSMTPServer on the caller's loopback listener.
+func ServeSMTP(t testing.TB, listener net.Listener, options ...func(*smtp.Server)) *SMTPServer {
 	s := &SMTPServer{
 		Config:   mail.SMTPConfig{Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, From: "dayward@clinic.example"},
 		received: make(chan ReceivedMail, mailBufferCount),
 		t:        t,
 	}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{server: s}, nil }))
+	server := smtp.NewServer(smtp.BackendFunc(func(conn *smtp.Conn) (smtp.Session, error) {
+		_, isEncrypted := conn.TLSConnectionState()
+		return &smtpSession{server: s, connection: SMTPConnection{IsEncrypted: isEncrypted}}, nil
+	}))
+	for _, option := range options {
+		option(server)
+	}
 	go func() { _ = server.Serve(listener) }() // Returns when the listener closes.
 	t.Cleanup(func() { _ = listener.Close() })
 	return s
@@ -76,8 +99,21 @@ func (s *SMTPServer) WaitForMail(recipient string) ReceivedMail {
 func (s *SMTPServer) CountUnreadMail() int { return len(s.received) }
 
 type smtpSession struct {
-	server    *SMTPServer
-	recipient string
+	server     *SMTPServer
+	connection SMTPConnection
+	recipient  string
+}
+
+func (*smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		if username != SMTPUsername || password != SMTPPassword {
+			return smtp.ErrAuthFailed
+		}
+		s.connection.IsAuthenticated = true
+		return nil
+	}), nil
 }
 
 func (s *smtpSession) Mail(string, *smtp.MailOptions) error {
@@ -95,10 +131,11 @@ func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 func (s *smtpSession) Data(data io.Reader) error {
 	message := Must(netmail.ReadMessage(data))
 	s.server.received <- ReceivedMail{
-		To:      s.recipient,
-		Subject: Must(new(mime.WordDecoder).DecodeHeader(message.Header.Get("Subject"))),
-		Body:    string(Must(io.ReadAll(quotedprintable.NewReader(message.Body)))),
-		Header:  message.Header,
+		To:         s.recipient,
+		Subject:    Must(new(mime.WordDecoder).DecodeHeader(message.Header.Get("Subject"))),
+		Body:       string(Must(io.ReadAll(quotedprintable.NewReader(message.Body)))),
+		Header:     message.Header,
+		Connection: s.connection,
 	}
 	return nil
 }

@@ -35,15 +35,17 @@ func NewSMTPSender(config SMTPConfig) (*SMTPSender, error) {
 		return nil, fmt.Errorf("parse MAIL_FROM: %w", err)
 	}
 	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(smtpTimeout)}
+	authOption := gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover)
 	switch {
 	case config.Port == gomail.DefaultPortSSL:
 		options = append(options, gomail.WithSSL())
 	case config.Host == "localhost" || net.ParseIP(config.Host).IsLoopback():
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+		// Without TLS, discovery skips PLAIN and LOGIN, which are all that most relays offer.
+		authOption = gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlainNoEnc, gomail.SMTPAuthLoginNoEnc, gomail.SMTPAuthCramMD5)
 	}
 	if config.Username != "" {
-		options = append(options,
-			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover), gomail.WithUsername(config.Username), gomail.WithPassword(config.Password))
+		options = append(options, authOption, gomail.WithUsername(config.Username), gomail.WithPassword(config.Password))
 	}
 	client, err := gomail.NewClient(config.Host, options...)
 	if err != nil {

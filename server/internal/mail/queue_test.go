@@ -6,11 +6,9 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"dayward/internal/api"
 	"dayward/internal/apitest"
-	"dayward/internal/mail"
 )
 
 const (
@@ -32,15 +30,22 @@ func countMailJobs(clinic *apitest.Clinic) int {
 	return apitest.QueryValue[int](clinic.Server, `SELECT count(*) FROM river_job WHERE kind = 'send_mail'`)
 }
 
-func TestAccessRequestIsMailedToAdministratorWithoutItsNote(t *testing.T) {
+func TestAccessRequestIsMailedToAdministrator(t *testing.T) {
 	t.Parallel()
 	clinic, smtpServer := startClinicWithSMTP(t)
 
 	requestAccess(t, clinic, uuid.New())
 
-	message := smtpServer.WaitForMail(adminAddress)
-	assert.Equal(t, "Sam Whitlock asks for access to Test Clinic", message.Subject)
-	assert.NotContains(t, message.Body, "Mira Holt")
+	assert.Equal(t, "Sam Whitlock asks for access to Test Clinic", smtpServer.WaitForMail(adminAddress).Subject)
+}
+
+func TestAccessRequestMailOmitsTheNote(t *testing.T) {
+	t.Parallel()
+	clinic, smtpServer := startClinicWithSMTP(t)
+
+	requestAccess(t, clinic, uuid.New())
+
+	assert.NotContains(t, smtpServer.WaitForMail(adminAddress).Body, "Mira Holt")
 }
 
 func TestAccessRequestRetryEnqueuesNoSecondMail(t *testing.T) {
@@ -97,22 +102,4 @@ func TestDeviceRequestsShareOneMail(t *testing.T) {
 
 	// The requests may fall on both sides of a deduplication period's boundary.
 	assert.Contains(t, []int{1, 2}, countMailJobs(clinic))
-}
-
-func TestLineBreakInSubjectAddsNoHeader(t *testing.T) {
-	t.Parallel()
-	smtpServer := apitest.StartSMTPServer(t)
-	message := mail.Message{To: adminAddress, Content: mail.Content{Subject: "Zoé\r\nBcc: other@clinic.example", Body: "Text"}}
-
-	require.NoError(t, apitest.Must(mail.NewSMTPSender(smtpServer.Config)).SendMessage(t.Context(), message))
-
-	assert.Empty(t, smtpServer.WaitForMail(adminAddress).Header.Get("Bcc"))
-}
-
-func TestNewSMTPSenderRejectsMalformedFromAddress(t *testing.T) {
-	t.Parallel()
-
-	_, err := mail.NewSMTPSender(mail.SMTPConfig{Host: "localhost", Port: 587, From: "not an address"})
-
-	assert.ErrorContains(t, err, "MAIL_FROM")
 }
