@@ -52,7 +52,7 @@ func (h *Handler) UpdateRoom(ctx context.Context, request api.UpdateRoomRequestO
 			return err
 		}
 		if body.Archived {
-			err = h.requireUnoccupiedRoom(ctx, tx, principal, request.ID)
+			err = requireUnoccupiedRoom(ctx, tx, principal.ClinicID, request.ID)
 		} else {
 			err = requireUnusedRoomName(ctx, tx, principal.ClinicID, request.ID, name)
 		}
@@ -93,9 +93,9 @@ func requireUnusedRoomName(ctx context.Context, tx pgx.Tx, clinicID, roomID uuid
 		clinicID, roomID, name)
 }
 
-func (h *Handler) requireUnoccupiedRoom(ctx context.Context, tx pgx.Tx, principal auth.Principal, roomID uuid.UUID) error {
+// requireUnoccupiedRoom ignores the visit's date, because the board carries a visit over midnight.
+func requireUnoccupiedRoom(ctx context.Context, tx pgx.Tx, clinicID, roomID uuid.UUID) error {
 	return rejectIfTrue(ctx, tx, errRoomOccupied, `
-		SELECT EXISTS (
-			SELECT FROM visits WHERE clinic_id = $1 AND room_id = $2 AND status IN ('waiting', 'in_progress')
-			  AND date = ($3::timestamptz AT TIME ZONE $4)::date)`, principal.ClinicID, roomID, h.Now(), principal.ClinicTimezone)
+		SELECT EXISTS (SELECT FROM visits WHERE clinic_id = $1 AND room_id = $2 AND status IN ('waiting', 'in_progress'))`,
+		clinicID, roomID)
 }

@@ -72,16 +72,21 @@ func TestArchivedRoomFreesItsName(t *testing.T) {
 
 func TestOccupiedRoomCannotBeArchived(t *testing.T) {
 	t.Parallel()
-	clinic := apitest.StartClinic(t)
-	admin := clinic.SignIn(apitest.Admin)
-	room := createRoom(t, admin, uuid.New(), "Lounge").JSON201
-	clinic.Exec(`INSERT INTO visits (customer_id, date, status, room_id) VALUES ($1, '2027-01-12', 'waiting', $2)`,
-		clinic.InsertCustomer("Mira Holt"), room.ID)
+	for name, visitDate := range map[string]string{"since today": "2027-01-12", "since before midnight": "2027-01-11"} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			clinic := apitest.StartClinic(t)
+			admin := clinic.SignIn(apitest.Admin)
+			room := createRoom(t, admin, uuid.New(), "Recovery").JSON201
+			clinic.Exec(`INSERT INTO visits (customer_id, date, status, room_id) VALUES ($1, $2, 'in_progress', $3)`,
+				clinic.InsertCustomer("Mira Holt"), visitDate, room.ID)
 
-	apitest.RequireError(t, archiveRoom(t, admin, room), http.StatusConflict, "room_occupied")
+			apitest.RequireError(t, archiveRoom(t, admin, room), http.StatusConflict, "room_occupied")
+		})
+	}
 }
 
-func TestSetRoomOrder(t *testing.T) {
+func TestRoomsAreListedInTheStoredOrder(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.StartClinic(t)
 	admin, firstID, secondID := clinic.SignIn(apitest.Admin), clinic.InsertRoom("A"), clinic.InsertRoom("B")
@@ -119,7 +124,7 @@ func TestUpdateProcedureTypeChangesTheDuration(t *testing.T) {
 	assert.Equal(t, 45, response.JSON200.DefaultDurationMin)
 }
 
-func TestDeleteProcedureType(t *testing.T) {
+func TestDeletedProcedureTypeIsNotListed(t *testing.T) {
 	t.Parallel()
 	admin := apitest.StartClinic(t).SignIn(apitest.Admin)
 
