@@ -129,6 +129,16 @@ func decideAccessRequest(ctx context.Context, tx pgx.Tx, clinicID, id uuid.UUID,
 		RETURNING r.staff_id, c.name AS clinic_name`, id, status)
 }
 
+// closeSupersededAccessRequest closes the pending request of a member whom the desktop program
+// activated. After a revocation, it would otherwise be listed again.
+func closeSupersededAccessRequest(ctx context.Context, tx pgx.Tx, clinicID, staffID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `
+		UPDATE access_requests SET status = 'approved'
+		WHERE clinic_id = $1 AND staff_id = $2 AND status = 'pending'
+		  AND EXISTS (SELECT FROM memberships WHERE clinic_id = $1 AND staff_id = $2 AND status = 'active')`, clinicID, staffID)
+	return err
+}
+
 func loadClinicName(ctx context.Context, tx pgx.Tx, clinicID uuid.UUID) (name string, err error) {
 	err = tx.QueryRow(ctx, `SELECT name FROM clinics WHERE id = $1`, clinicID).Scan(&name)
 	return name, err

@@ -82,7 +82,7 @@ func TestListsOmitAnotherClinicsRows(t *testing.T) {
 	sendAccessRequest(t, clinic.CreateClinic().SignIn(apitest.NonMember))
 	admin := clinic.SignIn(apitest.Admin)
 
-	assert.Empty(t, *apitest.Must(admin.ListAccessRequestsWithResponse(t.Context())).JSON200)
+	assert.Empty(t, listAccessRequests(t, admin))
 	assert.Len(t, *apitest.Must(admin.ListMembershipsWithResponse(t.Context())).JSON200, 5)
 	assert.Len(t, listDevices(t, admin), 1)
 }

@@ -51,6 +51,9 @@ func (h *Handler) SetMembershipRole(ctx context.Context, request api.SetMembersh
 // RevokeMembership revokes a membership, and a trigger ends its sessions. A retry succeeds.
 func (h *Handler) RevokeMembership(ctx context.Context, request api.RevokeMembershipRequestObject) (api.RevokeMembershipResponseObject, error) {
 	return api.RevokeMembership204Response{}, h.transactAsAdministrator(ctx, func(tx pgx.Tx, principal auth.Principal) error {
+		if err := closeSupersededAccessRequest(ctx, tx, principal.ClinicID, request.ID); err != nil {
+			return err
+		}
 		revoked, err := tx.Exec(ctx, `
 			WITH director AS (UPDATE clinics SET director_staff_id = NULL WHERE id = $1 AND director_staff_id = $2)
 			UPDATE memberships SET status = 'revoked' WHERE clinic_id = $1 AND staff_id = $2`, principal.ClinicID, request.ID)
