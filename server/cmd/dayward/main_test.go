@@ -56,6 +56,22 @@ func TestServeNamesMissingVariable(t *testing.T) {
 	assert.ErrorContains(t, runCommand(t.Context(), []string{"serve"}, io.Discard), "TOKEN_SECRET")
 }
 
+func TestServeRefusesGroupwareURLWithoutTLS(t *testing.T) {
+	command := apitest.BuildBinary(t, apitest.CreateDatabase(t)).NewCommand("serve")
+	command.Env = append(command.Env, "GROUPWARE_URL=http://groupware.invalid/authenticate")
+
+	output, err := command.CombinedOutput()
+
+	require.Error(t, err)
+	assert.Contains(t, string(output), "must be an https or loopback URL")
+}
+
+func TestDeviceApproveNamesUnknownCode(t *testing.T) {
+	t.Setenv("DATABASE_URL", apitest.CreateDatabase(t))
+
+	assert.EqualError(t, runCommand(t.Context(), []string{"device", "approve", "AB12-CD34"}, io.Discard), `no device has the code "AB12-CD34"`)
+}
+
 func TestClinicCreateRejectsTimeZoneAbbreviation(t *testing.T) {
 	t.Setenv("DATABASE_URL", apitest.CreateDatabase(t))
 

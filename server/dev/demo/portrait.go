@@ -27,7 +27,7 @@ type ellipse struct {
 }
 
 // drawPortrait draws a featureless face with spotCount spots on each cheek. faceOffset turns the
-// head: it is the face's horizontal distance from the centre.
+// head: it is the face's horizontal distance from the center.
 func drawPortrait(heightPixels int, faceOffset float64, spotCount int) image.Image {
 	scale := float64(heightPixels) / canvasHeight
 	picture := image.NewRGBA(image.Rect(0, 0, int(canvasWidth*scale), heightPixels))
@@ -55,12 +55,12 @@ func drawPortrait(heightPixels int, faceOffset float64, spotCount int) image.Ima
 }
 
 func fillEllipse(picture *image.RGBA, shape ellipse, scale float64) {
-	centreX, centreY, radiusX, radiusY := shape.x*scale, shape.y*scale, shape.radiusX*scale, shape.radiusY*scale
-	bounds := image.Rect(int(centreX-radiusX), int(centreY-radiusY), int(centreX+radiusX), int(centreY+radiusY)).Inset(-2)
+	centerX, centerY, radiusX, radiusY := shape.x*scale, shape.y*scale, shape.radiusX*scale, shape.radiusY*scale
+	bounds := image.Rect(int(centerX-radiusX), int(centerY-radiusY), int(centerX+radiusX), int(centerY+radiusY)).Inset(-2)
 	mask := image.NewAlpha(bounds)
 	for y := bounds.Min.Y; y < bounds.Max.Y; y++ {
 		for x := bounds.Min.X; x < bounds.Max.X; x++ {
-			distance := math.Hypot((float64(x)-centreX)/radiusX, (float64(y)-centreY)/radiusY)
+			distance := math.Hypot((float64(x)-centerX)/radiusX, (float64(y)-centerY)/radiusY)
 			coverage := min(1, max(0, (1-distance)*min(radiusX, radiusY)))
 			mask.SetAlpha(x, y, color.Alpha{A: uint8(255 * coverage * shape.opacity)})
 		}

@@ -12,7 +12,7 @@ import (
 	"dayward/internal/postgres"
 )
 
-func TestSeedHasDayUnderWayAtAnyTime(t *testing.T) {
+func TestSeedHasVisitsInEveryStatusAtAnyTime(t *testing.T) {
 	t.Parallel()
 	for name, now := range map[string]string{
 		"after midnight":         "2027-01-12T00:02:00-05:00",

@@ -5,7 +5,7 @@ import (
 	"time"
 )
 
-// Clock runs at real speed from a chosen time. The zero value shows the real time.
+// Clock runs at real speed from a chosen time. The zero value returns the system time.
 type Clock struct {
 	offset atomic.Int64
 }

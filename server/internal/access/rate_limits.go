@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"dayward/internal/apierror"
 	"dayward/internal/groupware"
 	"dayward/internal/ratelimit"
 )
@@ -38,7 +39,7 @@ func (h *Handler) authenticateAccount(ctx context.Context, deviceID uuid.UUID, t
 	staffID := strings.TrimSpace(typedStaffID)
 	deviceKey := deviceID.String()
 	accountKey := deviceKey + strings.ToLower(staffID)
-	// The account's limit comes first, so that one blocked person cannot exhaust the device's.
+	// The account's limit comes first, so that one blocked account cannot exhaust the device's.
 	if err := h.RateLimits.signInFailuresByAccount.ConsumeAttempt(accountKey); err != nil {
 		return groupware.Account{}, err
 	}
@@ -53,7 +54,7 @@ func (h *Handler) authenticateAccount(ctx context.Context, deviceID uuid.UUID, t
 	h.RateLimits.signInFailuresByAccount.RefundAttempt(accountKey)
 	h.RateLimits.signInFailuresByDevice.RefundAttempt(deviceKey)
 	if err != nil {
-		return groupware.Account{}, fmt.Errorf("%w: %w", errGroupwareUnavailable, err)
+		return groupware.Account{}, fmt.Errorf("%w: %w", apierror.ErrGroupwareUnavailable, err)
 	}
 	return account, nil
 }

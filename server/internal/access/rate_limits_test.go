@@ -13,7 +13,7 @@ import (
 )
 
 func attemptSignIn(t *testing.T, clinic *apitest.Clinic, staffID string) apitest.Response {
-	return apitest.Must(clinic.NewClient(nil).SignInWithResponse(t.Context(), clinic.BuildSignInBody(staffID)))
+	return postSignIn(t, clinic, clinic.BuildSignInBody(staffID))
 }
 
 func sendWrongPasswords(t *testing.T, clinic *apitest.Clinic, staffID string, attemptCount int) {
@@ -43,7 +43,7 @@ func TestSignInLimitExpiresAfterFiveMinutes(t *testing.T) {
 	apitest.RequireStatus(t, attemptSignIn(t, clinic, apitest.Nurse), http.StatusOK)
 }
 
-func TestOnePersonsFailuresBlockNoColleague(t *testing.T) {
+func TestOneAccountsFailuresBlockNoOtherAccount(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.StartClinic(t)
 
@@ -100,4 +100,26 @@ func TestDeviceRequestsAreLimitedPerAddressBehindAProxy(t *testing.T) {
 
 	apitest.RequireError(t, requestFrom("192.0.2.1"), http.StatusTooManyRequests, "rate_limited")
 	apitest.RequireStatus(t, requestFrom("192.0.2.2"), http.StatusOK)
+}
+
+func TestUnknownDeviceCodesAreLimited(t *testing.T) {
+	t.Parallel()
+	client, code := apitest.StartServer(t).NewClient(nil), apitest.NewDevice().Code
+	for range 600 {
+		apitest.Must(client.GetDeviceRegistrationWithResponse(t.Context(), code))
+	}
+
+	response := apitest.Must(client.GetDeviceRegistrationWithResponse(t.Context(), code))
+
+	apitest.RequireError(t, response, http.StatusTooManyRequests, "rate_limited")
+}
+
+func TestPollingARegisteredDeviceIsNotLimited(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	client := clinic.NewClient(nil)
+
+	for range 601 {
+		apitest.RequireStatus(t, apitest.Must(client.GetDeviceRegistrationWithResponse(t.Context(), clinic.Device.Code)), http.StatusOK)
+	}
 }

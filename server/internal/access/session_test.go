@@ -126,6 +126,16 @@ func TestRevocationNamesItsScope(t *testing.T) {
 	}
 }
 
+func TestRefreshReportsRevokedMembership(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	user := clinic.SignIn(apitest.Nurse)
+
+	clinic.Exec(`UPDATE memberships SET status = 'revoked' WHERE staff_id = $1`, user.StaffID)
+
+	apitest.RequireError(t, postRefresh(t, user, clinic.Device), http.StatusForbidden, "revoked")
+}
+
 func TestApprovingRevokedDeviceDoesNotRestoreSessions(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.StartClinic(t)

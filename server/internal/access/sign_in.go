@@ -16,9 +16,8 @@ import (
 )
 
 var (
-	errDeviceNotApproved    = apierror.New(http.StatusForbidden, "device_not_approved", "device_code and device_secret match no approved device")
-	errInvalidCredentials   = apierror.New(http.StatusUnauthorized, "invalid_credentials", "groupware_staff_id or password is wrong")
-	errGroupwareUnavailable = apierror.New(http.StatusBadGateway, "groupware_unavailable", "the groupware did not answer")
+	errDeviceNotApproved  = apierror.New(http.StatusForbidden, "device_not_approved", "device_code and device_secret match no approved device")
+	errInvalidCredentials = apierror.New(http.StatusUnauthorized, "invalid_credentials", "groupware_staff_id or password is wrong")
 )
 
 // SignIn starts a session and ends the staff member's previous one on the device.

@@ -50,6 +50,26 @@ func TestReassignedStaffIDInheritsNoMembership(t *testing.T) {
 	assert.Equal(t, api.SignInResultMembershipNone, session.Membership)
 }
 
+func TestRenamedStaffIDKeepsItsMembership(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	clinic.Exec(`UPDATE staff SET groupware_staff_id = 'previous-id' WHERE auth_subject = $1`, apitest.Nurse)
+
+	session := clinic.SignIn(apitest.Nurse).Session
+
+	assert.Equal(t, api.SignInResultMembershipActive, session.Membership)
+}
+
+func TestSignInEndsThePreviousSessionOnTheDevice(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	previous := clinic.SignIn(apitest.Nurse)
+
+	clinic.SignIn(apitest.Nurse)
+
+	apitest.RequireError(t, requestProfile(t, previous), http.StatusUnauthorized, "session_ended")
+}
+
 func TestSignInRejectsWrongPassword(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.StartClinic(t)

@@ -43,6 +43,8 @@ var (
 	ErrTooLarge       = New(http.StatusRequestEntityTooLarge, "too_large", "the request body exceeds its size limit")
 	ErrBusy           = New(http.StatusServiceUnavailable, "busy", "another transaction holds the record's lock")
 	ErrInternal       = New(http.StatusInternalServerError, "internal", "internal server error")
+
+	ErrGroupwareUnavailable = New(http.StatusBadGateway, "groupware_unavailable", "the groupware did not answer")
 )
 
 // Classify returns the client-facing form of err. An unrecognized error becomes ErrInternal.

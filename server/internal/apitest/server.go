@@ -6,7 +6,6 @@ import (
 	"log/slog"
 	"net"
 	"testing"
-	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
@@ -85,14 +84,3 @@ func QueryValue[T any](s *Server, sql string, args ...any) (value T) {
 	require.NoError(s.t, s.Pool.QueryRow(s.t.Context(), sql, args...).Scan(&value))
 	return value
 }
-
-// Must returns value, and panics on an error that no test expects, such as a transport failure.
-func Must[T any](value T, err error) T {
-	if err != nil {
-		panic(err)
-	}
-	return value
-}
-
-// ParseTime parses an RFC 3339 time.
-func ParseTime(value string) time.Time { return Must(time.Parse(time.RFC3339, value)) }

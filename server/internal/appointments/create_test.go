@@ -45,7 +45,7 @@ func TestCreateAppointmentRejectsSameIDWithDifferentContent(t *testing.T) {
 	apitest.RequireError(t, f.sendCreate(body), http.StatusConflict, "already_exists")
 }
 
-func TestCreateAppointmentListsConflictsAndStoresNothing(t *testing.T) {
+func TestCreateAppointmentListsConflicts(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	absenceID := f.insertAbsence()
@@ -54,17 +54,22 @@ func TestCreateAppointmentListsConflictsAndStoresNothing(t *testing.T) {
 
 	require.Len(t, *failure.Conflicts, 1)
 	assert.Equal(t, absenceID, (*failure.Conflicts)[0].ID)
+}
+
+func TestConflictingAppointmentIsNotStored(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.insertAbsence()
+
+	apitest.RequireStatus(t, f.sendCreate(f.buildBody("2027-01-27 15:30", 60)), http.StatusUnprocessableEntity)
+
 	assert.Empty(t, f.listAppointments("2027-01-27"))
 }
 
 func TestCreateAppointmentStoresOverride(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t)
-	f.insertAbsence()
-	body := f.buildBody("2027-01-27 15:30", 60)
-	body.OverrideConflict = true
 
-	assert.True(t, f.createAppointment(body).Appointment.OverrideConflict)
+	assert.True(t, newFixture(t).bookDuringAbsence().OverrideConflict)
 }
 
 func TestAllDayAbsenceConflictsUntilMidnightAfterItsLastDay(t *testing.T) {

@@ -41,8 +41,8 @@ type scenario struct {
 	location *time.Location
 	date     string
 	midnight time.Time
-	// blocking holds the absences and clinic events; warning the appointments and personal events.
-	blocking, warning []busyPeriod
+	// conflicts holds the absences and clinic events; overlaps the appointments and personal events.
+	conflicts, overlaps []busyPeriod
 }
 
 func runScenarios(t *testing.T, check func(*testing.T, *scenario)) {
@@ -68,11 +68,11 @@ func runScenarios(t *testing.T, check func(*testing.T, *scenario)) {
 // insertRandomPeriods replaces the clinic's appointments and events.
 func (s *scenario) insertRandomPeriods() {
 	s.Exec(`DELETE FROM appointments; DELETE FROM schedule_events`)
-	s.blocking, s.warning = nil, nil
+	s.conflicts, s.overlaps = nil, nil
 	for _, kind := range []api.ScheduleEventKind{api.ScheduleEventKindDirectorAbsence, api.ScheduleEventKindClinicEvent} {
 		event := s.generatePeriod()
 		s.insertEvent(kind, event.start, event.end)
-		s.blocking = append(s.blocking, event)
+		s.conflicts = append(s.conflicts, event)
 	}
 	personal, appointment := s.generatePeriod(), s.generatePeriod()
 	// The longest appointment checks the lower bound of the index scan.
@@ -82,7 +82,7 @@ func (s *scenario) insertRandomPeriods() {
 		s.Exec(`INSERT INTO appointments (clinic_id, customer_id, staff_id, procedure_type, start_at, duration_min)
 			VALUES ($1, $2, $3, 'Consultation', $4, $5)`, s.ID, s.customerID, s.staffID, booked.start, int(booked.end.Sub(booked.start).Minutes()))
 	}
-	s.warning = []busyPeriod{personal, appointment, longest}
+	s.overlaps = []busyPeriod{personal, appointment, longest}
 }
 
 func (s *scenario) generatePeriod() busyPeriod {
@@ -107,21 +107,21 @@ func (s *scenario) isFree(start time.Time, duration time.Duration) bool {
 			return false
 		}
 	}
-	return countOverlaps(slices.Concat(s.blocking, s.warning), start, end) == 0
+	return countOverlaps(slices.Concat(s.conflicts, s.overlaps), start, end) == 0
 }
 
 func TestOverlapBoundariesFollowFormula(t *testing.T) {
 	t.Parallel()
 	runScenarios(t, func(t *testing.T, s *scenario) {
-		for _, busy := range slices.Concat(s.blocking, s.warning) {
+		for _, busy := range slices.Concat(s.conflicts, s.overlaps) {
 			durationMin := 10 + s.random.IntN(471)
 			duration := time.Duration(durationMin) * time.Minute
 			shift := time.Duration(s.random.IntN(3)-1) * time.Second
 			for _, start := range []time.Time{busy.start.Add(shift - duration), busy.end.Add(shift)} {
 				availability := s.checkAvailability(start, durationMin)
 
-				require.Len(t, availability.Conflicts, countOverlaps(s.blocking, start, start.Add(duration)), "%s for %s", start, duration)
-				require.Len(t, availability.Overlaps, countOverlaps(s.warning, start, start.Add(duration)), "%s for %s", start, duration)
+				require.Len(t, availability.Conflicts, countOverlaps(s.conflicts, start, start.Add(duration)), "%s for %s", start, duration)
+				require.Len(t, availability.Overlaps, countOverlaps(s.overlaps, start, start.Add(duration)), "%s for %s", start, duration)
 			}
 		}
 	})

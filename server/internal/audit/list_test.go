@@ -5,7 +5,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -67,7 +66,7 @@ func TestDateFilterUsesTheClinicsTimeZone(t *testing.T) {
 	lastID := insertEntry(clinic, "2020-01-31T23:59:59-05:00")
 	insertEntry(clinic, "2020-02-01T00:00:00-05:00")
 
-	page := listEntries(t, clinic.SignIn(apitest.Admin), api.ListAuditEntriesParams{Date: &types.Date{Time: apitest.ParseTime("2020-01-31T00:00:00Z")}})
+	page := listEntries(t, clinic.SignIn(apitest.Admin), api.ListAuditEntriesParams{Date: new(apitest.ParseDate("2020-01-31"))})
 
 	assert.Equal(t, []int64{lastID, firstID}, collectIDs(page.Items))
 }

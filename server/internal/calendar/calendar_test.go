@@ -3,7 +3,6 @@ package calendar_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -14,7 +13,7 @@ import (
 
 func listDays(t *testing.T, clinic *apitest.Clinic, month string, staffID *uuid.UUID) []api.CalendarDay {
 	t.Helper()
-	params := &api.ListCalendarDaysParams{Month: api.DateParameter{Time: apitest.Must(time.Parse(time.DateOnly, month))}, StaffID: staffID}
+	params := &api.ListCalendarDaysParams{Month: apitest.ParseDate(month), StaffID: staffID}
 	response := apitest.Must(clinic.SignIn(apitest.Coordinator).ListCalendarDaysWithResponse(t.Context(), params))
 	apitest.RequireStatus(t, response, http.StatusOK)
 	return *response.JSON200

@@ -13,12 +13,12 @@ import (
 // chart is one customer of a new clinic, opened by the director.
 type chart struct {
 	*apitest.Clinic
-	t          testing.TB
+	t          *testing.T
 	customerID uuid.UUID
 	user       *apitest.User
 }
 
-func startChart(t testing.TB) chart {
+func startChart(t *testing.T) chart {
 	t.Helper()
 	clinic := apitest.StartClinic(t)
 	return chart{Clinic: clinic, t: t, customerID: clinic.InsertCustomer("Mira Holt"), user: clinic.SignIn(apitest.Director)}
@@ -48,10 +48,10 @@ func (c chart) listNotes(cursor *string) api.ChartNotePage {
 }
 
 // insertNotes adds noteCount notes by SQL. Groups of seven share a created_at.
-func (c chart) insertNotes(customerID uuid.UUID, noteCount int) {
+func (c chart) insertNotes(noteCount int) {
 	c.Exec(`INSERT INTO chart_notes (customer_id, author_id, body, created_at)
 		SELECT $1, $2, repeat('Healing well. ', 20), $3::timestamptz - index / 7 * interval '1 hour'
-		FROM generate_series(1, $4) index`, customerID, c.user.StaffID, apitest.StartTime, noteCount)
+		FROM generate_series(1, $4) index`, c.customerID, c.user.StaffID, apitest.StartTime, noteCount)
 }
 
 func (c chart) insertVisit(customerID uuid.UUID, date, status string) uuid.UUID {

@@ -15,7 +15,7 @@ import (
 func TestPagesListEachNoteOnceDespiteEqualTimesAndNewNotes(t *testing.T) {
 	t.Parallel()
 	chart := startChart(t)
-	chart.insertNotes(chart.customerID, 2*postgres.PageSize+5)
+	chart.insertNotes(2*postgres.PageSize + 5)
 	expectedIDs := apitest.QueryValue[[]uuid.UUID](chart.Server, `SELECT array_agg(id ORDER BY created_at DESC, id DESC) FROM chart_notes`)
 
 	var listedIDs []uuid.UUID
@@ -35,7 +35,7 @@ func TestPagesListEachNoteOnceDespiteEqualTimesAndNewNotes(t *testing.T) {
 func TestFullLastPageHasNoNextCursor(t *testing.T) {
 	t.Parallel()
 	chart := startChart(t)
-	chart.insertNotes(chart.customerID, postgres.PageSize)
+	chart.insertNotes(postgres.PageSize)
 
 	assert.Nil(t, chart.listNotes(nil).NextCursor)
 }

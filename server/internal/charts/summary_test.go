@@ -5,7 +5,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -25,7 +24,7 @@ func TestSummaryOfNewChartIsEmpty(t *testing.T) {
 	assert.Equal(t, api.ChartSummary{}, startChart(t).getSummary())
 }
 
-func TestSummaryPrefersVisitUnderWay(t *testing.T) {
+func TestSummaryPrefersActiveVisit(t *testing.T) {
 	t.Parallel()
 	chart := startChart(t)
 	chart.insertVisit(chart.customerID, "2027-01-12", "discharged")
@@ -65,7 +64,7 @@ func TestCustomerVisitsAreTheCheckedInOnesOfTheDate(t *testing.T) {
 	chart.InsertAppointment(chart.customerID, "2027-01-12T16:00:00-05:00")
 
 	visits := *apitest.Must(chart.user.ListCustomerVisitsWithResponse(t.Context(), chart.customerID,
-		&api.ListCustomerVisitsParams{Date: types.Date{Time: apitest.StartTime}})).JSON200
+		&api.ListCustomerVisitsParams{Date: apitest.ParseDate("2027-01-12")})).JSON200
 
 	require.Len(t, visits, 1)
 	assert.Equal(t, expectedID, visits[0].ID)
@@ -82,7 +81,7 @@ func TestAnotherClinicsChartIsNotFound(t *testing.T) {
 	for name, response := range map[string]apitest.Response{
 		"summary":          apitest.Must(user.GetChartSummaryWithResponse(ctx, chart.customerID)),
 		"opening":          chart.postOpening(apitest.StartTime),
-		"visits":           apitest.Must(user.ListCustomerVisitsWithResponse(ctx, chart.customerID, &api.ListCustomerVisitsParams{Date: types.Date{Time: apitest.StartTime}})),
+		"visits":           apitest.Must(user.ListCustomerVisitsWithResponse(ctx, chart.customerID, &api.ListCustomerVisitsParams{Date: apitest.ParseDate("2027-01-12")})),
 		"list notes":       apitest.Must(user.ListChartNotesWithResponse(ctx, chart.customerID, nil)),
 		"get note":         apitest.Must(user.GetChartNoteWithResponse(ctx, note.ID)),
 		"list versions":    apitest.Must(user.ListChartNoteVersionsWithResponse(ctx, note.ID, nil)),

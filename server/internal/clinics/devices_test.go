@@ -76,7 +76,7 @@ func TestLastSeenIsTheLatestSignIn(t *testing.T) {
 	assert.WithinDuration(t, clinic.Clock.Now(), *device.LastSeenAt, time.Minute)
 }
 
-func TestRenameDevice(t *testing.T) {
+func TestRenameDeviceNormalizesTheLabel(t *testing.T) {
 	t.Parallel()
 	admin := apitest.StartClinic(t).SignIn(apitest.Admin)
 	device := listDevices(t, admin)[0]

@@ -121,7 +121,7 @@ func TestRevokedDirectorIsNoLongerTheDirector(t *testing.T) {
 	assert.False(t, getMembership(t, admin, directorID).IsDirector)
 }
 
-func TestSetDirector(t *testing.T) {
+func TestSetDirectorMarksTheMembership(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.StartClinic(t)
 	admin, staffID := clinic.SignIn(apitest.Admin), clinic.GetStaffID(apitest.Clinician)
@@ -144,10 +144,24 @@ func TestPinResetEndsTheSession(t *testing.T) {
 func TestPinResetDeletesThePinInOneClinicOnly(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.StartClinic(t)
-	nurseElsewhere := clinic.CreateClinic().SignIn(apitest.Nurse)
+	otherClinicNurse := clinic.CreateClinic().SignIn(apitest.Nurse)
 
-	apitest.Must(clinic.SignIn(apitest.Admin).ResetMembershipPinWithResponse(t.Context(), nurseElsewhere.StaffID))
+	apitest.Must(clinic.SignIn(apitest.Admin).ResetMembershipPinWithResponse(t.Context(), otherClinicNurse.StaffID))
 
 	assert.False(t, clinic.SignIn(apitest.Nurse).Session.Profile.HasPin)
-	assert.True(t, getProfile(t, nurseElsewhere).HasPin)
+	assert.True(t, getProfile(t, otherClinicNurse).HasPin)
+}
+
+func TestStaffListHoldsActiveMembersByRoleThenName(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	admin := clinic.SignIn(apitest.Admin)
+	revokeMembership(t, admin, clinic.GetStaffID(apitest.Coordinator))
+
+	var names []string
+	for _, member := range *apitest.Must(admin.ListStaffWithResponse(t.Context())).JSON200 {
+		names = append(names, member.DisplayName)
+	}
+
+	assert.Equal(t, []string{"Dr. Hana Seo", "Dr. Omar Haddad", "Priya Nair", "Dana Okafor"}, names)
 }

@@ -17,7 +17,7 @@ func buildNewCustomer(name string) api.NewCustomer {
 	return api.NewCustomer{ID: uuid.New(), Name: name, Sex: api.SexUnknown}
 }
 
-func parseDate(date string) *pgtype.Date {
+func parseBirthDate(date string) *pgtype.Date {
 	return &pgtype.Date{Time: apitest.Must(time.Parse(time.DateOnly, date)), Valid: true}
 }
 
@@ -122,7 +122,7 @@ func TestBirthDateSurvivesTwoPhoneChanges(t *testing.T) {
 			api.CustomerDetails{Name: customer.Name, BirthDate: customer.BirthDate, Sex: customer.Sex, Phone: phone})).JSON200
 	}
 
-	assert.Equal(t, parseDate("1990-01-01"), customer.BirthDate)
+	assert.Equal(t, parseBirthDate("1990-01-01"), customer.BirthDate)
 }
 
 func TestAlertsDistinguishNoneKnownFromNotAsked(t *testing.T) {

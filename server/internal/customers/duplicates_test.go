@@ -14,7 +14,7 @@ func buildCustomerWithIdentity(name, birthDate, phone string) api.NewCustomer {
 	customer := buildNewCustomer(name)
 	customer.Phone = phone
 	if birthDate != "" {
-		customer.BirthDate = parseDate(birthDate)
+		customer.BirthDate = parseBirthDate(birthDate)
 	}
 	return customer
 }

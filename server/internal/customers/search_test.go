@@ -98,9 +98,18 @@ func TestSearchKeepsExactMatchFirstWhenResultsAreTruncated(t *testing.T) {
 
 	result := searchCustomers(t, clinic.SignIn(apitest.Nurse), "lee ann")
 
+	assert.Equal(t, "Ann Lee", result.Customers[0].Name)
+}
+
+func TestSearchTruncatesAfter50Results(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	clinic.Exec(`INSERT INTO customers (clinic_id, name) SELECT $1, 'Lee Anna' FROM generate_series(1, 51)`, clinic.ID)
+
+	result := searchCustomers(t, clinic.SignIn(apitest.Nurse), "lee ann")
+
 	assert.Len(t, result.Customers, 50)
 	assert.True(t, result.HasMore)
-	assert.Equal(t, "Ann Lee", result.Customers[0].Name)
 }
 
 func TestSearchCountsCustomerOnceWhenSeveralTiersMatch(t *testing.T) {

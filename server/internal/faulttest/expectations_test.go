@@ -6,13 +6,13 @@ import (
 	"dayward/internal/apitest"
 )
 
-// anonymous stands for a caller without a token.
+// anonymous denotes a caller without a token.
 const anonymous = "anonymous"
 
 // The callers that an operation may admit.
 var (
 	administrators = []string{apitest.Admin}
-	frontDesk      = []string{apitest.Admin, apitest.Coordinator}
+	coordinators   = []string{apitest.Admin, apitest.Coordinator}
 	clinicians     = []string{apitest.Admin, apitest.Director, apitest.Clinician}
 	clinicalStaff  = []string{apitest.Admin, apitest.Director, apitest.Clinician, apitest.Nurse}
 	members        = []string{apitest.Admin, apitest.Director, apitest.Clinician, apitest.Nurse, apitest.Coordinator}
@@ -39,13 +39,14 @@ type expectation struct {
 	ignoredUnknownIDPath string
 }
 
-// matchesNothing is the answer to an unknown ID in a filter.
-var matchesNothing = outcome{status: http.StatusOK}
+// emptyResult is the answer to an unknown ID in a filter.
+var emptyResult = outcome{status: http.StatusOK}
 
-func listFilters(paths ...string) map[string]outcome {
+// expectEmptyResult returns the foreignIDOutcomes of the filters at paths.
+func expectEmptyResult(paths ...string) map[string]outcome {
 	outcomes := map[string]outcome{}
 	for _, path := range paths {
-		outcomes[path] = matchesNothing
+		outcomes[path] = emptyResult
 	}
 	return outcomes
 }
@@ -99,7 +100,7 @@ var expectations = map[string]expectation{
 	"renameDevice":       {callers: administrators, parameters: "id=$device", body: `{"label": "iPad"}`},
 	"setDeviceStatus":    {callers: administrators, parameters: "id=$device", body: `{"status": "approved"}`},
 	"listAuditEntries": {callers: administrators, parameters: "customer_id=$customer&staff_id=$member&date=$today&cursor=$integer_cursor",
-		foreignIDOutcomes: listFilters("parameters.customer_id", "parameters.staff_id")},
+		foreignIDOutcomes: expectEmptyResult("parameters.customer_id", "parameters.staff_id")},
 
 	"listRooms":           {callers: members},
 	"createRoom":          {callers: administrators, body: `{"id": "$new_room", "name": "Lounge", "kind": "waiting"}`},
@@ -118,9 +119,9 @@ var expectations = map[string]expectation{
 	"createCustomer":        {callers: members, body: `{"id": "$new_customer", ` + customerDetails + `}`},
 	"getCustomer":           {callers: members, parameters: "id=$customer"},
 	"updateCustomer":        {callers: members, parameters: "id=$customer", body: `{` + customerDetails + `}`},
-	"listCustomerSummaries": {callers: members, parameters: "ids=$customer", foreignIDOutcomes: listFilters("parameters.ids")},
+	"listCustomerSummaries": {callers: members, parameters: "ids=$customer", foreignIDOutcomes: expectEmptyResult("parameters.ids")},
 	"findDuplicateCustomers": {callers: members, body: `{"id": "$customer", ` + customerDetails + `}`,
-		foreignIDOutcomes: listFilters("body.id")},
+		foreignIDOutcomes: expectEmptyResult("body.id")},
 
 	"listAppointments":         {callers: members, parameters: "date=$today"},
 	"createAppointment":        {callers: members, body: `{"id": "$new_appointment", ` + appointmentDetails + `}`},
@@ -130,11 +131,11 @@ var expectations = map[string]expectation{
 	"listCustomerAppointments": {callers: members, parameters: customerPage},
 	"listAffectedAppointments": {callers: members, parameters: "id=$event"},
 	"checkAvailability": {callers: members, parameters: "start_at=$tomorrow_start&" + slotConstraints,
-		foreignIDOutcomes: listFilters("parameters.staff_id", "parameters.customer_id", "parameters.excluded_appointment_id")},
+		foreignIDOutcomes: expectEmptyResult("parameters.staff_id", "parameters.customer_id", "parameters.excluded_appointment_id")},
 	"listAvailableSlots": {callers: members, parameters: "from=$tomorrow_start&" + slotConstraints,
-		foreignIDOutcomes: listFilters("parameters.staff_id", "parameters.customer_id", "parameters.excluded_appointment_id")},
-	"listFreeIntervals": {callers: members, parameters: "date=$today&staff_id=$member", foreignIDOutcomes: listFilters("parameters.staff_id")},
-	"listCalendarDays":  {callers: members, parameters: "month=$today&staff_id=$member", foreignIDOutcomes: listFilters("parameters.staff_id")},
+		foreignIDOutcomes: expectEmptyResult("parameters.staff_id", "parameters.customer_id", "parameters.excluded_appointment_id")},
+	"listFreeIntervals": {callers: members, parameters: "date=$today&staff_id=$member", foreignIDOutcomes: expectEmptyResult("parameters.staff_id")},
+	"listCalendarDays":  {callers: members, parameters: "month=$today&staff_id=$member", foreignIDOutcomes: expectEmptyResult("parameters.staff_id")},
 
 	"listScheduleEvents":  {callers: members, parameters: "from=$today&to=$today"},
 	"createScheduleEvent": {callers: administrators, body: `{"id": "$new_event", ` + eventDetails + `}`},
@@ -147,7 +148,7 @@ var expectations = map[string]expectation{
 	"createWalkIn":  {callers: members, body: `{"id": "$new_visit", "customer_id": "$customer", ` + visitDetails + `}`},
 	"getVisit":      {callers: members, parameters: "id=$visit"},
 	"updateVisit":   {callers: members, parameters: "id=$visit", body: `{"status": "in_progress", ` + visitDetails + `}`},
-	"undoVisitStep": {callers: frontDesk, parameters: "id=$visit"},
+	"undoVisitStep": {callers: coordinators, parameters: "id=$visit"},
 
 	"getChartSummary":       {callers: members, parameters: "id=$customer"},
 	"recordChartOpening":    {callers: members, parameters: "id=$customer", body: `{"opened_at": "$now"}`},

@@ -1,11 +1,8 @@
 package faulttest_test
 
 import (
-	"bytes"
 	_ "embed"
 	"fmt"
-	"image"
-	"image/jpeg"
 	"os"
 	"path/filepath"
 	"time"
@@ -22,7 +19,7 @@ import (
 var insertRecordsSQL string
 
 var (
-	sampleJPEG = encodeJPEG()
+	sampleJPEG = apitest.EncodeJPEG(64, 48)
 	samplePDF  = []byte("%PDF-1.7\nsample\n%%EOF")
 )
 
@@ -78,10 +75,4 @@ func (d *deployment) createFixture(staffID string) *fixture {
 		f.records[inserted.Placeholder] = inserted
 	}
 	return f
-}
-
-func encodeJPEG() []byte {
-	var buffer bytes.Buffer
-	apitest.Must(0, jpeg.Encode(&buffer, image.NewGray(image.Rect(0, 0, 64, 48)), nil))
-	return buffer.Bytes()
 }

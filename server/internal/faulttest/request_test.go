@@ -60,7 +60,7 @@ func parseRequest(operation operation) request {
 	values := map[string]any{"parameters": parameters}
 	if operation.body != "" {
 		var body any
-		apitest.Must(0, json.Unmarshal([]byte(operation.body), &body))
+		apitest.MustSucceed(json.Unmarshal([]byte(operation.body), &body))
 		values["body"] = body
 	}
 	return request{operation: operation, values: values}
@@ -130,7 +130,7 @@ func (r request) encodeBody(jsonBody []byte) (contentType string, body []byte) {
 	for _, name := range upload.Required {
 		apitest.Must(apitest.Must(form.CreateFormField(name)).Write(contentByPart[name]))
 	}
-	apitest.Must(0, form.Close())
+	apitest.MustSucceed(form.Close())
 	return form.FormDataContentType(), buffer.Bytes()
 }
 

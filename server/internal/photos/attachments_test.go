@@ -28,7 +28,7 @@ func (f fixture) downloadAttachment(user *apitest.User, recordID uuid.UUID) *api
 func TestDownloadAttachmentReturnsADesktopImage(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	content := encodeJPEG(64, 48)
+	content := apitest.EncodeJPEG(64, 48)
 
 	response := f.downloadAttachment(f.nurse, f.attachDesktopFile(content))
 
@@ -39,7 +39,7 @@ func TestDownloadAttachmentReturnsADesktopImage(t *testing.T) {
 func TestDownloadAttachmentIsAudited(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	recordID := f.attachDesktopFile(encodeJPEG(64, 48))
+	recordID := f.attachDesktopFile(apitest.EncodeJPEG(64, 48))
 
 	f.downloadAttachment(f.nurse, recordID)
 
@@ -52,7 +52,7 @@ func TestDownloadAttachmentRefusesWhatTheAppCannotShow(t *testing.T) {
 	for name, content := range map[string][]byte{
 		"PDF":         []byte("%PDF-1.7"),
 		"empty file":  nil,
-		"over 10 MiB": append(encodeJPEG(64, 48), make([]byte, 10<<20)...),
+		"over 10 MiB": append(apitest.EncodeJPEG(64, 48), make([]byte, 10<<20)...),
 	} {
 		t.Run(name, func(t *testing.T) {
 			apitest.RequireError(t, f.downloadAttachment(f.nurse, f.attachDesktopFile(content)), http.StatusUnprocessableEntity, "unsupported_attachment")
@@ -63,7 +63,7 @@ func TestDownloadAttachmentRefusesWhatTheAppCannotShow(t *testing.T) {
 func TestDownloadAttachmentRequiresTheKeyInTheRecord(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	f.attachDesktopFile(encodeJPEG(64, 48))
+	f.attachDesktopFile(apitest.EncodeJPEG(64, 48))
 
 	response := f.downloadAttachment(f.nurse, f.insertProcedureRecord(f.customerID))
 
@@ -74,7 +74,7 @@ func TestDownloadAttachmentIsHiddenFromAnotherClinic(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 
-	response := f.downloadAttachment(f.CreateClinic().SignIn(apitest.Admin), f.attachDesktopFile(encodeJPEG(64, 48)))
+	response := f.downloadAttachment(f.CreateClinic().SignIn(apitest.Admin), f.attachDesktopFile(apitest.EncodeJPEG(64, 48)))
 
 	apitest.RequireError(t, response, http.StatusNotFound, "not_found")
 }
@@ -101,8 +101,17 @@ func TestUploadAttachesToAProcedureRecordOnce(t *testing.T) {
 	photo := f.storePhoto(body)
 
 	assert.Equal(t, []string{"desktop/scan.pdf", photo.ObjectKey}, apitest.QueryValue[[]string](f.Server, `SELECT attachment_keys FROM procedure_records`))
-	assert.Equal(t, &api.ProcedureAttachments{Photos: []api.Photo{photo}, OtherKeys: []string{"desktop/scan.pdf"}},
-		apitest.Must(f.nurse.GetProcedureAttachmentsWithResponse(t.Context(), recordID)).JSON200)
+}
+
+func TestAttachmentsSeparatePhotosFromOtherKeys(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	photo := f.storePhoto(f.buildUpload())
+	recordID := f.insertProcedureRecord(f.customerID, "desktop/scan.pdf", photo.ObjectKey)
+
+	response := apitest.Must(f.nurse.GetProcedureAttachmentsWithResponse(t.Context(), recordID))
+
+	assert.Equal(t, &api.ProcedureAttachments{Photos: []api.Photo{photo}, OtherKeys: []string{"desktop/scan.pdf"}}, response.JSON200)
 }
 
 func TestCoordinatorCannotAttachToAProcedureRecord(t *testing.T) {

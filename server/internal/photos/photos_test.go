@@ -5,7 +5,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	openapi_types "github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/assert"
 
 	"dayward/internal/api"
@@ -35,7 +34,7 @@ func TestListPhotosFilters(t *testing.T) {
 		"none, newest first":        {api.ListPhotosParams{}, []uuid.UUID{procedure, lateEvening}},
 		"kind":                      {api.ListPhotosParams{Kind: new(api.PhotoKindProcedure)}, []uuid.UUID{procedure}},
 		"body area as typed":        {api.ListPhotosParams{BodyArea: new(" left cheek")}, []uuid.UUID{lateEvening}},
-		"date in the clinic's zone": {api.ListPhotosParams{Date: &openapi_types.Date{Time: apitest.ParseTime("2027-01-10T00:00:00Z")}}, []uuid.UUID{lateEvening}},
+		"date in the clinic's zone": {api.ListPhotosParams{Date: new(apitest.ParseDate("2027-01-10"))}, []uuid.UUID{lateEvening}},
 	} {
 		t.Run(name, func(t *testing.T) {
 			ids, _ := f.listPhotoIDs(testCase.params)
@@ -75,15 +74,15 @@ func TestAnotherClinicFindsNothing(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	photo := f.storePhoto(f.buildUpload())
-	outsider, ctx := f.CreateClinic().SignIn(apitest.Admin), t.Context()
+	otherAdmin, ctx := f.CreateClinic().SignIn(apitest.Admin), t.Context()
 
 	for _, response := range []apitest.Response{
-		apitest.Must(outsider.ListPhotosWithResponse(ctx, f.customerID, &api.ListPhotosParams{})),
-		apitest.Must(outsider.GetPhotoFilterOptionsWithResponse(ctx, f.customerID)),
-		apitest.Must(outsider.GetProcedureAttachmentsWithResponse(ctx, f.insertProcedureRecord(f.customerID))),
-		apitest.Must(outsider.GetPhotoWithResponse(ctx, photo.ID)),
-		apitest.Must(outsider.DownloadPhotoWithResponse(ctx, photo.ID, api.PhotoVariantThumbnail)),
-		apitest.Must(outsider.DeletePhotoWithResponse(ctx, photo.ID)),
+		apitest.Must(otherAdmin.ListPhotosWithResponse(ctx, f.customerID, &api.ListPhotosParams{})),
+		apitest.Must(otherAdmin.GetPhotoFilterOptionsWithResponse(ctx, f.customerID)),
+		apitest.Must(otherAdmin.GetProcedureAttachmentsWithResponse(ctx, f.insertProcedureRecord(f.customerID))),
+		apitest.Must(otherAdmin.GetPhotoWithResponse(ctx, photo.ID)),
+		apitest.Must(otherAdmin.DownloadPhotoWithResponse(ctx, photo.ID, api.PhotoVariantThumbnail)),
+		apitest.Must(otherAdmin.DeletePhotoWithResponse(ctx, photo.ID)),
 	} {
 		apitest.RequireError(t, response, http.StatusNotFound, "not_found")
 	}
@@ -119,17 +118,26 @@ func TestDownloadReportsAMissingFile(t *testing.T) {
 	apitest.RequireError(t, response, http.StatusNotFound, "photo_file_missing")
 }
 
-func TestUpdatePhotoRejectsTheSecondOfTwoConcurrentEdits(t *testing.T) {
+func (f fixture) sendUpdate(photo api.Photo, bodyArea string) *api.UpdatePhotoResponse {
+	return apitest.Must(f.nurse.UpdatePhotoWithResponse(f.t.Context(), photo.ID, &api.UpdatePhotoParams{IfUnmodifiedSince: photo.UpdatedAt},
+		api.PhotoDetails{Kind: photo.Kind, BodyArea: bodyArea, TakenAt: photo.TakenAt}))
+}
+
+func TestUpdatePhotoNormalizesTheBodyArea(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	response := f.sendUpdate(f.storePhoto(f.buildUpload()), " Right  cheek ")
+
+	apitest.RequireStatus(t, response, http.StatusOK)
+	assert.Equal(t, "Right cheek", response.JSON200.BodyArea)
+}
+
+func TestUpdatePhotoIsStaleAfterAnotherEdit(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	photo := f.storePhoto(f.buildUpload())
-	params := &api.UpdatePhotoParams{IfUnmodifiedSince: photo.UpdatedAt}
-	details := api.PhotoDetails{Kind: api.PhotoKindProcedure, BodyArea: " Right  cheek ", TakenAt: photo.TakenAt}
+	f.sendUpdate(photo, "Right cheek")
 
-	first := apitest.Must(f.nurse.UpdatePhotoWithResponse(t.Context(), photo.ID, params, details))
-	second := apitest.Must(f.nurse.UpdatePhotoWithResponse(t.Context(), photo.ID, params, details))
-
-	apitest.RequireStatus(t, first, http.StatusOK)
-	assert.Equal(t, "Right cheek", first.JSON200.BodyArea)
-	apitest.RequireError(t, second, http.StatusConflict, "stale")
+	apitest.RequireError(t, f.sendUpdate(photo, "Neck"), http.StatusConflict, "stale")
 }

@@ -33,7 +33,7 @@ func TestUploadKeepsImagesWithTheSameFileNameApart(t *testing.T) {
 
 	for _, width := range []int{40, 50, 60} {
 		body := f.buildUpload()
-		body.image = encodeJPEG(width, 30)
+		body.image = apitest.EncodeJPEG(width, 30)
 		imagesByKey[f.storePhoto(body).ObjectKey] = body.image
 	}
 
@@ -62,7 +62,7 @@ func TestUploadRejectsAnotherImageUnderAStoredID(t *testing.T) {
 	f := startFixture(t)
 	body := f.buildUpload()
 	f.storePhoto(body)
-	body.image = encodeJPEG(10, 10)
+	body.image = apitest.EncodeJPEG(10, 10)
 
 	apitest.RequireError(t, f.sendUpload(f.nurse, body), http.StatusConflict, "already_exists")
 }
@@ -111,8 +111,8 @@ func TestRefusedUploadLeavesNoRecordOrFile(t *testing.T) {
 	}{
 		"not a JPEG":           {func(b *uploadBody) { b.image = []byte("\x89PNG") }, 422, "invalid_image"},
 		"truncated JPEG":       {func(b *uploadBody) { b.image = b.image[:len(b.image)-10] }, 422, "invalid_image"},
-		"too many pixels":      {func(b *uploadBody) { b.image = encodeJPEG(4097, 1) }, 422, "invalid_image"},
-		"large thumbnail":      {func(b *uploadBody) { b.thumbnail = encodeJPEG(1, 801) }, 422, "invalid_image"},
+		"too many pixels":      {func(b *uploadBody) { b.image = apitest.EncodeJPEG(4097, 1) }, 422, "invalid_image"},
+		"large thumbnail":      {func(b *uploadBody) { b.thumbnail = apitest.EncodeJPEG(1, 801) }, 422, "invalid_image"},
 		"too many bytes":       {func(b *uploadBody) { b.image = bytes.Repeat([]byte{0}, 10<<20+1) }, 413, "too_large"},
 		"no thumbnail":         {func(b *uploadBody) { b.thumbnail = nil }, 422, "invalid_request"},
 		"unknown kind":         {func(b *uploadBody) { b.details.Kind = "selfie" }, 422, "invalid_request"},

@@ -12,10 +12,7 @@ import (
 	"dayward/internal/groupware"
 )
 
-var (
-	errWrongPassword        = apierror.New(http.StatusForbidden, "wrong_password", "password is absent or wrong")
-	errGroupwareUnavailable = apierror.New(http.StatusBadGateway, "groupware_unavailable", "the groupware did not answer")
-)
+var errWrongPassword = apierror.New(http.StatusForbidden, "wrong_password", "password is absent or wrong")
 
 // VerifyPassword unlocks without a PIN, and restores the session's PIN attempts.
 func (h *Handler) VerifyPassword(ctx context.Context, request api.VerifyPasswordRequestObject) (api.VerifyPasswordResponseObject, error) {
@@ -44,7 +41,7 @@ func (h *Handler) checkPassword(ctx context.Context, principal auth.Principal, p
 	}
 	h.passwordLimiter.RefundAttempt(limitKey)
 	if err != nil {
-		return fmt.Errorf("%w: %w", errGroupwareUnavailable, err)
+		return fmt.Errorf("%w: %w", apierror.ErrGroupwareUnavailable, err)
 	}
 	return nil
 }

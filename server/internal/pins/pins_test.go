@@ -82,18 +82,26 @@ func TestReplacingPINEndsSessionsOnOtherDevices(t *testing.T) {
 	apitest.RequireStatus(t, setPIN(t, user, otherPIN, &fakes.Logins.Password), http.StatusNoContent)
 
 	apitest.RequireError(t, getProfile(t, otherSession), http.StatusUnauthorized, "session_ended")
+}
+
+func TestReplacedPINUnlocksTheSession(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartClinic(t).SignIn(apitest.Nurse)
+
+	apitest.RequireStatus(t, setPIN(t, user, otherPIN, &fakes.Logins.Password), http.StatusNoContent)
+
 	require.True(t, verifyPIN(t, user, otherPIN, false).JSON200.IsCorrect)
 }
 
 func TestFifthWrongPINEndsOnlyThatSession(t *testing.T) {
 	t.Parallel()
 	clinic := apitest.StartClinic(t)
-	user, colleague := clinic.SignIn(apitest.Nurse), clinic.SignIn(apitest.Admin)
+	user, otherUser := clinic.SignIn(apitest.Nurse), clinic.SignIn(apitest.Admin)
 
 	submitWrongPINs(t, user, 5, false)
 
 	apitest.RequireError(t, getProfile(t, user), http.StatusUnauthorized, "session_ended")
-	apitest.RequireStatus(t, getProfile(t, colleague), http.StatusOK)
+	apitest.RequireStatus(t, getProfile(t, otherUser), http.StatusOK)
 }
 
 func TestCorrectPINRestoresAttempts(t *testing.T) {

@@ -97,6 +97,28 @@ func TestCreateScheduleEventRejectsEmptyPeriod(t *testing.T) {
 	assert.Equal(t, map[string]string{"end_at": "range"}, *failure.FieldErrors)
 }
 
+func TestCreateScheduleEventRejectsDistantYear(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartClinic(t).SignIn(apitest.Nurse)
+	earlyStart, lateEnd := buildEvent(api.ScheduleEventKindPersonal), buildEvent(api.ScheduleEventKindPersonal)
+	earlyStart.StartAt = earlyStart.StartAt.AddDate(-11, 0, 0)
+	lateEnd.EndAt = lateEnd.EndAt.AddDate(10, 0, 0)
+
+	for _, body := range []api.NewScheduleEvent{earlyStart, lateEnd} {
+		apitest.RequireError(t, sendCreate(t, user, body), http.StatusUnprocessableEntity, "date_too_distant")
+	}
+}
+
+func TestDirectorCannotDeletePreviousDirectorsAbsence(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	event := *sendCreate(t, clinic.SignIn(apitest.Director), buildEvent(api.ScheduleEventKindDirectorAbsence)).JSON201
+	newDirector := clinic.SignIn(apitest.Clinician)
+	clinic.Exec(`UPDATE clinics SET director_staff_id = $1`, newDirector.StaffID)
+
+	apitest.RequireError(t, sendDelete(t, newDirector, event), http.StatusForbidden, "forbidden")
+}
+
 func TestChangingKindReassignsOwner(t *testing.T) {
 	t.Parallel()
 	admin := apitest.StartClinic(t).SignIn(apitest.Admin)

@@ -11,6 +11,7 @@ import (
 )
 
 func TestBoardListsOnlyEventsOfItsDate(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.Exec(`
 		INSERT INTO schedule_events (clinic_id, kind, title, start_at, end_at) VALUES
@@ -24,6 +25,7 @@ func TestBoardListsOnlyEventsOfItsDate(t *testing.T) {
 }
 
 func TestBoardLoadsVisitWithOnlyRequiredColumns(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.Exec(`INSERT INTO visits (customer_id, date, status) VALUES ($1, $2, 'discharged')`, f.InsertCustomer("Mira Holt"), today)
@@ -31,7 +33,8 @@ func TestBoardLoadsVisitWithOnlyRequiredColumns(t *testing.T) {
 	assert.Equal(t, []api.VisitStatus{"discharged"}, f.listStatuses(today))
 }
 
-func TestBoardCarriesOverVisitsInBuildingAtMidnight(t *testing.T) {
+func TestBoardCarriesOverCheckedInVisitsAtMidnight(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.bookVisit(today)
 	f.checkInVisit()
@@ -42,7 +45,8 @@ func TestBoardCarriesOverVisitsInBuildingAtMidnight(t *testing.T) {
 	assert.Equal(t, []api.VisitStatus{"waiting"}, f.listStatuses(tomorrow))
 }
 
-func TestFutureBoardOmitsVisitsInBuilding(t *testing.T) {
+func TestFutureBoardOmitsCheckedInVisits(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.checkInVisit()
@@ -51,6 +55,7 @@ func TestFutureBoardOmitsVisitsInBuilding(t *testing.T) {
 }
 
 func TestVersionIsLatestUpdatedAtInMicroseconds(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.bookVisit(today)
 

@@ -24,7 +24,6 @@ type fixture struct {
 
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
-	t.Parallel()
 	clinic := apitest.StartClinic(t)
 	return &fixture{Clinic: clinic, t: t, user: clinic.SignIn(apitest.Coordinator)}
 }
@@ -44,7 +43,7 @@ func (f *fixture) getVisit(id uuid.UUID) api.Visit {
 
 func (f *fixture) getBoard(date string) api.Board {
 	f.t.Helper()
-	params := &api.GetBoardParams{Date: api.DateParameter{Time: apitest.ParseTime(date + "T00:00:00Z")}}
+	params := &api.GetBoardParams{Date: apitest.ParseDate(date)}
 	response := apitest.Must(f.user.GetBoardWithResponse(f.t.Context(), params))
 	apitest.RequireStatus(f.t, response, http.StatusOK)
 	return *response.JSON200

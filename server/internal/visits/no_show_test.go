@@ -21,6 +21,7 @@ func (f *fixture) runNoShowJob(now string) {
 }
 
 func TestNoShowJobMarksOnlyBookedAppointments(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.bookVisit(today)
 	f.bookVisit(today)
@@ -34,6 +35,7 @@ func TestNoShowJobMarksOnlyBookedAppointments(t *testing.T) {
 }
 
 func TestNoShowJobKeepsLateVisitUntilClinicMidnight(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.bookVisit(today)
 
@@ -43,6 +45,7 @@ func TestNoShowJobKeepsLateVisitUntilClinicMidnight(t *testing.T) {
 }
 
 func TestNoShowJobSkipsAppointmentMovedToNextDate(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.bookVisit(today)
 	f.Exec(`UPDATE appointments SET start_at = start_at + interval '1 day'`)
@@ -53,6 +56,7 @@ func TestNoShowJobSkipsAppointmentMovedToNextDate(t *testing.T) {
 }
 
 func TestNoShowJobCatchesUpAfterDowntime(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.bookVisit(today)
 
@@ -62,6 +66,7 @@ func TestNoShowJobCatchesUpAfterDowntime(t *testing.T) {
 }
 
 func TestNoShowJobIsIdempotent(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.bookVisit(today)
 

@@ -14,15 +14,25 @@ import (
 )
 
 func TestCheckInMarksAppointmentArrived(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	visit := f.checkInVisit()
 
 	assert.Equal(t, "arrived", f.getAppointmentStatus(visit))
+}
+
+func TestCheckInRecordsServerTime(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	visit := f.checkInVisit()
+
 	assert.WithinDuration(t, f.Clock.Now(), *visit.CheckedInAt, time.Minute)
 }
 
 func TestCheckInIsRefusedOnAnotherDate(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.sendUpdate(f.bookVisit(tomorrow), api.VisitDetails{Status: api.VisitStatusWaiting})
@@ -31,6 +41,7 @@ func TestCheckInIsRefusedOnAnotherDate(t *testing.T) {
 }
 
 func TestExpectedVisitCannotSkipCheckIn(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.sendUpdate(f.bookVisit(today), api.VisitDetails{Status: api.VisitStatusInProgress})
@@ -39,6 +50,7 @@ func TestExpectedVisitCannotSkipCheckIn(t *testing.T) {
 }
 
 func TestStatusCannotMoveBackward(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.sendUpdate(f.checkInVisit(), api.VisitDetails{Status: api.VisitStatusExpected})
@@ -47,6 +59,7 @@ func TestStatusCannotMoveBackward(t *testing.T) {
 }
 
 func TestDischargeFromWaitingFreesRoom(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	roomID := f.InsertRoom("Treatment 1")
 	visit := f.moveVisit(f.bookVisit(today), api.VisitStatusWaiting, &roomID)
@@ -58,6 +71,7 @@ func TestDischargeFromWaitingFreesRoom(t *testing.T) {
 }
 
 func TestRoomChangeKeepsCheckInTime(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 
@@ -67,6 +81,7 @@ func TestRoomChangeKeepsCheckInTime(t *testing.T) {
 }
 
 func TestRoomChangeIsStaleAfterDischarge(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 	f.moveVisit(visit, api.VisitStatusDischarged, nil)
@@ -77,6 +92,7 @@ func TestRoomChangeIsStaleAfterDischarge(t *testing.T) {
 }
 
 func TestOneOfConcurrentUpdatesSucceeds(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.bookVisit(today)
 	statusCodes := make([]int, 20)
@@ -97,6 +113,7 @@ func TestOneOfConcurrentUpdatesSucceeds(t *testing.T) {
 }
 
 func TestStaffChangeAppliesToVisitOnly(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 
@@ -107,6 +124,7 @@ func TestStaffChangeAppliesToVisitOnly(t *testing.T) {
 }
 
 func TestArchivedRoomCannotBeAssigned(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	roomID := f.InsertRoom("Treatment 1")
 	f.Exec(`UPDATE rooms SET archived = true`)
@@ -117,6 +135,7 @@ func TestArchivedRoomCannotBeAssigned(t *testing.T) {
 }
 
 func TestRevokedStaffCannotBeAssigned(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	staffID := f.GetStaffID(apitest.Nurse)
 	f.Exec(`UPDATE memberships SET status = 'revoked' WHERE staff_id = $1`, staffID)
@@ -127,6 +146,7 @@ func TestRevokedStaffCannotBeAssigned(t *testing.T) {
 }
 
 func TestVisitOfRevokedStaffStillMoves(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 	f.Exec(`UPDATE memberships SET status = 'revoked' WHERE staff_id = $1`, visit.StaffID)
@@ -135,6 +155,7 @@ func TestVisitOfRevokedStaffStillMoves(t *testing.T) {
 }
 
 func TestAnotherClinicsRoomIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	otherRoomID := f.CreateClinic().InsertRoom("Treatment 1")
 
@@ -144,6 +165,7 @@ func TestAnotherClinicsRoomIsNotFound(t *testing.T) {
 }
 
 func TestAnotherClinicsVisitIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 	f.user = f.CreateClinic().SignIn(apitest.Coordinator)

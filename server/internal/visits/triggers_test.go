@@ -11,6 +11,7 @@ import (
 )
 
 func TestInsertedAppointmentHasExpectedVisitOnClinicDate(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.InsertAppointment(f.InsertCustomer("Mira Holt"), "2027-01-12T20:30:00-05:00")
@@ -19,6 +20,7 @@ func TestInsertedAppointmentHasExpectedVisitOnClinicDate(t *testing.T) {
 }
 
 func TestReschedulingWithinDateKeepsOneVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.bookVisit(today)
 
@@ -31,6 +33,7 @@ func TestReschedulingWithinDateKeepsOneVisit(t *testing.T) {
 }
 
 func TestReschedulingToAnotherDateMovesVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.bookVisit(today)
 
@@ -41,6 +44,7 @@ func TestReschedulingToAnotherDateMovesVisit(t *testing.T) {
 }
 
 func TestCancellingRemovesExpectedVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.setAppointmentStatus(f.bookVisit(today), "cancelled")
@@ -49,6 +53,7 @@ func TestCancellingRemovesExpectedVisit(t *testing.T) {
 }
 
 func TestSettingArrivedChecksVisitIn(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.bookVisit(today)
 
@@ -60,6 +65,7 @@ func TestSettingArrivedChecksVisitIn(t *testing.T) {
 }
 
 func TestCancellingKeepsCheckedInVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	roomID := f.InsertRoom("Treatment 1")
 	visit := f.moveVisit(f.bookVisit(today), api.VisitStatusWaiting, &roomID)
@@ -72,6 +78,7 @@ func TestCancellingKeepsCheckedInVisit(t *testing.T) {
 }
 
 func TestDeletingAppointmentRemovesExpectedVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.bookVisit(today)
 
@@ -81,6 +88,7 @@ func TestDeletingAppointmentRemovesExpectedVisit(t *testing.T) {
 }
 
 func TestDeletingAppointmentKeepsDetailsOfCheckedInVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 
@@ -92,8 +100,10 @@ func TestDeletingAppointmentKeepsDetailsOfCheckedInVisit(t *testing.T) {
 }
 
 func TestInsertedVisitReplacesGeneratedVisit(t *testing.T) {
+	t.Parallel()
 	for _, appointmentStatus := range []string{"booked", "arrived"} {
 		t.Run(appointmentStatus, func(t *testing.T) {
+			t.Parallel()
 			f := newFixture(t)
 			visit := f.bookVisit(today)
 			f.setAppointmentStatus(visit, appointmentStatus)
@@ -108,6 +118,7 @@ func TestInsertedVisitReplacesGeneratedVisit(t *testing.T) {
 }
 
 func TestReassigningAppointmentReassignsVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.bookVisit(today)
 	f.sendUpdate(visit, api.VisitDetails{Status: visit.Status, StaffID: new(f.GetStaffID(apitest.Nurse))})
@@ -118,6 +129,7 @@ func TestReassigningAppointmentReassignsVisit(t *testing.T) {
 }
 
 func TestChangingTimezoneMovesExpectedVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.bookVisit(today)
 

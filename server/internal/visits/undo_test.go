@@ -12,6 +12,7 @@ import (
 )
 
 func TestUndoOfCheckInRestoresBooked(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.moveVisit(f.bookVisit(today), api.VisitStatusWaiting, new(f.InsertRoom("Lounge")))
 
@@ -24,6 +25,7 @@ func TestUndoOfCheckInRestoresBooked(t *testing.T) {
 }
 
 func TestUndoRestoresRoomOfEachStep(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	loungeID, treatmentRoomID := f.InsertRoom("Lounge"), f.InsertRoom("Treatment 1")
 	visit := f.moveVisit(f.bookVisit(today), api.VisitStatusWaiting, &loungeID)
@@ -33,11 +35,14 @@ func TestUndoRestoresRoomOfEachStep(t *testing.T) {
 	inProgress := f.undoStep(visit)
 	waiting := f.undoStep(*inProgress)
 
-	assert.Equal(t, []any{api.VisitStatusInProgress, &treatmentRoomID}, []any{inProgress.Status, inProgress.RoomID})
-	assert.Equal(t, []any{api.VisitStatusWaiting, &loungeID}, []any{waiting.Status, waiting.RoomID})
+	assert.Equal(t, api.VisitStatusInProgress, inProgress.Status)
+	assert.Equal(t, &treatmentRoomID, inProgress.RoomID)
+	assert.Equal(t, api.VisitStatusWaiting, waiting.Status)
+	assert.Equal(t, &loungeID, waiting.RoomID)
 }
 
 func TestUndoOfDischargeFromWaitingRestoresWaiting(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	waiting := f.checkInVisit()
 
@@ -48,6 +53,7 @@ func TestUndoOfDischargeFromWaitingRestoresWaiting(t *testing.T) {
 }
 
 func TestUndoOfDesktopStepsRestoresInProgress(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 	f.Exec(`UPDATE visits SET status = 'in_progress'`)
@@ -57,6 +63,7 @@ func TestUndoOfDesktopStepsRestoresInProgress(t *testing.T) {
 }
 
 func TestUndoOfCheckInFollowsRescheduledAppointment(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 	f.Exec(`UPDATE appointments SET status = 'booked', start_at = start_at + interval '1 day'`)
@@ -67,6 +74,7 @@ func TestUndoOfCheckInFollowsRescheduledAppointment(t *testing.T) {
 }
 
 func TestUndoOfCheckInRemovesVisitOfCancelledAppointment(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 	f.setAppointmentStatus(visit, "cancelled")
@@ -76,6 +84,7 @@ func TestUndoOfCheckInRemovesVisitOfCancelledAppointment(t *testing.T) {
 }
 
 func TestUndoOfCheckInDeletesWalkIn(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.undoStep(f.createWalkIn(f.buildWalkIn()))
@@ -84,6 +93,7 @@ func TestUndoOfCheckInDeletesWalkIn(t *testing.T) {
 }
 
 func TestUndoKeepsWalkInWithProcedureRecord(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.createWalkIn(f.buildWalkIn())
 	f.Exec(`INSERT INTO procedure_records (customer_id, visit_id, name, performed_by) VALUES ($1, $2, 'Skin check', $3)`,
@@ -108,6 +118,7 @@ func TestUndoKeepsWalkInWithRecordSinceCheckIn(t *testing.T) {
 	t.Parallel()
 	for kind, insertSQL := range insertSQLByRecordKind {
 		t.Run(kind, func(t *testing.T) {
+			t.Parallel()
 			f := newFixture(t)
 			visit := f.createWalkIn(f.buildWalkIn())
 			f.Exec(insertSQL, visit.CustomerID, f.GetStaffID(apitest.Nurse), visit.CheckedInAt.Add(time.Minute))
@@ -118,24 +129,25 @@ func TestUndoKeepsWalkInWithRecordSinceCheckIn(t *testing.T) {
 }
 
 func TestUndoDeletesWalkInWithOnlyEarlierRecords(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.createWalkIn(f.buildWalkIn())
 	for _, insertSQL := range insertSQLByRecordKind {
 		f.Exec(insertSQL, visit.CustomerID, f.GetStaffID(apitest.Nurse), visit.CheckedInAt.Add(-time.Minute))
 	}
 
-	if restored := f.undoStep(visit); restored != nil {
-		t.Errorf("undo returned a visit with status %s, expected none", restored.Status)
-	}
+	assert.Nil(t, f.undoStep(visit))
 }
 
 func TestUndoIsRefusedForExpectedVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	apitest.RequireError(t, f.sendUndo(f.bookVisit(today)), http.StatusUnprocessableEntity, "nothing_to_undo")
 }
 
 func TestUndoIsRefusedOnLaterDate(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 	f.setClock("2027-01-13T00:01:00-05:00")
@@ -144,6 +156,7 @@ func TestUndoIsRefusedOnLaterDate(t *testing.T) {
 }
 
 func TestUndoIsForbiddenForNurse(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkInVisit()
 	f.user = f.SignIn(apitest.Nurse)
@@ -152,6 +165,7 @@ func TestUndoIsForbiddenForNurse(t *testing.T) {
 }
 
 func TestRepeatedUndoIsStale(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	visit := f.moveVisit(f.checkInVisit(), api.VisitStatusInProgress, nil)
 	f.undoStep(visit)

@@ -11,6 +11,7 @@ import (
 )
 
 func TestWalkInWaitsWithOwnStaffAndProcedure(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	body := f.buildWalkIn()
 	body.StaffID = new(f.GetStaffID(apitest.Nurse))
@@ -23,6 +24,7 @@ func TestWalkInWaitsWithOwnStaffAndProcedure(t *testing.T) {
 }
 
 func TestWalkInIsOnClinicDate(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.setClock("2027-01-12T23:30:00-05:00")
 
@@ -32,6 +34,7 @@ func TestWalkInIsOnClinicDate(t *testing.T) {
 }
 
 func TestWalkInRetryReturnsStoredVisit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	body := f.buildWalkIn()
 	first := f.createWalkIn(body)
@@ -40,6 +43,7 @@ func TestWalkInRetryReturnsStoredVisit(t *testing.T) {
 }
 
 func TestWalkInRejectsSameIDWithDifferentContent(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	body := f.buildWalkIn()
 	f.createWalkIn(body)
@@ -51,6 +55,7 @@ func TestWalkInRejectsSameIDWithDifferentContent(t *testing.T) {
 }
 
 func TestWalkInOfAnotherClinicsCustomerIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	body := f.buildWalkIn()
 	body.CustomerID = f.CreateClinic().InsertCustomer("Mira Holt")

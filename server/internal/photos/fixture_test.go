@@ -3,8 +3,6 @@ package photos_test
 import (
 	"bytes"
 	"encoding/json"
-	"image"
-	"image/jpeg"
 	"io/fs"
 	"mime/multipart"
 	"net/http"
@@ -22,7 +20,7 @@ import (
 // fixture is a clinic with one customer and a signed-in nurse.
 type fixture struct {
 	*apitest.Clinic
-	t          *testing.T
+	t          testing.TB
 	nurse      *apitest.User
 	customerID uuid.UUID
 }
@@ -33,16 +31,10 @@ type uploadBody struct {
 	thumbnail []byte
 }
 
-func startFixture(t *testing.T) fixture {
+func startFixture(t testing.TB) fixture {
 	t.Helper()
 	clinic := apitest.StartClinic(t)
 	return fixture{Clinic: clinic, t: t, nurse: clinic.SignIn(apitest.Nurse), customerID: clinic.InsertCustomer("Mira Holt")}
-}
-
-func encodeJPEG(width, height int) []byte {
-	var buffer bytes.Buffer
-	apitest.Must(0, jpeg.Encode(&buffer, image.NewGray(image.Rect(0, 0, width, height)), nil))
-	return buffer.Bytes()
 }
 
 func (f fixture) buildUpload() uploadBody {
@@ -51,21 +43,27 @@ func (f fixture) buildUpload() uploadBody {
 			ID: uuid.New(), CustomerID: f.customerID, PhotographerID: f.nurse.StaffID,
 			Kind: api.PhotoKindProgress, BodyArea: "Left cheek", TakenAt: apitest.StartTime,
 		},
-		image:     encodeJPEG(64, 48),
-		thumbnail: encodeJPEG(16, 12),
+		image:     apitest.EncodeJPEG(64, 48),
+		thumbnail: apitest.EncodeJPEG(16, 12),
 	}
 }
 
-func (f fixture) sendUpload(user *apitest.User, body uploadBody) *api.UploadPhotoResponse {
-	var buffer bytes.Buffer
-	form := multipart.NewWriter(&buffer)
-	require.NoError(f.t, json.NewEncoder(apitest.Must(form.CreateFormField("details"))).Encode(body.details))
-	apitest.Must(apitest.Must(form.CreateFormFile("image", "photo.jpg")).Write(body.image))
-	if body.thumbnail != nil {
-		apitest.Must(apitest.Must(form.CreateFormFile("thumbnail", "photo.jpg")).Write(body.thumbnail))
+// encodeForm omits a nil thumbnail.
+func (b uploadBody) encodeForm() (contentType string, content *bytes.Buffer) {
+	content = &bytes.Buffer{}
+	form := multipart.NewWriter(content)
+	apitest.MustSucceed(json.NewEncoder(apitest.Must(form.CreateFormField("details"))).Encode(b.details))
+	apitest.Must(apitest.Must(form.CreateFormFile("image", "photo.jpg")).Write(b.image))
+	if b.thumbnail != nil {
+		apitest.Must(apitest.Must(form.CreateFormFile("thumbnail", "photo.jpg")).Write(b.thumbnail))
 	}
-	require.NoError(f.t, form.Close())
-	return apitest.Must(user.UploadPhotoWithBodyWithResponse(f.t.Context(), form.FormDataContentType(), &buffer))
+	apitest.MustSucceed(form.Close())
+	return form.FormDataContentType(), content
+}
+
+func (f fixture) sendUpload(user *apitest.User, body uploadBody) *api.UploadPhotoResponse {
+	contentType, content := body.encodeForm()
+	return apitest.Must(user.UploadPhotoWithBodyWithResponse(f.t.Context(), contentType, content))
 }
 
 func (f fixture) storePhoto(body uploadBody) api.Photo {

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 
 	"dayward/internal/api"
 	"dayward/internal/apitest"
@@ -38,10 +37,6 @@ func parseClinicTime(value string) time.Time {
 }
 
 func formatClinicTime(value time.Time) string { return value.In(newYork).Format("2006-01-02 15:04") }
-
-func parseDate(value string) types.Date {
-	return types.Date{Time: apitest.Must(time.Parse(time.DateOnly, value))}
-}
 
 func (f *fixture) buildBody(start string, durationMin int) api.NewAppointment {
 	return api.NewAppointment{
@@ -81,7 +76,7 @@ func (f *fixture) sendCancel(appointment api.Appointment, reason string) *api.Ca
 }
 
 func (f *fixture) listAppointments(date string) []api.Appointment {
-	return *apitest.Must(f.user.ListAppointmentsWithResponse(f.t.Context(), &api.ListAppointmentsParams{Date: parseDate(date)})).JSON200
+	return *apitest.Must(f.user.ListAppointmentsWithResponse(f.t.Context(), &api.ListAppointmentsParams{Date: apitest.ParseDate(date)})).JSON200
 }
 
 // insertEvent adds an event by SQL. A personal event belongs to f.staffID.
@@ -94,6 +89,15 @@ func (f *fixture) insertEvent(kind api.ScheduleEventKind, start, end time.Time) 
 // insertAbsence adds a director absence on 27 January from 14:00 to 16:00.
 func (f *fixture) insertAbsence() uuid.UUID {
 	return f.insertEvent(api.ScheduleEventKindDirectorAbsence, parseClinicTime("2027-01-27 14:00"), parseClinicTime("2027-01-27 16:00"))
+}
+
+// bookDuringAbsence adds that absence, and overrides it with an appointment from 15:30 to 16:30.
+func (f *fixture) bookDuringAbsence() api.Appointment {
+	f.t.Helper()
+	f.insertAbsence()
+	body := f.buildBody("2027-01-27 15:30", 60)
+	body.OverrideConflict = true
+	return f.createAppointment(body).Appointment
 }
 
 func (f *fixture) insertWeekdayOpeningHours() {
@@ -120,7 +124,7 @@ func (f *fixture) listSlots(params api.ListAvailableSlotsParams) []time.Time {
 func (f *fixture) listFreeIntervals(date string, staffID *uuid.UUID) []api.FreeInterval {
 	f.t.Helper()
 	response := apitest.Must(f.user.ListFreeIntervalsWithResponse(f.t.Context(),
-		&api.ListFreeIntervalsParams{Date: parseDate(date), StaffID: staffID}))
+		&api.ListFreeIntervalsParams{Date: apitest.ParseDate(date), StaffID: staffID}))
 	apitest.RequireStatus(f.t, response, http.StatusOK)
 	return *response.JSON200
 }
