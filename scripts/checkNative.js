@@ -75,3 +75,24 @@ test('ios: every font is a resource of the Xcode project', () => {
     [],
   );
 });
+
+test('android: the app and its libraries request only the permissions in use', () => {
+  const elements = [
+    'android/app',
+    ...nativePackages.map(name => `node_modules/${name}/android`),
+  ]
+    .map(directory => `${directory}/src/main/AndroidManifest.xml`)
+    .filter(existsSync)
+    .flatMap(file => readText(file).match(/<uses-permission[^>]*>/g) ?? []);
+  const toNames = list =>
+    new Set(list.map(element => /permission\.(\w+)/.exec(element)[1]));
+  const removedNames = toNames(
+    elements.filter(element => element.includes('tools:node="remove"')),
+  );
+  assert.deepEqual([...toNames(elements).difference(removedNames)].sort(), [
+    'ACCESS_LOCAL_NETWORK',
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'INTERNET',
+  ]);
+});

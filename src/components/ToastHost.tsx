@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,6 +35,11 @@ export function ToastHost() {
     (isLandscapePhone ? SHORT_TABS_CLEARANCE : BOTTOM_TABS_CLEARANCE) +
     (hasUploadsStrip ? MIN_TOUCH_SIZE : 0);
   const bottom = insets.bottom + (isWide ? spacing.lg : tabsClearance);
+  // A centred toast would cover the buttons of a side sheet.
+  const besideRail: ViewStyle = {
+    alignItems: 'flex-start',
+    paddingLeft: insets.left + RAIL_WIDTH + spacing.md,
+  };
   return (
     <Snackbar
       key={toast.id}
@@ -44,7 +49,7 @@ export function ToastHost() {
       action={
         toast.action && { ...toast.action, labelStyle: typography.button }
       }
-      wrapperStyle={[styles.wrapper, isWide && styles.besideRail, { bottom }]}
+      wrapperStyle={[styles.wrapper, isWide && besideRail, { bottom }]}
       style={styles.toast}
     >
       <Text
@@ -60,7 +65,5 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', paddingBottom: 0 },
-  // A centred toast would cover the buttons of a side sheet.
-  besideRail: { alignItems: 'flex-start', left: RAIL_WIDTH + spacing.md },
   toast: { width: 440, maxWidth: '92%', borderRadius: radius.control },
 });

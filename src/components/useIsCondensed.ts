@@ -1,12 +1,9 @@
-import { useWindowDimensions } from 'react-native';
-
+import { useHasLargeText } from './useHasLargeText';
 import { useLayout } from '../styles';
-
-const MIN_LARGE_FONT_SCALE = 1.5;
 
 /** True where pinned controls would leave little height for content: a short window, or large text on a phone. */
 export function useIsCondensed(): boolean {
   const { isCompact, isShort } = useLayout();
-  const { fontScale } = useWindowDimensions();
-  return isShort || (isCompact && fontScale >= MIN_LARGE_FONT_SCALE);
+  const hasLargeText = useHasLargeText();
+  return isShort || (isCompact && hasLargeText);
 }
