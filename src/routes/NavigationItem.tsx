@@ -45,9 +45,12 @@ export function NavigationItem({
       onPress={onPress}
       style={styles.item}
     >
-      <View style={[styles.indicator, selected && styles.selected]}>
-        <Icon name={icon} size={23} color={color} />
-        {isLandscapePhone && labelText}
+      <View style={styles.content}>
+        <View style={[styles.indicator, selected && styles.selected]}>
+          <Icon name={icon} size={23} color={color} />
+          {isLandscapePhone && labelText}
+        </View>
+        {!isLandscapePhone && labelText}
         {badgeCount > 0 && (
           <View style={styles.badge}>
             <Text variant="captionStrong" allowFontScaling={false}>
@@ -56,13 +59,13 @@ export function NavigationItem({
           </View>
         )}
       </View>
-      {!isLandscapePhone && labelText}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  item: { flexGrow: 1, alignItems: 'center', paddingVertical: 7 },
+  content: { alignItems: 'center', gap: 2 },
   indicator: {
     minWidth: MIN_TOUCH_SIZE,
     height: 34,
