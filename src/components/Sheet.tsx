@@ -14,10 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, shadows, spacing, useLayout, useScaledWidth } from '../styles';
 import { Button } from './Button';
-import { ConfirmDialog } from './ConfirmDialog';
 import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const SIDE_SHEET_WIDTH = 470;
@@ -62,7 +62,7 @@ export function Sheet({
   const hasFooterClose = !isCompact || fontScale <= 1;
   const isKeyboardVisible = useIsKeyboardVisible();
   const insets = useSafeAreaInsets();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { requestClose, discardDialog } = useDiscardGuard(isDirty, onClose);
   const [submitCount, setSubmitCount] = useState(0);
   const [translateX] = useState(() => new Animated.Value(sideWidth));
 
@@ -74,9 +74,6 @@ export function Sheet({
       useNativeDriver: true,
     }).start();
   }, [translateX]);
-
-  const requestClose = () =>
-    isDirty ? setIsConfirmingDiscard(true) : onClose();
 
   async function submitForm() {
     // The keyboard would cover the errors of the lower fields.
@@ -169,17 +166,7 @@ export function Sheet({
           )}
         </Animated.View>
       </Overlay>
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.keep')}
-          isDestructive
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
+      {discardDialog}
     </>
   );
 }

@@ -6,6 +6,9 @@ import type { Error as ErrorBody } from './generated/endpoints';
 /** The server's error, or one of the app's own codes: `timeout`, `offline` and `unexpected`. */
 export type ApiError = Omit<ErrorBody, 'message'> & { status?: number };
 
+/** The server may have committed a request that fails with one of these codes. */
+export const UNKNOWN_OUTCOME_CODES = ['timeout', 'offline'];
+
 // A proxy answers with these when the server behind it is down.
 const GATEWAY_STATUSES = [502, 503, 504];
 

@@ -2,7 +2,7 @@ import type { FormikProps } from 'formik';
 import { useRef, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
-import { type ApiError, toApiError } from './ApiError';
+import { type ApiError, toApiError, UNKNOWN_OUTCOME_CODES } from './ApiError';
 
 interface StoredRecord {
   id: string;
@@ -31,9 +31,6 @@ interface RecordSaver<Row, Values> {
   error: ApiError | undefined;
   clearError(): void;
 }
-
-/** The server may have committed a request that fails with one of these codes. */
-const UNKNOWN_OUTCOME_CODES = ['timeout', 'offline'];
 
 /** Compares by content, ignoring the surrounding whitespace that the server trims. */
 function isSameValue(left: unknown, right: unknown): boolean {
