@@ -256,3 +256,21 @@ test('a form with unsaved changes does not offer the chart', async () => {
 
   expect(screen.queryByRole('button', { name: 'Open chart' })).toBeNull();
 });
+
+test('a reload shows the other writer’s value of an edited field', async () => {
+  const backend = createBackend();
+  backend.setError(`PUT ${APPOINTMENT_PATH}`, 409, 'stale');
+  const { pressButton, replaceText } = await renderEditor(backend, {
+    appointmentId: id,
+  });
+  await replaceText('Memo', 'Late');
+  backend.setResponse(`GET ${APPOINTMENT_PATH}`, {
+    ...APPOINTMENT,
+    memo: 'Called',
+  });
+  await pressButton(/^Save/);
+
+  await pressButton('Reload');
+
+  expect(await screen.findByText(/Memo: Called/)).toBeOnTheScreen();
+});

@@ -5,8 +5,13 @@ import type { AppointmentPeriod } from './appointmentText';
 import { AvailabilityNotices } from './AvailabilityNotices';
 import { AvailableSlots } from './AvailableSlots';
 import { DurationField } from './DurationField';
-import { type AppointmentValues, parseDuration } from './formValues';
+import {
+  type AppointmentValues,
+  formatAppointmentFields,
+  parseDuration,
+} from './formValues';
 import { ProcedureField } from './ProcedureField';
+import { ConflictNotice } from '../../components/ConflictNotice';
 import { DateField } from '../../components/DateField';
 import { FieldRow } from '../../components/FieldRow';
 import { bindTextField, getFieldError } from '../../components/formFields';
@@ -45,6 +50,8 @@ export function AppointmentFields({
     });
   }
   const staff = staffOptions.find(option => option.value === values.staff_id);
+  const getStaffName = (staffId: string) =>
+    staffOptions.find(option => option.value === staffId)?.label ?? '';
   const durationMin = parseDuration(values.duration);
   const participants = {
     customerId: values.customer?.id,
@@ -61,6 +68,12 @@ export function AppointmentFields({
 
   return (
     <>
+      <ConflictNotice
+        form={form}
+        formatFields={stored =>
+          formatAppointmentFields(stored, getStaffName(stored.staff_id))
+        }
+      />
       <FieldRow>
         <ProcedureField
           value={values.procedure_type}

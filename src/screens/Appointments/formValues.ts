@@ -1,5 +1,6 @@
 import type { FormikErrors } from 'formik';
 
+import type { FormattedFields } from '../../components/ConflictNotice';
 import { i18n } from '../../i18n';
 import {
   type Appointment,
@@ -11,7 +12,7 @@ import {
   toClinicDate,
   toClinicTime,
 } from '../../utils/clinicTime';
-import type { IsoDate } from '../../utils/dates';
+import { formatIsoDate, type IsoDate } from '../../utils/dates';
 import { validateTimeInput } from '../../utils/timeInput';
 import { validateWithSchema } from '../../utils/validation';
 
@@ -94,6 +95,34 @@ export function toAppointmentValues(
     },
     toClinicDate(appointment.start_at, timezone),
   );
+}
+
+export function formatAppointmentFields(
+  values: AppointmentValues,
+  staffName: string,
+): FormattedFields<AppointmentValues> {
+  const { t } = i18n;
+  return {
+    customer: {
+      label: t('appointments.customer'),
+      text: values.customer?.name ?? '',
+    },
+    procedure_type: {
+      label: t('appointments.procedure'),
+      text: values.procedure_type,
+    },
+    staff_id: { label: t('appointments.staff'), text: staffName },
+    date: {
+      label: t('appointments.date'),
+      text: formatIsoDate(values.date, 'short'),
+    },
+    time: { label: t('appointments.startTime'), text: values.time },
+    duration: {
+      label: t('appointments.durationWithUnit'),
+      text: values.duration,
+    },
+    memo: { label: t('appointments.memo'), text: values.memo },
+  };
 }
 
 /** Returns the typed duration in minutes, or null if the API would refuse it. */

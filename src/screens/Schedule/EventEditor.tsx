@@ -8,11 +8,13 @@ import {
   buildEventBody,
   buildNewEventValues,
   type EventValues,
+  formatEventFields,
   normalizeEventValues,
   toEventValues,
   validateEvent,
 } from './eventValues';
 import { Button } from '../../components/Button';
+import { ConflictNotice } from '../../components/ConflictNotice';
 import { EditorSheet } from '../../components/EditorSheet';
 import {
   type ScheduleEvent,
@@ -92,6 +94,7 @@ export function EventEditor({
         onReload={() => reloadRecord(form)}
         onClose={onClose}
       >
+        <ConflictNotice form={form} formatFields={formatEventFields} />
         <EventFields form={form} />
         {event && (
           <Button

@@ -1,5 +1,6 @@
 import type { FormikErrors } from 'formik';
 
+import type { FormattedFields } from '../../components/ConflictNotice';
 import { i18n } from '../../i18n';
 import {
   type ScheduleEvent,
@@ -8,7 +9,7 @@ import {
   schemas,
 } from '../../services/api';
 import { toClinicDate, toClinicTime } from '../../utils/clinicTime';
-import type { IsoDate } from '../../utils/dates';
+import { formatIsoDate, type IsoDate } from '../../utils/dates';
 import { parseTimeInput } from '../../utils/parseTimeInput';
 import { resolveTimeInput, validateTimeInput } from '../../utils/timeInput';
 import { validateWithSchema } from '../../utils/validation';
@@ -58,6 +59,33 @@ export function toEventValues(
     end_date: toClinicDate(all_day ? Date.parse(end_at) - 1 : end_at, timezone),
     end_time: toClinicTime(end_at, timezone),
   });
+}
+
+export function formatEventFields(
+  values: EventValues,
+): FormattedFields<EventValues> {
+  const { t } = i18n;
+  return {
+    kind: {
+      label: t('schedule.kind'),
+      text: t(`schedule.kinds.${values.kind}`),
+    },
+    title: { label: t('schedule.title'), text: values.title },
+    all_day: {
+      label: t('schedule.length'),
+      text: t(values.all_day ? 'common.allDay' : 'schedule.timed'),
+    },
+    start_date: {
+      label: t('schedule.startDate'),
+      text: formatIsoDate(values.start_date, 'short'),
+    },
+    start_time: { label: t('schedule.startTime'), text: values.start_time },
+    end_date: {
+      label: t('schedule.endDate'),
+      text: formatIsoDate(values.end_date, 'short'),
+    },
+    end_time: { label: t('schedule.endTime'), text: values.end_time },
+  };
 }
 
 /** Returns the values as they read back after a save. */
