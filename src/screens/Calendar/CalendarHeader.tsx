@@ -37,7 +37,7 @@ export function CalendarHeader({
 }: CalendarHeaderProps) {
   const { t } = useTranslation();
   const { isCompact, isWide } = useLayout();
-  const hasLargeText = useHasLargeText();
+  const hasIconButtons = useHasLargeText() || !isWide;
   const isOffline = useIsOffline();
   const isMonth = view === 'month';
   const title = formatIsoDate(date, isMonth ? 'month' : 'short');
@@ -82,11 +82,11 @@ export function CalendarHeader({
         staffId={staffId}
         onChange={onChangeStaff}
         variant={staffId === null ? 'outlined' : 'tonal'}
-        iconOnly={isCompact || hasLargeText}
+        iconOnly={hasIconButtons}
       />
       <Button
         icon="plus"
-        iconOnly={!isWide || hasLargeText}
+        iconOnly={hasIconButtons}
         label={t('calendar.newAppointment')}
         disabled={isOffline}
         onPress={onCreate}

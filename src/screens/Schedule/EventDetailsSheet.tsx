@@ -55,6 +55,7 @@ export function EventDetailsSheet({
     ];
     return (
       <ListRow
+        isOutlined
         leading={<Avatar name={item.customer.name} />}
         title={item.customer.name}
         detail={detailLines.filter(Boolean).join('\n')}
