@@ -1,4 +1,4 @@
-import { type ReactNode, use, useLayoutEffect } from 'react';
+import { type ReactNode, use, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -11,8 +11,9 @@ import {
 import { Modal, Portal } from 'react-native-paper';
 
 import { AccessibilityLayer, useIsOverlayCovered } from './OverlayHost';
-import { ProfileContext, useAppSelector } from '../store/hooks';
+import { ProfileContext, useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsLocked } from '../store/lockSlice';
+import { hideToast } from '../store/toastSlice';
 
 interface OverlayProps {
   /** Called for the backdrop and for Android's back button. */
@@ -25,6 +26,7 @@ interface OverlayProps {
 /** The backdrop behind Dialog and Sheet. It is open for as long as it is mounted. */
 export function Overlay({ onClose, style, children }: OverlayProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   // A portal renders at its host, which may be above this context's provider.
   const profile = use(ProfileContext);
   // An overlay that opens under the lock has the latest back button listener.
@@ -33,6 +35,11 @@ export function Overlay({ onClose, style, children }: OverlayProps) {
 
   // A field under the overlay would keep the keyboard open. This runs before any child's autoFocus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // An earlier toast would cover the overlay's buttons.
+  useEffect(() => {
+    dispatch(hideToast());
+  }, [dispatch]);
 
   return (
     <Portal>

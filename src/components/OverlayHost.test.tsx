@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -7,6 +7,7 @@ import { OverlayHost } from './OverlayHost';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { renderWithApp } from '../../dev/testing/renderWithApp';
+import { showToast } from '../store/toastSlice';
 
 function EditorButton({ isDirty }: { isDirty: boolean }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -45,6 +46,15 @@ test('opening a sheet dismisses the keyboard', async () => {
   await openSheet();
 
   expect(dismissSpy).toHaveBeenCalledTimes(1);
+});
+
+test('opening a sheet dismisses the toast', async () => {
+  const { user, store } = await renderWithApp(<EditorButton isDirty={false} />);
+  await act(() => store.dispatch(showToast({ message: 'Saved' })));
+
+  await user.press(screen.getByRole('button', { name: 'Edit' }));
+
+  expect(store.getState().toast.current).toBeNull();
 });
 
 test('closing the sheet exposes the screen again', async () => {
