@@ -11,6 +11,7 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 const defaultURL = "postgres://localhost:5432/dayward_dev"
@@ -41,7 +42,12 @@ func (s Server) BuildURL(name string) string {
 
 // WithConnection runs use on a connection to the maintenance database.
 func (s Server) WithConnection(ctx context.Context, use func(*pgx.Conn) error) error {
-	conn, err := pgx.Connect(ctx, s.BuildURL("postgres"))
+	// The pool's parser removes parameters such as pool_max_conns, which PostgreSQL would reject.
+	config, err := pgxpool.ParseConfig(s.BuildURL("postgres"))
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	conn, err := pgx.ConnectConfig(ctx, config.ConnConfig)
 	if err != nil {
 		cause := strings.Join(strings.Fields(err.Error()), " ")
 		return fmt.Errorf("cannot connect to PostgreSQL at %s; start it or set DATABASE_URL (%s)", s.url.Host, cause)
