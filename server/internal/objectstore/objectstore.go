@@ -20,6 +20,9 @@ import (
 const (
 	stagingDirectory = "staging"
 	writeBufferBytes = 64 << 10
+	// maxConcurrentSyncs keeps a burst of uploads from filling the disk's queue. PostgreSQL may share
+	// the disk, and it runs commits that notify one at a time, so one slow flush delays every board.
+	maxConcurrentSyncs = 2
 )
 
 // ErrUnavailable wraps a failure to write the media directory.
@@ -27,7 +30,8 @@ var ErrUnavailable = apierror.New(http.StatusServiceUnavailable, "storage_unavai
 
 // Store addresses files by slash-separated keys. No key can reach outside the directory.
 type Store struct {
-	root *os.Root
+	root          *os.Root
+	syncSemaphore chan struct{}
 }
 
 // Open creates directory if necessary and returns its store.
@@ -39,7 +43,7 @@ func Open(directory string) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("open MEDIA_DIRECTORY: %w", err)
 	}
-	return &Store{root: root}, nil
+	return &Store{root: root, syncSemaphore: make(chan struct{}, maxConcurrentSyncs)}, nil
 }
 
 // Close releases the directory.
@@ -104,7 +108,7 @@ func (s *Store) writeStagingFile(stagingKey string, content io.Reader) error {
 	// pass the copy unbuffered.
 	buffered := bufio.NewWriterSize(struct{ io.Writer }{file}, writeBufferBytes)
 	_, err = io.Copy(buffered, content)
-	return errors.Join(err, buffered.Flush(), file.Sync(), file.Close())
+	return errors.Join(err, buffered.Flush(), s.syncFile(file), file.Close())
 }
 
 func (s *Store) moveObject(sourceKey, key string) error {
@@ -118,5 +122,11 @@ func (s *Store) moveObject(sourceKey, key string) error {
 	if err != nil {
 		return err
 	}
-	return errors.Join(directory.Sync(), directory.Close())
+	return errors.Join(s.syncFile(directory), directory.Close())
+}
+
+func (s *Store) syncFile(file *os.File) error {
+	s.syncSemaphore <- struct{}{}
+	defer func() { <-s.syncSemaphore }()
+	return file.Sync()
 }
