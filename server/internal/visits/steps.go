@@ -136,7 +136,8 @@ func (h *Handler) UndoVisitStep(ctx context.Context, request api.UndoVisitStepRe
 		case stored.PreviousStatus == api.VisitStatusExpected && !stored.CanBeExpected:
 			return nil, deleteVisitWithoutRecords(ctx, tx, request.ID)
 		}
-		if _, err := tx.Exec(ctx, `UPDATE visits SET status = $2, room_id = $3 WHERE id = $1`,
+		if _, err := tx.Exec(ctx, `
+			UPDATE visits SET status = $2, room_id = (SELECT id FROM rooms WHERE id = $3 AND NOT archived) WHERE id = $1`,
 			request.ID, stored.PreviousStatus, stored.PreviousRoomID); err != nil {
 			return nil, err
 		}

@@ -41,6 +41,16 @@ func TestUndoRestoresRoomOfEachStep(t *testing.T) {
 	assert.Equal(t, &loungeID, waiting.RoomID)
 }
 
+func TestUndoDoesNotRestoreArchivedRoom(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	visit := f.moveVisit(f.bookVisit(today), api.VisitStatusWaiting, new(f.InsertRoom("Lounge")))
+	visit = f.moveVisit(visit, api.VisitStatusDischarged, nil)
+	f.Exec(`UPDATE rooms SET archived = true`)
+
+	assert.Nil(t, f.undoStep(visit).RoomID)
+}
+
 func TestUndoOfDischargeFromWaitingRestoresWaiting(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
