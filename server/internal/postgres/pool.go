@@ -34,6 +34,8 @@ func ConnectWithTracer(ctx context.Context, databaseURL string, tracer pgx.Query
 	// The default of 4 assumes spinning disks and makes the planner scan whole tables in joins.
 	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// JSON built in SQL uses this zone, and a historical offset with seconds is not valid RFC 3339.
+	config.ConnConfig.RuntimeParams["timezone"] = "UTC"
 	config.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
 		conn.TypeMap().RegisterType(&pgtype.Type{
 			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
