@@ -1,11 +1,15 @@
 package app
 
 import (
+	"context"
+	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivertype"
 
 	"dayward/internal/mail"
 	"dayward/internal/photos"
@@ -22,7 +26,8 @@ func (s *services) newJobClient() (*river.Client[pgx.Tx], error) {
 	river.AddWorker(workers, &visits.NoShowWorker{Pool: s.pool, Now: s.Now})
 
 	return river.NewClient(riverpgxv5.New(s.pool), &river.Config{
-		Logger: s.Logger,
+		Logger:       s.Logger,
+		ErrorHandler: jobErrorLogger{s.Logger},
 		Queues: map[string]river.QueueConfig{
 			river.QueueDefault: {MaxWorkers: maxConcurrentJobs},
 			mail.QueueName:     {MaxWorkers: maxConcurrentJobs},
@@ -42,4 +47,20 @@ func newPeriodicJob(interval time.Duration, args river.JobArgs) *river.PeriodicJ
 		func() (river.JobArgs, *river.InsertOpts) { return args, &river.InsertOpts{MaxAttempts: 1} },
 		&river.PeriodicJobOpts{RunOnStart: true},
 	)
+}
+
+// jobErrorLogger logs a failed attempt as an error. River logs it only as information.
+type jobErrorLogger struct {
+	logger *slog.Logger
+}
+
+// HandleError implements river.ErrorHandler. The nil result keeps the job's retries.
+func (l jobErrorLogger) HandleError(ctx context.Context, job *rivertype.JobRow, err error) *river.ErrorHandlerResult {
+	l.logger.ErrorContext(ctx, "job failed", "job_kind", job.Kind, "attempt", job.Attempt, "error", err)
+	return nil
+}
+
+// HandlePanic implements river.ErrorHandler.
+func (l jobErrorLogger) HandlePanic(ctx context.Context, job *rivertype.JobRow, panicValue any, _ string) *river.ErrorHandlerResult {
+	return l.HandleError(ctx, job, fmt.Errorf("panic: %v", panicValue))
 }
