@@ -14,7 +14,6 @@ import (
 	"dayward/internal/photos"
 	"dayward/internal/pins"
 	"dayward/internal/schedule"
-	"dayward/internal/stream"
 	"dayward/internal/visits"
 )
 
@@ -69,8 +68,4 @@ func (s *services) newOperations() api.StrictServerInterface {
 		scheduleHandler:     &schedule.Handler{Pool: s.pool, Now: s.Now},
 		visitsHandler:       &visits.Handler{Pool: s.pool, Now: s.Now},
 	}
-}
-
-func (s *services) newChangeListener() *stream.Listener {
-	return &stream.Listener{Pool: s.pool, Hub: s.hub, Logger: s.Logger}
 }

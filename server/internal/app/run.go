@@ -45,12 +45,13 @@ type Dependencies struct {
 // services are the shared resources that handlers and workers are built from.
 type services struct {
 	Dependencies
-	config  Config
-	pool    *pgxpool.Pool
-	objects *objectstore.Store
-	tokens  auth.Tokens
-	hub     *stream.Hub
-	jobs    *river.Client[pgx.Tx]
+	config    Config
+	pool      *pgxpool.Pool
+	relayPool *pgxpool.Pool
+	objects   *objectstore.Store
+	tokens    auth.Tokens
+	hub       *stream.Hub
+	jobs      *river.Client[pgx.Tx]
 }
 
 // Run migrates the database and serves until ctx ends, then finishes requests and jobs in progress.
@@ -63,6 +64,11 @@ func Run(ctx context.Context, config Config, dependencies Dependencies) error {
 	if err := postgres.Migrate(ctx, pool); err != nil {
 		return err
 	}
+	relayPool, err := postgres.NewSingleConnectionPool(ctx, pool)
+	if err != nil {
+		return err
+	}
+	defer relayPool.Close()
 	objects, err := objectstore.Open(config.MediaDirectory)
 	if err != nil {
 		return err
@@ -73,6 +79,7 @@ func Run(ctx context.Context, config Config, dependencies Dependencies) error {
 		Dependencies: dependencies,
 		config:       config,
 		pool:         pool,
+		relayPool:    relayPool,
 		objects:      objects,
 		tokens:       auth.Tokens{Secret: []byte(config.TokenSecret), Now: dependencies.Now},
 		hub:          &stream.Hub{},
@@ -97,7 +104,7 @@ func (s *services) serve(ctx context.Context) error {
 	if err := s.jobs.Start(context.WithoutCancel(ctx)); err != nil {
 		return fmt.Errorf("start the job client: %w", err)
 	}
-	listener := s.newChangeListener()
+	listener := &stream.Listener{RequestPool: s.pool, RelayPool: s.relayPool, Hub: s.hub, Logger: s.Logger}
 	background.Go(func() { listener.Listen(ctx) })
 
 	server := &http.Server{Handler: handler, ReadHeaderTimeout: readHeaderTimeout, ReadTimeout: readTimeout, IdleTimeout: idleTimeout}

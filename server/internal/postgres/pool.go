@@ -13,7 +13,7 @@ import (
 )
 
 // minDefaultPoolSize raises pgx's default of one connection per core. A connection that waits for
-// a commit or a lock uses no core, and reads and live events must not queue behind a few of those.
+// a commit or a lock uses no core, and reads must not queue behind a few of those.
 const minDefaultPoolSize = 10
 
 // Connect opens a pool and verifies that the database is reachable.
@@ -52,4 +52,11 @@ func ConnectWithTracer(ctx context.Context, databaseURL string, tracer pgx.Query
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
 	return pool, nil
+}
+
+// NewSingleConnectionPool returns a separate pool with the settings of template, which connects on first use.
+func NewSingleConnectionPool(ctx context.Context, template *pgxpool.Pool) (*pgxpool.Pool, error) {
+	config := template.Config()
+	config.MaxConns, config.MinConns, config.MinIdleConns = 1, 0, 0
+	return pgxpool.NewWithConfig(ctx, config)
 }

@@ -26,9 +26,11 @@ type change struct {
 
 // Listener turns PostgreSQL notifications into hub events.
 type Listener struct {
-	Pool   *pgxpool.Pool
-	Hub    *Hub
-	Logger *slog.Logger
+	RequestPool *pgxpool.Pool
+	// RelayPool loads changed visits. In RequestPool they would wait behind a burst of writes.
+	RelayPool *pgxpool.Pool
+	Hub       *Hub
+	Logger    *slog.Logger
 
 	changes chan change
 }
@@ -42,7 +44,7 @@ func (l *Listener) Listen(ctx context.Context) {
 
 	listener := pgxlisten.Listener{
 		Connect: func(ctx context.Context) (*pgx.Conn, error) {
-			return pgx.ConnectConfig(ctx, l.Pool.Config().ConnConfig)
+			return pgx.ConnectConfig(ctx, l.RelayPool.Config().ConnConfig)
 		},
 		LogError: func(ctx context.Context, err error) {
 			if ctx.Err() == nil {
@@ -74,8 +76,9 @@ func (l *Listener) HandleNotification(ctx context.Context, notification *pgconn.
 
 // HandleBacklog runs after each connect. LISTEN replays nothing, so every client must refetch.
 func (l *Listener) HandleBacklog(context.Context, string, *pgx.Conn) error {
-	// Whatever ended the LISTEN connection has probably ended the pool's too.
-	l.Pool.Reset()
+	// Whatever ended the LISTEN connection has probably ended the pools' too.
+	l.RequestPool.Reset()
+	l.RelayPool.Reset()
 	l.Hub.resyncAll()
 	return nil
 }

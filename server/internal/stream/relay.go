@@ -63,7 +63,7 @@ func (l *Listener) publishChanges(ctx context.Context, clinicID uuid.UUID, chang
 func (l *Listener) publishVisits(ctx context.Context, clinicID uuid.UUID, rows visits.ChangedRows) error {
 	ctx, cancel := context.WithTimeout(ctx, loadTimeout)
 	defer cancel()
-	affectedVisits, err := visits.ListAffected(ctx, l.Pool, clinicID, rows)
+	affectedVisits, err := visits.ListAffected(ctx, l.RelayPool, clinicID, rows)
 	if err != nil {
 		return err
 	}

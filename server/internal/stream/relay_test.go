@@ -1,13 +1,19 @@
 package stream_test
 
 import (
+	"net/url"
+	"strconv"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dayward/internal/api"
 	"dayward/internal/apitest"
+	"dayward/internal/app"
 )
 
 const startAt = "2027-01-12T11:00:00-05:00"
@@ -18,6 +24,16 @@ func hasType(eventType api.StreamEventType) func(api.StreamEvent) bool {
 
 func waitForVisit(stream *apitest.Stream, matches func(api.Visit) bool) api.Visit {
 	return *stream.WaitForEvent(func(event api.StreamEvent) bool { return event.Visit != nil && matches(*event.Visit) }).Visit
+}
+
+func withPoolSize(connectionCount int) apitest.Option {
+	return func(config *app.Config, _ *app.Dependencies) {
+		databaseURL := apitest.Must(url.Parse(config.DatabaseURL))
+		parameters := databaseURL.Query()
+		parameters.Set("pool_max_conns", strconv.Itoa(connectionCount))
+		databaseURL.RawQuery = parameters.Encode()
+		config.DatabaseURL = databaseURL.String()
+	}
 }
 
 func TestStreamSendsVisitOfInsertedAppointment(t *testing.T) {
@@ -65,6 +81,30 @@ func TestStreamSendsRemovalWhenAppointmentIsCancelled(t *testing.T) {
 	clinic.Exec(`UPDATE appointments SET status = 'cancelled'`)
 
 	assert.Equal(t, visitID, *stream.WaitForEvent(hasType(api.StreamEventTypeVisitRemoved)).ID)
+}
+
+func TestStreamSendsVisitWhileRequestsHoldEveryConnection(t *testing.T) {
+	t.Parallel()
+	const poolSize = 3
+	clinic := apitest.StartClinic(t, withPoolSize(poolSize))
+	user := clinic.SignIn(apitest.Nurse)
+	stream := user.OpenStream()
+	var requests sync.WaitGroup
+	defer requests.Wait()
+	lock := apitest.Must(clinic.Pool.Begin(t.Context()))
+	defer func() { apitest.MustSucceed(lock.Rollback(t.Context())) }()
+	apitest.Must(lock.Exec(t.Context(), `LOCK TABLE sessions`))
+	for range poolSize {
+		requests.Go(func() { apitest.Must(user.GetCustomerWithResponse(t.Context(), uuid.New())) })
+	}
+	require.Eventually(t, func() bool {
+		return apitest.QueryValue[int](clinic.Server, `
+			SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`) == poolSize
+	}, 10*time.Second, 10*time.Millisecond)
+
+	clinic.InsertAppointment(clinic.InsertCustomer("Mira Holt"), startAt)
+
+	assert.Equal(t, "Mira Holt", stream.WaitForEvent(hasType(api.StreamEventTypeVisitUpdated)).Visit.CustomerName)
 }
 
 func TestStreamOmitsAnotherClinicsChanges(t *testing.T) {
