@@ -61,9 +61,10 @@ const (
 	photoDetails     = `"kind": "progress", "body_area": "Cheek", "note": "Week 2", "taken_at": "$now"`
 	procedureDetails = `"name": "Peel", "detail": "Two passes", "performed_by": "$member", "performed_at": "$now", "visit_id": "$visit",
 		"materials": [{"product": "Acid", "lot": "A1", "expires_on": "$today", "quantity": 1.5, "unit": "ml"}]`
-	templateDetails = `"title": "Laser", "blocks": [{"kind": "paragraph", "text": "I agree.", "bold": false}], "required_checks": ["Read"]`
-	visitDetails    = `"room_id": "$room", "staff_id": "$member", "procedure_type": "Peel"`
-	deviceIdentity  = `"device_code": "$device_code", "device_secret": "$device_secret"`
+	templateDetails = `"title": "Laser", "blocks": [{"kind": "paragraph", "text": "I agree.", "bold": false,
+		"spans": [{"text": "I agree.", "bold": false, "strikethrough": false, "underline": true}]}], "required_checks": ["Read"]`
+	visitDetails   = `"room_id": "$room", "staff_id": "$member", "procedure_type": "Peel"`
+	deviceIdentity = `"device_code": "$device_code", "device_secret": "$device_secret"`
 
 	customerPage    = "id=$customer&cursor=$uuid_cursor"
 	slotConstraints = "duration_min=30&staff_id=$member&customer_id=$customer&excluded_appointment_id=$appointment"
