@@ -274,3 +274,18 @@ test('a reload shows the other writer’s value of an edited field', async () =>
 
   expect(await screen.findByText(/Memo: Called/)).toBeOnTheScreen();
 });
+
+test('dismissing a typed cancellation reason asks first', async () => {
+  const { user, pressButton, replaceText } = await renderEditor(
+    createBackend(),
+    { appointmentId: id },
+  );
+  await pressButton('Cancel appointment');
+  await replaceText('Reason', 'Has a cold');
+
+  await user.press(
+    screen.getAllByLabelText('Dismiss', { includeHiddenElements: true }).at(-1),
+  );
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -11,6 +11,7 @@ import { bindTextField } from '../../components/formFields';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Pill, PillRow } from '../../components/Pill';
 import { TextField } from '../../components/TextField';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import {
   type Appointment,
   schemas,
@@ -92,74 +93,79 @@ export function CancelReasonDialog({
     },
   });
 
+  const { requestClose, discardDialog } = useDiscardGuard(form.dirty, onClose);
+
   function submitCancellation(isRebooking: boolean) {
     shouldRebook.current = isRebooking;
     form.submitForm();
   }
 
   return (
-    <Dialog
-      icon="calendar-remove-outline"
-      tone="error"
-      title={t('appointments.cancel.title')}
-      message={describeAppointment(
-        appointment.customer.name,
-        appointment,
-        timezone,
-      )}
-      onClose={onClose}
-      actions={
-        <>
-          <Button
-            variant="outlined"
-            label={t('appointments.cancel.keep')}
-            onPress={onClose}
-          />
-          <Button
-            variant="danger"
-            label={t('appointments.cancel.action')}
-            disabled={isOffline}
-            loading={form.isSubmitting}
-            onPress={() => submitCancellation(false)}
-          />
-        </>
-      }
-    >
-      <TextField
-        label={t('appointments.cancel.reason')}
-        {...bindTextField(form, 'reason')}
-      />
-      <PillRow>
-        {COMMON_REASONS.map(key => {
-          const reason = t(`appointments.cancel.reasons.${key}`);
-          return (
-            <Pill
-              key={key}
-              label={reason}
-              selected={form.values.reason === reason}
-              onPress={() => form.setFieldValue('reason', reason)}
+    <>
+      <Dialog
+        icon="calendar-remove-outline"
+        tone="error"
+        title={t('appointments.cancel.title')}
+        message={describeAppointment(
+          appointment.customer.name,
+          appointment,
+          timezone,
+        )}
+        onClose={requestClose}
+        actions={
+          <>
+            <Button
+              variant="outlined"
+              label={t('appointments.cancel.keep')}
+              onPress={onClose}
             />
-          );
-        })}
-      </PillRow>
-      {hasStarted && (
-        <Button
-          variant="tonal"
-          icon="calendar-refresh-outline"
-          label={t('appointments.cancel.rebook')}
-          disabled={isOffline || form.isSubmitting}
-          onPress={() => submitCancellation(true)}
+            <Button
+              variant="danger"
+              label={t('appointments.cancel.action')}
+              disabled={isOffline}
+              loading={form.isSubmitting}
+              onPress={() => submitCancellation(false)}
+            />
+          </>
+        }
+      >
+        <TextField
+          label={t('appointments.cancel.reason')}
+          {...bindTextField(form, 'reason')}
         />
-      )}
-      {isOffline ? (
-        <OfflineNotice />
-      ) : (
-        <ErrorNotice
-          error={error}
-          onRetry={form.submitForm}
-          onReload={() => reloadRecord(form)}
-        />
-      )}
-    </Dialog>
+        <PillRow>
+          {COMMON_REASONS.map(key => {
+            const reason = t(`appointments.cancel.reasons.${key}`);
+            return (
+              <Pill
+                key={key}
+                label={reason}
+                selected={form.values.reason === reason}
+                onPress={() => form.setFieldValue('reason', reason)}
+              />
+            );
+          })}
+        </PillRow>
+        {hasStarted && (
+          <Button
+            variant="tonal"
+            icon="calendar-refresh-outline"
+            label={t('appointments.cancel.rebook')}
+            disabled={isOffline || form.isSubmitting}
+            onPress={() => submitCancellation(true)}
+          />
+        )}
+        {isOffline ? (
+          <OfflineNotice />
+        ) : (
+          <ErrorNotice
+            error={error}
+            onRetry={form.submitForm}
+            onReload={() => reloadRecord(form)}
+          />
+        )}
+      </Dialog>
+      {discardDialog}
+    </>
   );
 }

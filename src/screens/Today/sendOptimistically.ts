@@ -3,6 +3,7 @@ import {
   api,
   getErrorMessage,
   toApiError,
+  UNKNOWN_OUTCOME_CODES,
   type Visit,
 } from '../../services/api';
 import { visitReceived, visitRemoved } from '../../store/boardSlice';
@@ -15,8 +16,6 @@ import type { AppThunk } from '../../store/types';
 
 /** After these errors the stored visit may differ from the one on screen. */
 const REFETCH_CODES = ['stale', 'not_found', 'timeout', 'offline'];
-/** The server may have committed a request that fails with one of these codes. */
-const UNKNOWN_OUTCOME_CODES = ['timeout', 'offline'];
 
 /** Stores and returns the latest visit: null if it is deleted, and undefined if the request fails. */
 function refetchVisit(id: string): AppThunk<Promise<Visit | null | undefined>> {
