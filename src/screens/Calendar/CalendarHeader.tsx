@@ -37,7 +37,8 @@ export function CalendarHeader({
 }: CalendarHeaderProps) {
   const { t } = useTranslation();
   const { isCompact, isWide } = useLayout();
-  const hasIconButtons = useHasLargeText() || !isWide;
+  const hasLargeText = useHasLargeText();
+  const hasIconButtons = hasLargeText || !isWide;
   const isOffline = useIsOffline();
   const isMonth = view === 'month';
   const title = formatIsoDate(date, isMonth ? 'month' : 'short');
@@ -64,6 +65,7 @@ export function CalendarHeader({
       variant="outlined"
       label={t('common.today')}
       onPress={onShowToday}
+      style={isCompact && hasLargeText && styles.grow}
     />
   );
   const viewControl = (
@@ -99,7 +101,9 @@ export function CalendarHeader({
       <>
         <ScreenHeader title={title}>{stepButtons}</ScreenHeader>
         <View style={styles.toolbar}>
-          <View style={styles.viewControl}>{viewControl}</View>
+          <View style={hasLargeText ? styles.fullRow : styles.grow}>
+            {viewControl}
+          </View>
           {todayButton}
           {actionButtons}
         </View>
@@ -125,5 +129,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: spacing.md,
   },
-  viewControl: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
+  fullRow: { width: '100%' },
 });
