@@ -14,9 +14,9 @@ import { DocumentsTab } from '../Consent';
 import { NotesTab } from './notes/NotesTab';
 import { SummaryCard } from './SummaryCard';
 import type { Customer } from '../../services/api';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useProfile } from '../../store/hooks';
 import { recordChartOpened } from '../../store/recentCustomersSlice';
-import { spacing, useLayout } from '../../styles';
+import { spacing, useLayout, useScaledWidth } from '../../styles';
 import { LatestPhotos, PhotosTab } from '../Photos';
 
 const SIDEBAR_WIDTH = 308;
@@ -36,12 +36,14 @@ export function ChartContent({
   onRefresh,
 }: ChartContentProps) {
   const dispatch = useAppDispatch();
+  const { staff_id: staffId } = useProfile();
   const { isCompact, isShort, isWide } = useLayout();
+  const sidebarWidth = useScaledWidth(SIDEBAR_WIDTH);
   const [action, setAction] = useState<ChartAction>();
 
   useEffect(() => {
-    dispatch(queueChartOpening(customer.id));
-  }, [dispatch, customer.id]);
+    dispatch(queueChartOpening(staffId, customer.id));
+  }, [dispatch, staffId, customer.id]);
 
   useEffect(() => {
     dispatch(recordChartOpened(customer));
@@ -95,7 +97,7 @@ export function ChartContent({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            style={[scrollStyles.view, styles.sidebar]}
+            style={[scrollStyles.view, styles.sidebar, { width: sidebarWidth }]}
             contentContainerStyle={scrollStyles.content}
           >
             {sidebarCards}
@@ -120,5 +122,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   cards: { gap: spacing.md },
   cardRow: { flexDirection: 'row' },
-  sidebar: { flexGrow: 0, width: SIDEBAR_WIDTH },
+  sidebar: { flexGrow: 0 },
 });

@@ -15,7 +15,9 @@ const ROUTE = `POST /customers/${customerId}/chart-openings`;
 async function openChartOffline() {
   const runtime = await createTestRuntime();
   runtime.backend.setResponder(ROUTE, () => 'offline');
-  await runtime.store.dispatch(queueChartOpening(customerId));
+  await runtime.store.dispatch(
+    queueChartOpening(runtime.profile.staff_id, customerId),
+  );
   runtime.backend.setResponder(ROUTE, () => ({ status: 204 }));
   return runtime;
 }
@@ -50,6 +52,26 @@ test('an unsent opening is not attributed to the next staff member', async () =>
   await store.dispatch(startSession(buildSignInResult(otherProfile)));
 
   await store.dispatch(sendChartOpenings());
+
+  expect(backend.getRequests(ROUTE)).toHaveLength(1);
+});
+
+test('an unreadable entry does not block later openings', async () => {
+  const { backend, store, services, profile } = await createTestRuntime();
+  await services.device.keyValueStorage.setItem('audit.corrupt', 'AAAA');
+
+  await store.dispatch(queueChartOpening(profile.staff_id, customerId));
+
+  expect(backend.getRequests(ROUTE)).toHaveLength(1);
+});
+
+test('an opening that cannot be stored is still sent', async () => {
+  const { backend, store, services, profile } = await createTestRuntime();
+  jest
+    .spyOn(services.encryptedStorage, 'setItem')
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await store.dispatch(queueChartOpening(profile.staff_id, customerId));
 
   expect(backend.getRequests(ROUTE)).toHaveLength(1);
 });
