@@ -72,7 +72,7 @@ test('empty chart with a long name and many alerts', async ({
   openDevice,
 }) => {
   await clinic.query(
-    `UPDATE customers SET alerts = '{"Allergy: latex", "Takes warfarin", "Pacemaker", "Keloid scarring"}' WHERE id = $1`,
+    `UPDATE customers SET alerts = '{"Allergy: latex", "Takes warfarin", "Pacemaker", "Keloid scarring", "Pregnant"}' WHERE id = $1`,
     [await clinic.insertCustomer(LONG_NAME)],
   );
   const page = await openDevice(clinic, 'priya');

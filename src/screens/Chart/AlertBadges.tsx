@@ -4,8 +4,8 @@ import { Badge } from '../../components/Badge';
 import { useIsCondensed } from '../../components/useIsCondensed';
 import type { Customer } from '../../services/api';
 
-const MAX_BADGE_COUNT = 3;
-const MAX_CONDENSED_BADGE_COUNT = 1;
+const MAX_BADGE_COUNT = 4;
+const MAX_CONDENSED_BADGE_COUNT = 2;
 
 /** The header's summary of the alerts, for a wrapping row. AlertNotice shows their full text. */
 export function AlertBadges({ alerts }: Pick<Customer, 'alerts'>) {
@@ -31,17 +31,19 @@ export function AlertBadges({ alerts }: Pick<Customer, 'alerts'>) {
       />
     );
   }
+  // The count of hidden alerts takes the last badge.
+  const shownAlerts =
+    alerts.length > maxCount ? alerts.slice(0, maxCount - 1) : alerts;
+  const hiddenCount = alerts.length - shownAlerts.length;
   return (
     <>
-      {alerts.slice(0, maxCount).map((alert, index) => (
+      {shownAlerts.map((alert, index) => (
         <Badge key={index} tone="error" icon="alert-circle" label={alert} />
       ))}
-      {alerts.length > maxCount && (
+      {hiddenCount > 0 && (
         <Badge
           tone="error"
-          label={t('chart.alerts.more', {
-            count: alerts.length - maxCount,
-          })}
+          label={t('chart.alerts.more', { count: hiddenCount })}
         />
       )}
     </>

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ChartAction } from './ChartActionOverlay';
 import { Button } from '../../components/Button';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { useIsOffline } from '../../store/hooks';
 import { spacing, useLayout } from '../../styles';
-
-/** Above this font scale, the labels would leave little width for the customer's name. */
-const MAX_LABELLED_FONT_SCALE = 1.3;
 
 export function ChartActions({
   onAction,
@@ -16,8 +14,7 @@ export function ChartActions({
 }) {
   const { t } = useTranslation();
   const { isCompact, isWide } = useLayout();
-  const hasLargeText =
-    useWindowDimensions().fontScale > MAX_LABELLED_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const isOffline = useIsOffline();
   const isBookIconOnly = isCompact || hasLargeText;
   const areOthersIconOnly = !isWide || hasLargeText;

@@ -2,8 +2,10 @@ import { type ComponentRef, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import {
   colors,
   MIN_TOUCH_SIZE,
@@ -34,8 +36,13 @@ interface ChartTabStripProps {
 export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const hasShortLabels = useHasLargeText() || isCompact;
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [offsets, setOffsets] = useState<Partial<Record<ChartTab, number>>>({});
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollX, setScrollX] = useState(0);
+  const hasTabsBeyondEdge = scrollX + viewportWidth < contentWidth - spacing.xl;
   const offset = offsets[selectedTab] ?? 0;
 
   useEffect(() => {
@@ -43,52 +50,76 @@ export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
   }, [offset]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-    >
-      <View
-        role="tablist"
-        aria-label={t('chart.tabs.label')}
-        style={styles.tabs}
+    <View style={styles.strip}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onScroll={event => setScrollX(event.nativeEvent.contentOffset.x)}
+        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={setContentWidth}
       >
-        {CHART_TABS.map(tab => (
-          <Touchable
-            key={tab}
-            role="tab"
-            aria-label={t(`chart.tabs.${tab}`)}
-            aria-selected={tab === selectedTab}
-            onPress={() => onSelect(tab)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets(previous => ({ ...previous, [tab]: layout.x }))
-            }
-            style={styles.tab}
-          >
-            <Text
-              variant={tab === selectedTab ? 'button' : 'bodyStrong'}
-              color={colors.onPrimary}
+        <View
+          role="tablist"
+          aria-label={t('chart.tabs.label')}
+          style={styles.tabs}
+        >
+          {CHART_TABS.map(tab => (
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-label={t(`chart.tabs.${tab}`)}
+              aria-selected={tab === selectedTab}
+              onPress={() => onSelect(tab)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsets(previous => ({ ...previous, [tab]: layout.x }))
+              }
+              style={styles.tab}
             >
-              {t(
-                `chart.tabs.${isCompact && tab === 'procedures' ? 'proceduresShort' : tab}`,
-              )}
-            </Text>
-            {tab === selectedTab && <View style={styles.indicator} />}
-          </Touchable>
-        ))}
-      </View>
-    </ScrollView>
+              <Text
+                variant={tab === selectedTab ? 'button' : 'bodyStrong'}
+                color={colors.onPrimary}
+              >
+                {t(
+                  `chart.tabs.${hasShortLabels && tab === 'procedures' ? 'proceduresShort' : tab}`,
+                )}
+              </Text>
+              {tab === selectedTab && <View style={styles.indicator} />}
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+      {hasTabsBeyondEdge && (
+        <Touchable
+          aria-label={t('chart.tabs.more')}
+          hitSlop={spacing.sm}
+          onPress={() => scrollRef.current?.scrollToEnd()}
+          style={styles.more}
+        >
+          <Icon name="chevron-right" color={colors.onPrimary} />
+        </Touchable>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexGrow: 0,
+    overflow: 'hidden',
     backgroundColor: colors.primary,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
+  },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    backgroundColor: colors.primaryDark,
   },
   tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm },
   tab: {

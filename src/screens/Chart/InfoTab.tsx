@@ -10,17 +10,23 @@ import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import type { Customer } from '../../services/api';
 import { useClinicToday, useIsOffline } from '../../store/hooks';
-import { colors, spacing } from '../../styles';
+import { colors, spacing, useLayout } from '../../styles';
 import { formatIsoDate } from '../../utils/dates';
 import { CustomerEditor } from '../Customers';
 
 function InfoField({ label, value }: { label: string; value: string | null }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const { isCompact } = useLayout();
   return (
-    <Field label={label} style={styles.field}>
+    <Field
+      label={label}
+      style={[styles.field, isCompact && hasLargeText && styles.fullWidth]}
+    >
       {value ? (
         <Text variant="bodyStrong" selectable>
           {value}
@@ -120,4 +126,5 @@ const styles = StyleSheet.create({
   },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
   field: { flexGrow: 1, flexBasis: '40%' },
+  fullWidth: { flexBasis: '100%' },
 });

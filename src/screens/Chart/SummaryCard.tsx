@@ -8,6 +8,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
 import { type ChartSummary, useGetChartSummaryQuery } from '../../services/api';
+import { useClinicToday } from '../../store/hooks';
 import { colors, radius, spacing } from '../../styles';
 
 interface SummaryRowProps {
@@ -35,13 +36,22 @@ function SummaryRow({ icon, title, caption }: SummaryRowProps) {
 function SummaryRows({ summary }: { summary: ChartSummary }) {
   const { t } = useTranslation();
   const formatInstant = useFormatInstant();
+  const today = useClinicToday();
   const {
+    visit,
     next_appointment: appointment,
     last_procedure: procedure,
     last_consent: consent,
   } = summary;
   return (
     <>
+      {visit?.date === today && visit.procedure_type ? (
+        <SummaryRow
+          icon="account-clock-outline"
+          title={visit.procedure_type}
+          caption={t('chart.summary.todaysVisit')}
+        />
+      ) : null}
       <SummaryRow
         icon="calendar-outline"
         title={
@@ -92,7 +102,7 @@ export function SummaryCard({ customerId }: { customerId: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { flexGrow: 1, gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   icon: {
     padding: spacing.sm,

@@ -7,8 +7,9 @@ import { colors } from '../../styles';
 import { formatIsoDate } from '../../utils/dates';
 
 const VISIBLE_PHONE_DIGITS = 4;
+const NO_BREAK_SPACE = '\u00a0';
 
-/** Returns what tells two customers of the same name apart. */
+/** Returns what tells two customers of the same name apart. It wraps only between identifiers. */
 export function formatIdentifiers(customer: CustomerSummary): string {
   const digits = customer.phone.replace(/\D/g, '').slice(-VISIBLE_PHONE_DIGITS);
   return [
@@ -16,7 +17,7 @@ export function formatIdentifiers(customer: CustomerSummary): string {
     customer.birth_date && formatIsoDate(customer.birth_date, 'withYear'),
     digits && i18n.t('customers.phoneEnding', { digits }),
   ]
-    .filter(Boolean)
+    .flatMap(text => (text ? text.replace(/ /g, NO_BREAK_SPACE) : []))
     .join(' · ');
 }
 

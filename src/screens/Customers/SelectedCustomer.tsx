@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CustomerIdentity } from './CustomerIdentity';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import type { CustomerSummary } from '../../services/api';
 import { colors, radius, spacing } from '../../styles';
 
@@ -17,13 +18,16 @@ export function SelectedCustomer({
   onChange,
 }: SelectedCustomerProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
-      <Avatar name={customer.name} />
+      {!hasLargeText && <Avatar name={customer.name} />}
       <CustomerIdentity customer={customer} />
       {onChange && (
         <Button
           variant="text"
+          icon={hasLargeText ? 'account-switch-outline' : undefined}
+          iconOnly={hasLargeText}
           label={t('customers.change')}
           accessibilityLabel={t('customers.changeCustomer')}
           onPress={onChange}

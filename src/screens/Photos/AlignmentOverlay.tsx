@@ -31,6 +31,7 @@ function TranslucentPhoto({ item }: { item: PhotoItem }) {
         <Text
           variant="captionStrong"
           color={colors.onPrimary}
+          maxFontSizeMultiplier={1.3}
           style={styles.label}
         >
           {t('photos.capture.overlay', {

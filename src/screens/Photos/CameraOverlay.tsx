@@ -26,6 +26,8 @@ import {
   MAX_PHOTOS_PER_BATCH,
   type PhotoBatch,
 } from '../../services/uploads/enqueuePhotos';
+import { useAppDispatch } from '../../store/hooks';
+import { showToast } from '../../store/toastSlice';
 import { colors, radius, spacing, useLayout } from '../../styles';
 
 interface CameraOverlayProps {
@@ -42,6 +44,7 @@ export function CameraOverlay({
   onClose,
 }: CameraOverlayProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { isCompact } = useLayout();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
@@ -49,12 +52,28 @@ export function CameraOverlay({
   const camera = useCamera(batch);
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const { customerName, details } = batch;
-  const isAtLimit = camera.capturedIds.length >= MAX_PHOTOS_PER_BATCH;
+  const savedCount = camera.capturedIds.length;
+  const isAtLimit = savedCount >= MAX_PHOTOS_PER_BATCH;
   const summary = [
     t(`photos.kinds.${details.kind}`),
     formatBodyArea(details.body_area),
     details.note,
   ];
+
+  function closeCamera() {
+    // Closing during a save would hide its failure.
+    if (camera.isSaving) {
+      return;
+    }
+    if (savedCount > 0) {
+      dispatch(
+        showToast({
+          message: t('photos.added', { count: savedCount, name: customerName }),
+        }),
+      );
+    }
+    onClose();
+  }
 
   return (
     <>
@@ -62,8 +81,7 @@ export function CameraOverlay({
         label={t('photos.capture.title', { name: customerName })}
         title={customerName}
         subtitle={summary.filter(Boolean).join(' · ')}
-        // Closing during a save would hide its failure.
-        onClose={() => camera.isSaving || onClose()}
+        onClose={closeCamera}
         actions={
           <>
             <Button
@@ -141,7 +159,7 @@ export function CameraOverlay({
               isDisabled={!camera.isReady || isAtLimit}
               isSaving={camera.isSaving}
               onCapture={camera.capturePhoto}
-              onDone={onClose}
+              onDone={closeCamera}
             />
           </View>
         )}

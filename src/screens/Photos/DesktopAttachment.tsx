@@ -69,7 +69,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,

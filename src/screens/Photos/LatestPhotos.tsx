@@ -43,7 +43,7 @@ export function LatestPhotos({
           <Button
             variant="text"
             label={
-              summary
+              summary && items.length > PHOTO_COUNT
                 ? t('photos.latest.seeAll', {
                     count: summary.photo_count + queuedCount,
                   })
@@ -78,7 +78,7 @@ export function LatestPhotos({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs },
+  card: { flexGrow: 1, paddingTop: spacing.xs },
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -78,7 +78,7 @@ export function LibrarySheet({
     } else {
       dispatch(
         showToast({
-          message: t('photos.import.added', {
+          message: t('photos.added', {
             count: queuedIds.length,
             name: batch.customerName,
           }),

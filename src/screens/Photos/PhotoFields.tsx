@@ -2,6 +2,7 @@ import type { FormikProps } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { isSameBodyArea } from './photoItems';
+import { Field } from '../../components/Field';
 import { bindTextField } from '../../components/formFields';
 import { Pill, PillRow } from '../../components/Pill';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -53,10 +54,12 @@ export function PhotoFields<Values extends PhotoFormValues>({
   const { t } = useTranslation();
   return (
     <>
-      <KindControl
-        value={form.values.kind}
-        onChange={kind => form.setFieldValue('kind', kind)}
-      />
+      <Field label={t('photos.fields.kind')}>
+        <KindControl
+          value={form.values.kind}
+          onChange={kind => form.setFieldValue('kind', kind)}
+        />
+      </Field>
       <TextField
         {...bindTextField(form, 'note')}
         multiline

@@ -5,14 +5,16 @@ import { formatPhotoDate, type PhotoItem } from './photoItems';
 import { PhotoRow } from './PhotoTile';
 import { PagedListFooter } from '../../components/PagedListFooter';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import type { Photo } from '../../services/api';
 import type { PagedQuery } from '../../services/api/usePagedQuery';
 import { useClinicToday } from '../../store/hooks';
-import { spacing } from '../../styles';
+import { spacing, useScaledWidth } from '../../styles';
 import type { IsoDate } from '../../utils/dates';
 
 const MIN_COLUMN_COUNT = 3;
+const MIN_LARGE_TEXT_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 130;
 
 interface GridRow {
@@ -64,8 +66,8 @@ export function PhotoGrid({
   const refreshProps = usePullToRefresh(query.refetch);
   const [width, setWidth] = useState(0);
   const columnCount = Math.max(
-    MIN_COLUMN_COUNT,
-    Math.floor(width / MIN_COLUMN_WIDTH),
+    useHasLargeText() ? MIN_LARGE_TEXT_COLUMN_COUNT : MIN_COLUMN_COUNT,
+    Math.floor(width / useScaledWidth(MIN_COLUMN_WIDTH)),
   );
   const rows = useMemo(
     () => groupIntoRows(items, columnCount),

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Thumbnail } from './PhotoImage';
 import { formatBodyArea, formatPhotoLabel, type PhotoItem } from './photoItems';
-import { UploadBadge, useUploadStatus } from './UploadBadge';
+import { UploadBadge, UploadIcon, useUploadStatus } from './UploadBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { useClinicToday } from '../../store/hooks';
 import { colors, radius, spacing } from '../../styles';
 
@@ -30,6 +31,8 @@ function PhotoTileContent({
 }: PhotoTileProps) {
   const label = formatPhotoLabel(item, useClinicToday());
   const uploadStatus = useUploadStatus(item.id);
+  const UploadMarker =
+    useHasLargeText() && !hasCaption ? UploadIcon : UploadBadge;
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
@@ -41,7 +44,7 @@ function PhotoTileContent({
       <View>
         <View style={styles.frame}>
           <Thumbnail key={item.id} photoId={item.id} />
-          {uploadStatus && <UploadBadge {...uploadStatus} />}
+          {uploadStatus && <UploadMarker {...uploadStatus} />}
         </View>
         {isSelected && <View style={styles.selection} />}
       </View>
@@ -49,7 +52,7 @@ function PhotoTileContent({
         <Text
           variant="caption"
           color={colors.textSecondary}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.caption}
         >
           {formatBodyArea(item.body_area)}

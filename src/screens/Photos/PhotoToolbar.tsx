@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PhotoSource } from './AddPhotosFlow';
 import { Button } from '../../components/Button';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { spacing, useLayout } from '../../styles';
-
-/** Above this font scale, only Camera keeps its label. */
-const MAX_LABELLED_FONT_SCALE = 1.3;
 
 interface PhotoToolbarProps {
   filters: ReactNode;
@@ -19,8 +17,7 @@ interface PhotoToolbarProps {
 export function PhotoToolbar({ filters, onCompare, onAdd }: PhotoToolbarProps) {
   const { t } = useTranslation();
   const { isCompact, isShort, isWide } = useLayout();
-  const hasLargeText =
-    useWindowDimensions().fontScale > MAX_LABELLED_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const isOneRow = isWide || isShort;
   const isLibraryIconOnly = isShort || hasLargeText;
   const isCompareIconOnly = isLibraryIconOnly || isCompact;

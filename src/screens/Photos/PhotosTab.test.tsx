@@ -52,6 +52,19 @@ describe('the camera', () => {
     ]);
   });
 
+  it('confirms the saved photos when it closes', async () => {
+    const { pressButton } = await renderTab();
+    await pressButton('Camera');
+    await pressButton('Take photo');
+    await screen.findByText('1 of 20 taken');
+
+    await pressButton('Done');
+
+    expect(
+      await screen.findByText('1 photo saved for Minji Kim’s chart'),
+    ).toBeOnTheScreen();
+  });
+
   it('recovers from a denial when the app returns from Settings', async () => {
     const { images, pressButton } = await renderTab();
     images.isCameraAllowed = false;

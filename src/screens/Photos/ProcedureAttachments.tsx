@@ -43,7 +43,7 @@ export function ProcedureAttachments({
   return (
     <View style={styles.container}>
       {items.length > 0 && (
-        <View style={styles.tiles}>
+        <View style={styles.row}>
           {items.map(item => (
             <PhotoTile
               key={item.id}
@@ -54,25 +54,26 @@ export function ProcedureAttachments({
           ))}
         </View>
       )}
-      {[...new Set(attachments?.other_keys)].map(key => (
-        <DesktopAttachment
-          key={key}
-          procedureRecordId={procedureRecordId}
-          attachmentKey={key}
-        />
-      ))}
       {!attachments && !isOffline && (
         <ErrorNotice error={error} onRetry={refetch} />
       )}
-      {canAttach && (
-        <Button
-          variant="outlined"
-          icon="paperclip"
-          label={t('photos.attachments.add')}
-          onPress={() => setIsAdding(true)}
-          style={styles.addButton}
-        />
-      )}
+      <View style={styles.row}>
+        {[...new Set(attachments?.other_keys)].map(key => (
+          <DesktopAttachment
+            key={key}
+            procedureRecordId={procedureRecordId}
+            attachmentKey={key}
+          />
+        ))}
+        {canAttach && (
+          <Button
+            variant="outlined"
+            icon="paperclip"
+            label={t('photos.attachments.add')}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
+      </View>
       {viewedItem && (
         <PhotoViewer
           items={items}
@@ -94,6 +95,5 @@ export function ProcedureAttachments({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  addButton: { alignSelf: 'flex-start' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

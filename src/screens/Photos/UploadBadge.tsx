@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
+import { IconCircle } from '../../components/IconCircle';
 import { useAppSelector } from '../../store/hooks';
 import { selectUpload, type Upload } from '../../store/uploadsSlice';
 
@@ -37,6 +38,11 @@ export function useUploadStatus(photoId: string): UploadStatus | undefined {
       label: t(`photos.uploads.statuses.${status}`, { percent }),
     }
   );
+}
+
+/** The status without its text, for a tile that is too narrow for it. */
+export function UploadIcon({ status }: Pick<UploadStatus, 'status'>) {
+  return <IconCircle {...APPEARANCES[status]} size={32} />;
 }
 
 export function UploadBadge({ status, percent, label }: UploadStatus) {

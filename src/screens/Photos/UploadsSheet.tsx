@@ -23,7 +23,9 @@ function renderUpload({ item: { details, customerName } }: { item: Upload }) {
         <Thumbnail photoId={details.id} />
       </View>
       <View style={styles.details}>
-        <Text variant="cardTitle">{customerName}</Text>
+        <Text variant="cardTitle" numberOfLines={3}>
+          {customerName}
+        </Text>
         <Text variant="caption" color={colors.textSecondary}>
           {formatBodyArea(details.body_area)}
         </Text>
@@ -50,27 +52,28 @@ export function UploadsSheet({ onClose }: { onClose(): void }) {
           title={t('photos.uploads.allDone')}
         />
       ) : (
-        <>
-          <Text color={colors.textSecondary}>
-            {t('photos.uploads.explanation')}
-          </Text>
-          <FlatList
-            data={uploads}
-            ListHeaderComponent={
-              unreadableIds.length > 0 ? (
+        <FlatList
+          data={uploads}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <Text color={colors.textSecondary}>
+                {t('photos.uploads.explanation')}
+              </Text>
+              {unreadableIds.length > 0 && (
                 <UnreadableUploadsNotice photoIds={unreadableIds} />
-              ) : undefined
-            }
-            keyExtractor={upload => upload.details.id}
-            renderItem={renderUpload}
-          />
-        </>
+              )}
+            </View>
+          }
+          keyExtractor={upload => upload.details.id}
+          renderItem={renderUpload}
+        />
       )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingBottom: spacing.lg },
   row: {
     flexDirection: 'row',
     gap: spacing.md,

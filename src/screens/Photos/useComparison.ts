@@ -6,6 +6,7 @@ import {
   type PhotoPair,
   suggestPair,
 } from './photoItems';
+import { useIsOffline } from '../../store/hooks';
 
 interface Comparison {
   /** The chosen photos, or a suggestion until the user has chosen two. */
@@ -25,14 +26,17 @@ export function useComparison(
 ): Comparison {
   const [selection, setSelection] = useState<PhotoItem[]>();
   const [chosenPair, setChosenPair] = useState<PhotoPair>();
+  const isOffline = useIsOffline();
 
   const pair = useMemo(() => {
     const findLatest = (item: PhotoItem) =>
       items.find(({ id }) => id === item.id) ?? item;
-    return chosenPair
-      ? createPair(findLatest(chosenPair[0]), findLatest(chosenPair[1]))
-      : suggestPair(items);
-  }, [chosenPair, items]);
+    if (chosenPair) {
+      return createPair(findLatest(chosenPair[0]), findLatest(chosenPair[1]));
+    }
+    // A suggestion holds stored photos, which do not load offline.
+    return isOffline ? undefined : suggestPair(items);
+  }, [chosenPair, isOffline, items]);
 
   const toggleItem = useCallback(
     (item: PhotoItem) => {

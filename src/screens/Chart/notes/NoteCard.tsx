@@ -9,6 +9,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import type { ChartNote } from '../../../services/api';
 import {
   useAppSelector,
@@ -39,6 +40,7 @@ interface NoteCardProps {
 export const NoteCard = memo(({ note, hasDraft, onAction }: NoteCardProps) => {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
+  const areActionsIconOnly = useHasLargeText() || isCompact;
   const formatInstant = useFormatInstant();
   const canWrite = usePermission('write_clinical_records');
   const isAuthor = useProfile().staff_id === note.author_id;
@@ -64,7 +66,7 @@ export const NoteCard = memo(({ note, hasDraft, onAction }: NoteCardProps) => {
             <Button
               variant="text"
               icon="history"
-              iconOnly={isCompact}
+              iconOnly={areActionsIconOnly}
               label={t('chart.notes.history')}
               accessibilityLabel={t('chart.notes.historyNamed', { time })}
               onPress={() => onAction({ type: 'history', note })}
@@ -74,7 +76,7 @@ export const NoteCard = memo(({ note, hasDraft, onAction }: NoteCardProps) => {
             <Button
               variant="text"
               icon={isEditable ? 'pencil-outline' : 'note-plus-outline'}
-              iconOnly={isCompact}
+              iconOnly={areActionsIconOnly}
               label={t(isEditable ? 'common.edit' : 'chart.notes.addAddendum')}
               accessibilityLabel={t(
                 isEditable

@@ -1,6 +1,6 @@
 import type { FormikProps } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { parseExpiryInput } from './materialInput';
 import {
@@ -10,10 +10,11 @@ import {
   type ProcedureValues,
 } from './procedureForm';
 import { Button } from '../../../components/Button';
+import { FieldRow } from '../../../components/FieldRow';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
-import { colors, radius, spacing } from '../../../styles';
+import { colors, radius, spacing, typography } from '../../../styles';
 
 interface MaterialFieldsProps {
   form: FormikProps<ProcedureValues>;
@@ -21,6 +22,9 @@ interface MaterialFieldsProps {
 
 function MaterialRow({ form, index }: MaterialFieldsProps & { index: number }) {
   const { t } = useTranslation();
+  const labelHeight =
+    typography.caption.lineHeight * useWindowDimensions().fontScale +
+    spacing.xs;
   const number = index + 1;
 
   function bindField(name: keyof MaterialValues) {
@@ -31,7 +35,6 @@ function MaterialRow({ form, index }: MaterialFieldsProps & { index: number }) {
       error: form.submitCount > 0 ? error : undefined,
       onChangeText: (text: string) => form.setFieldValue(path, text),
       autoCorrect: false,
-      style: styles.field,
     };
   }
 
@@ -55,6 +58,8 @@ function MaterialRow({ form, index }: MaterialFieldsProps & { index: number }) {
         <TextField
           {...bindField('product')}
           label={t('chart.materials.product')}
+          autoFocus={form.values.materials[index] === BLANK_MATERIAL}
+          style={styles.product}
         />
         <Button
           variant="dangerText"
@@ -62,10 +67,10 @@ function MaterialRow({ form, index }: MaterialFieldsProps & { index: number }) {
           iconOnly
           label={t('chart.materials.remove', { number })}
           onPress={removeMaterial}
-          style={styles.remove}
+          style={{ marginTop: labelHeight }}
         />
       </View>
-      <View style={styles.row}>
+      <FieldRow>
         <TextField
           {...bindField('quantity')}
           label={t('chart.materials.quantity')}
@@ -77,8 +82,8 @@ function MaterialRow({ form, index }: MaterialFieldsProps & { index: number }) {
           placeholder={t('chart.materials.unitPlaceholder')}
           autoCapitalize="none"
         />
-      </View>
-      <View style={styles.row}>
+      </FieldRow>
+      <FieldRow>
         <TextField
           {...bindField('lot')}
           label={t('chart.materials.lot')}
@@ -93,7 +98,7 @@ function MaterialRow({ form, index }: MaterialFieldsProps & { index: number }) {
             expiryField.onChangeText(expiryDate ?? expiryField.value)
           }
         />
-      </View>
+      </FieldRow>
       {expiryDate !== null && expiryDate < form.values.date && (
         <Notice tone="warning" message={t('chart.materials.expired')} />
       )}
@@ -135,7 +140,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  field: { flex: 1 },
-  // Level with the input, below its label.
-  remove: { marginTop: 22 },
+  product: { flex: 1 },
 });

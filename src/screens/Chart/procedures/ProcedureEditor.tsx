@@ -10,7 +10,6 @@ import { DateField } from '../../../components/DateField';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FieldRow } from '../../../components/FieldRow';
 import { bindTextField, getFieldError } from '../../../components/formFields';
-import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { SelectField } from '../../../components/SelectField';
 import { Sheet } from '../../../components/Sheet';
@@ -80,9 +79,6 @@ export function ProcedureEditor({
       }}
       notice={
         <>
-          {form.submitCount > 0 && !form.isValid && (
-            <Notice message={t('chart.procedures.hasErrors')} />
-          )}
           <ConflictNotice
             form={form}
             formatFields={storedValues =>
