@@ -105,14 +105,16 @@ test('a booking stays open when a phone is rotated', async ({
   openChartAs,
 }) => {
   const page = await openChartAs('leo');
+  // Shows when the new width has been laid out: a compact window shortens this label.
+  const fullTabLabel = page.getByText('Procedures and materials');
   await page.setViewportSize({ width: 390, height: 844 });
-  await expect(page.getByText('Book', { exact: true })).toBeHidden();
+  await expect(fullTabLabel).toBeHidden();
   await tapButton(page, 'Book');
   await page.getByLabel('Memo').fill('Prefers mornings');
 
   await page.setViewportSize({ width: 844, height: 390 });
 
-  await expect(page.getByText('Book', { exact: true })).toBeAttached();
+  await expect(fullTabLabel).toBeAttached();
   await expect(page.getByLabel('Memo')).toHaveValue('Prefers mornings');
 });
 

@@ -121,6 +121,7 @@ test('upload states', async ({ clinic, openDevice }) => {
   await page.unroute('**/api/photos');
   await page.context().setOffline(true);
   await addFromLibrary(page, ['sienna']);
+  await expect(page.getByText(/^1 photo saved/)).toBeHidden();
   await captureScreen(page, 'photos-upload-states');
 
   await getButton(page, /^2 photos to upload/).tap();

@@ -57,18 +57,20 @@ export function UploadControls({
         <View style={styles.status}>
           <UploadBadge {...uploadStatus} />
         </View>
-        <Button
-          variant="text"
-          label={t('photos.uploads.retry')}
-          disabled={!isIdle}
-          onPress={() => dispatch(retryUpload(photoId))}
-        />
-        <Button
-          variant="dangerText"
-          label={t('photos.uploads.discard')}
-          disabled={!isIdle}
-          onPress={() => setIsConfirming(true)}
-        />
+        <View style={styles.actions}>
+          <Button
+            variant="text"
+            label={t('photos.uploads.retry')}
+            disabled={!isIdle}
+            onPress={() => dispatch(retryUpload(photoId))}
+          />
+          <Button
+            variant="dangerText"
+            label={t('photos.uploads.discard')}
+            disabled={!isIdle}
+            onPress={() => setIsConfirming(true)}
+          />
+        </View>
       </View>
       {upload.errorCode !== undefined && (
         <Text
@@ -97,5 +99,6 @@ export function UploadControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  actions: { flexDirection: 'row' },
   status: { marginRight: 'auto', paddingVertical: spacing.xs },
 });
