@@ -185,7 +185,7 @@ test('admin offline', async ({ demoClinic, openDevice }) => {
   await row.tap();
   await captureScreen(page, 'admin-offline-editor');
 
-  await tapDialogButton(page, 'Close');
+  await tapDialogButton(page, 'Close Edit room');
   await openAdminSection(page, 'Audit log');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'admin-offline');

@@ -78,6 +78,30 @@ test.describe('an existing template', () => {
     ).toEqual([{ body_html: bodyHtml }]);
   });
 
+  test('an edit keeps the desktop program’s struck text', async ({
+    clinic,
+    openDevice,
+  }) => {
+    await clinic.query(
+      `UPDATE consent_templates SET body_html = '<p>I <del>do not</del> agree</p>' WHERE clinic_id = $1`,
+      [clinic.id],
+    );
+    const page = await openDevice(clinic, 'dana');
+    await openTemplate(page);
+    await getButton(page, 'Edit').tap();
+
+    await page.getByLabel('1. Paragraph').fill('I do not agree today');
+    await getButton(page, 'Save').tap();
+
+    await expect(getButton(page, 'Deactivate')).toBeVisible();
+    expect(
+      await clinic.query(
+        'SELECT body_html FROM consent_templates WHERE clinic_id = $1 AND title = $2',
+        [clinic.id, TEMPLATE_TITLE],
+      ),
+    ).toEqual([{ body_html: '<p>I <s>do not</s> agree today</p>' }]);
+  });
+
   test('saving names a character that cannot be printed', async ({
     clinic,
     openDevice,

@@ -31,6 +31,7 @@ function renderSpan(span: ConsentSpan, index: number) {
       key={index}
       style={[
         span.bold && styles.bold,
+        span.strikethrough && styles.struck,
         { textDecorationLine: getTextDecoration(span) },
       ]}
     >
@@ -104,5 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.text,
   },
+  struck: { color: colors.textSecondary },
   bold: { fontFamily: fontFamilies.bold },
 });

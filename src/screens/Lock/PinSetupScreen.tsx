@@ -22,7 +22,9 @@ export function PinSetupScreen() {
       >
         {t('lock.setup.greeting', { name })}
       </Text>
-      <Text color={colors.onDarkSecondary}>{t('lock.setup.explanation')}</Text>
+      <Text color={colors.onDarkSecondary} maxFontSizeMultiplier={1.3}>
+        {t('lock.setup.explanation')}
+      </Text>
     </View>
   );
   return (

@@ -13,8 +13,13 @@ import { buildProfile } from '../../../../dev/testing/fixtures/session';
 import { renderWithApp } from '../../../../dev/testing/renderWithApp';
 import { selectIsSigning } from '../../../store/signingSlice';
 
+const PEEL_TEMPLATE = buildConsentTemplate({
+  id: '00000000-0000-4000-8000-0000000000e2',
+  title: 'Peel consent',
+});
+
 async function renderSheet({
-  templates = [buildConsentTemplate()],
+  templates = [buildConsentTemplate(), PEEL_TEMPLATE],
   snapshot = buildConsentSnapshot(),
   profile = buildProfile(),
 } = {}) {
@@ -52,6 +57,14 @@ test('a form must be chosen', async () => {
   await pressControl('button', 'Start signing');
 
   expect(await screen.findByText('Choose a form.')).toBeOnTheScreen();
+});
+
+test('the only form is already chosen', async () => {
+  await renderSheet({ templates: [PEEL_TEMPLATE] });
+
+  expect(
+    await screen.findByRole('radio', { name: 'Peel consent', checked: true }),
+  ).toBeOnTheScreen();
 });
 
 test('a deactivated template is not offered', async () => {

@@ -43,6 +43,7 @@ export function StartConsentSheet({
       customerId,
       customerName: customer?.name,
       procedureName,
+      onlyTemplateId: templates?.length === 1 ? templates[0]?.id : undefined,
     });
   const [isCreatingTemplate, setIsCreatingTemplate] = useState(false);
   const title = t('consent.start.title');

@@ -1,5 +1,5 @@
 import { type FormikHelpers, useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 import {
@@ -24,6 +24,8 @@ interface StartConsentOptions {
   customerId: string;
   customerName: string | undefined;
   procedureName: string;
+  /** The clinic's only active template, which needs no choice. */
+  onlyTemplateId: string | undefined;
 }
 
 /** Enters signing mode only once every character of the document is known to be printable. */
@@ -31,6 +33,7 @@ export function useStartConsentForm({
   customerId,
   customerName,
   procedureName,
+  onlyTemplateId,
 }: StartConsentOptions) {
   const dispatch = useAppDispatch();
   const profile = useProfile();
@@ -97,6 +100,14 @@ export function useStartConsentForm({
       return startSigning(values, helpers).catch(setError);
     },
   });
+
+  const { setFieldValue } = form;
+  useEffect(() => {
+    if (onlyTemplateId !== undefined) {
+      setFieldValue('template_id', onlyTemplateId);
+    }
+  }, [onlyTemplateId, setFieldValue]);
+
   return {
     form,
     rolesToSpell: rolesToSpell.filter(
