@@ -5,7 +5,7 @@ import { CredentialPrompt } from './CredentialPrompt';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { useProfile } from '../../store/hooks';
-import { colors, radius, spacing } from '../../styles';
+import { colors, radius, spacing, useLayout } from '../../styles';
 
 interface PinChallengeProps {
   title: string;
@@ -21,6 +21,7 @@ export function PinChallenge({
 }: PinChallengeProps) {
   const { t } = useTranslation();
   const profile = useProfile();
+  const { isShort } = useLayout();
   return (
     <Dialog
       title={title}
@@ -33,7 +34,7 @@ export function PinChallenge({
         />
       }
     >
-      <View style={styles.prompt}>
+      <View style={[styles.prompt, isShort && styles.shortPrompt]}>
         <CredentialPrompt
           profile={profile}
           message={t('lock.pin.ownerOnly', { name: profile.display_name })}
@@ -53,4 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.background,
   },
+  shortPrompt: { gap: spacing.xs, paddingVertical: spacing.xs },
 });

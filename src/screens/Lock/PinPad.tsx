@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import {
   colors,
   fontFamilies,
+  MIN_TOUCH_SIZE,
   radius,
   shadows,
   spacing,
@@ -44,9 +45,9 @@ export function PinPad({ onComplete }: PinPadProps) {
   const { isShort } = useLayout();
   const [digits, setDigits] = useState('');
   const isBusy = digits.length === PIN_LENGTH;
-  const keySize = {
-    height: Math.min(width, height) < FULL_SIZE_MIN_WINDOW_SIDE ? 58 : 76,
-  };
+  const tallKeyHeight =
+    Math.min(width, height) < FULL_SIZE_MIN_WINDOW_SIDE ? 58 : 76;
+  const keySize = { height: isShort ? MIN_TOUCH_SIZE : tallKeyHeight };
 
   async function appendDigit(digit: string) {
     const pin = digits + digit;

@@ -12,6 +12,8 @@ import { FieldSummary } from '../FieldSummary';
 import { formatInstant, formatName, formatSigner } from '../formatting';
 import { SignatureCanvas } from '../SignatureCanvas';
 
+const MAX_SIGNATURE_WIDTH = 430;
+
 /** What was signed, from the stored snapshot and strokes. */
 export function ConsentRecordView({ record }: { record: ConsentRecord }) {
   const { t } = useTranslation();
@@ -98,10 +100,12 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
           >
             {t('consent.pdf.signature')}
           </Text>
-          <SignatureCanvas
-            label={t('consent.pdf.signature')}
-            strokes={signature.strokes}
-          />
+          <View style={styles.signature}>
+            <SignatureCanvas
+              label={t('consent.pdf.signature')}
+              strokes={signature.strokes}
+            />
+          </View>
           <FieldSummary
             fields={[
               {
@@ -128,5 +132,6 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
 
 const styles = StyleSheet.create({
   record: { gap: spacing.sm },
+  signature: { maxWidth: MAX_SIGNATURE_WIDTH },
   signatureTitle: { marginTop: spacing.sm },
 });
