@@ -39,18 +39,19 @@ func (u *User) OpenStream() *Stream {
 // WaitForEvent skips events until one matches, and returns it.
 func (s *Stream) WaitForEvent(matches func(api.StreamEvent) bool) api.StreamEvent {
 	s.server.t.Helper()
-	event, err := s.readUntil(matches)
+	event, err := s.ReadUntilEvent(matches)
 	require.NoError(s.server.t, err)
 	return event
 }
 
 // WaitForClose skips events until the server closes the socket, and returns the close status.
 func (s *Stream) WaitForClose() websocket.StatusCode {
-	_, err := s.readUntil(func(api.StreamEvent) bool { return false })
+	_, err := s.ReadUntilEvent(func(api.StreamEvent) bool { return false })
 	return websocket.CloseStatus(err)
 }
 
-func (s *Stream) readUntil(matches func(api.StreamEvent) bool) (api.StreamEvent, error) {
+// ReadUntilEvent is WaitForEvent, but returns a close or a timeout as its error.
+func (s *Stream) ReadUntilEvent(matches func(api.StreamEvent) bool) (api.StreamEvent, error) {
 	ctx, cancel := context.WithTimeout(s.server.t.Context(), eventTimeout)
 	defer cancel()
 	for {

@@ -1,6 +1,7 @@
 package faulttest_test
 
 import (
+	"context"
 	"net/http"
 	"os"
 	"path/filepath"
@@ -62,11 +63,13 @@ func TestBoardCatchesUpAfterConnectionLoss(t *testing.T) {
 	// The update commits after the LISTEN connection has ended, so its notification is lost.
 	d.Exec(terminateServerConnectionsSQL + `; UPDATE visits SET procedure_type = 'Missed'`)
 
-	stream.WaitForEvent(func(event api.StreamEvent) bool { return event.Type == api.StreamEventTypeResync })
+	stream.WaitForEvent(isResync)
 	assert.Contains(t, string(d.sendRequest(f.buildRequest("getBoard")).body), "Missed")
 	d.Exec(`UPDATE visits SET status = 'discharged' WHERE id = $1`, visitID)
 	waitForVisitStatus(stream, visitID, api.VisitStatusDischarged)
 }
+
+func isResync(event api.StreamEvent) bool { return event.Type == api.StreamEventTypeResync }
 
 func waitForVisitStatus(stream *apitest.Stream, visitID uuid.UUID, status api.VisitStatus) {
 	stream.WaitForEvent(func(event api.StreamEvent) bool {
@@ -74,25 +77,40 @@ func waitForVisitStatus(stream *apitest.Stream, visitID uuid.UUID, status api.Vi
 	})
 }
 
-func TestUploadsSucceedOnRetryAfterUnwritableMediaDirectory(t *testing.T) {
+// blockMediaWrites puts a file at the path of the directory that every write needs, because
+// permissions do not restrict root. It returns that path.
+func (d *deployment) blockMediaWrites() string {
+	d.t.Helper()
+	stagingPath := filepath.Join(d.Config.MediaDirectory, "staging")
+	require.NoError(d.t, os.WriteFile(stagingPath, nil, 0o600))
+	return stagingPath
+}
+
+func TestUploadsReportUnwritableMediaDirectory(t *testing.T) {
 	t.Parallel()
 	d := startDeployment(t)
 	f := d.createFixture(apitest.Admin)
-	uploads := []request{f.buildRequest("uploadPhoto"), f.buildRequest("uploadConsentPdf")}
-	// Permissions do not bind root, so a file takes the name of the directory that every write needs.
-	stagingPath := filepath.Join(d.Config.MediaDirectory, "staging")
-	require.NoError(t, os.WriteFile(stagingPath, nil, 0o600))
+	d.blockMediaWrites()
 	auditEntryCount := d.countAuditEntries()
 
-	for _, upload := range uploads {
-		assert.Equal(t, outcome{http.StatusServiceUnavailable, "storage_unavailable"}, d.sendRequest(upload).outcome, upload.OperationID)
+	for _, operationID := range []string{"uploadPhoto", "uploadConsentPdf"} {
+		assert.Equal(t, outcome{http.StatusServiceUnavailable, "storage_unavailable"}, d.sendRequest(f.buildRequest(operationID)).outcome, operationID)
 	}
 	assert.Equal(t, auditEntryCount, d.countAuditEntries())
+}
+
+func TestAcknowledgedWritesSurviveUnwritableMediaDirectory(t *testing.T) {
+	t.Parallel()
+	d := startDeployment(t)
+	const failedUploadCount = 10
+	stagingPath := d.blockMediaWrites()
+	w := d.startWorkload(d.createFixture(apitest.Admin))
+	require.Eventually(t, func() bool { return w.failureCount.Load() >= failedUploadCount }, waitTimeout, pollInterval)
 
 	require.NoError(t, os.Remove(stagingPath))
-	for _, upload := range uploads {
-		assert.Equal(t, upload.getSuccess(), d.sendRequest(upload).outcome, upload.OperationID)
-	}
+
+	w.waitForProgress()
+	w.assertWritesStoredOnce()
 }
 
 func TestStalledSubscriberDoesNotDelayOthers(t *testing.T) {
@@ -102,7 +120,7 @@ func TestStalledSubscriberDoesNotDelayOthers(t *testing.T) {
 	// 600 events of 25 kB exceed the stalled subscriber's socket buffers and its event queue.
 	const eventCount = 600
 	d.Exec(`UPDATE customers SET alerts = ARRAY[repeat('x', 25000)]`)
-	f.SignIn(apitest.Coordinator).OpenStream()
+	stalledStream := f.SignIn(apitest.Coordinator).OpenStream()
 	stream := f.user.OpenStream()
 
 	for range eventCount {
@@ -113,4 +131,8 @@ func TestStalledSubscriberDoesNotDelayOthers(t *testing.T) {
 			return event.Visit != nil && event.Visit.ProcedureType == procedureType
 		})
 	}
+
+	// A subscriber that has stalled is told to resync, or is disconnected after the write timeout.
+	_, err := stalledStream.ReadUntilEvent(isResync)
+	assert.NotErrorIs(t, err, context.DeadlineExceeded, "the buffers held every event, so the subscriber never stalled")
 }

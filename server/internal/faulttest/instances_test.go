@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dayward/internal/api"
 	"dayward/internal/apitest"
@@ -63,6 +64,19 @@ func TestInstancesShareMedia(t *testing.T) {
 	assert.Equal(t, sampleJPEG, f.downloadFile(secondURL, "downloadPhoto", upload.getField("body.id").value.(string)))
 }
 
+func TestAcknowledgedWritesSurviveFailover(t *testing.T) {
+	d, secondURL := startTwoInstances(t, apitest.CreateDatabase(t))
+	w := d.startWorkload(d.createFixture(apitest.Admin))
+	w.waitForProgress()
+
+	require.NoError(t, d.process.Process.Kill())
+	require.Eventually(t, func() bool { return w.failureCount.Load() > 0 }, waitTimeout, pollInterval)
+	w.serverURL.Store(&secondURL)
+
+	w.waitForProgress()
+	w.assertWritesStoredOnce()
+}
+
 func TestJobsRunOnceAcrossInstances(t *testing.T) {
 	d, secondURL := startTwoInstances(t, apitest.CreateDatabase(t))
 	const mailCount = 10
@@ -88,23 +102,25 @@ func TestOneOfTwentyConcurrentUpdatesWins(t *testing.T) {
 		{"updateCustomer", "body.memo", `SELECT memo FROM customers WHERE id = $1`},
 		{"updateVisit", "body.procedure_type", `SELECT procedure_type FROM visits WHERE id = $1`},
 	} {
-		var mutex sync.Mutex
-		valuesByOutcome := map[outcome][]string{}
-		var writers sync.WaitGroup
-		for index := range writerCount {
-			r, value := f.buildRequest(update.operationID), uuid.NewString()
-			r.getField(update.fieldPath).setValue(value)
-			writers.Go(func() {
-				received := apitest.Must(r.sendTo([]string{d.URL, secondURL}[index%2]))
-				mutex.Lock()
-				defer mutex.Unlock()
-				valuesByOutcome[received.outcome] = append(valuesByOutcome[received.outcome], value)
-			})
-		}
-		writers.Wait()
+		t.Run(update.operationID, func(t *testing.T) {
+			var mutex sync.Mutex
+			valuesByOutcome := map[outcome][]string{}
+			var writers sync.WaitGroup
+			for index := range writerCount {
+				r, value := f.buildRequest(update.operationID), uuid.NewString()
+				r.getField(update.fieldPath).setValue(value)
+				writers.Go(func() {
+					received := apitest.Must(r.sendTo([]string{d.URL, secondURL}[index%2]))
+					mutex.Lock()
+					defer mutex.Unlock()
+					valuesByOutcome[received.outcome] = append(valuesByOutcome[received.outcome], value)
+				})
+			}
+			writers.Wait()
 
-		storedValue := apitest.QueryValue[string](d.Server, update.selectValue, f.buildRequest(update.operationID).getField("parameters.id").value)
-		assert.Equal(t, []string{storedValue}, valuesByOutcome[outcome{status: http.StatusOK}], update.operationID)
-		assert.Len(t, valuesByOutcome[outcome{http.StatusConflict, "stale"}], writerCount-1, update.operationID)
+			storedValue := apitest.QueryValue[string](d.Server, update.selectValue, f.buildRequest(update.operationID).getField("parameters.id").value)
+			assert.Equal(t, []string{storedValue}, valuesByOutcome[outcome{status: http.StatusOK}])
+			assert.Len(t, valuesByOutcome[outcome{http.StatusConflict, "stale"}], writerCount-1)
+		})
 	}
 }

@@ -94,6 +94,24 @@ func TestInvalidParametersAreRefused(t *testing.T) {
 	})
 }
 
+// Every operation shares the authentication of these headers. HTTP cannot carry NUL in a header.
+func TestInvalidCredentialHeadersAreRefused(t *testing.T) {
+	t.Parallel()
+	d := startDeployment(t)
+	f := d.createFixture(apitest.Admin)
+
+	for _, name := range []string{"Authorization", "X-Device-Code"} {
+		for _, suffix := range []string{"\xff", oversizedText} {
+			r := f.buildRequest("getBoard")
+			r.header.Set(name, r.header.Get(name)+suffix)
+
+			status := d.sendRequest(r).status
+
+			assert.Contains(t, []int{http.StatusUnauthorized, http.StatusUnprocessableEntity}, status, "%s: %.10q", name, suffix)
+		}
+	}
+}
+
 func TestInvalidBodyFieldsAreRefused(t *testing.T) {
 	t.Parallel()
 	checkEveryOperation(t, func(d *deployment, r request) {
