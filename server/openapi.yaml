@@ -2055,7 +2055,9 @@ paths:
       operationId: listScheduleEvents
       tags:
         - schedule_event
+        - membership
       summary: List the events that overlap an inclusive range of dates.
+      description: A personal event is listed only while its owner's membership is active.
       parameters:
         - name: from
           in: query

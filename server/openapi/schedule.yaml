@@ -5,8 +5,9 @@ paths:
   /schedule-events:
     get:
       operationId: listScheduleEvents
-      tags: [schedule_event]
+      tags: [schedule_event, membership]
       summary: List the events that overlap an inclusive range of dates.
+      description: A personal event is listed only while its owner's membership is active.
       parameters:
         - {
             name: from,

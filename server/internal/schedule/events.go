@@ -29,6 +29,11 @@ const SelectEvents = `
 	SELECT e.id, e.owner_staff_id, s.display_name AS owner_name, e.kind, e.title, e.start_at, e.end_at, e.all_day, e.updated_at
 	FROM schedule_events e LEFT JOIN staff s ON s.id = e.owner_staff_id`
 
+// IsListedSQL is false for the personal event, aliased e, of a member who is not active. Nobody
+// could delete such an event, because only its owner may.
+const IsListedSQL = `(e.kind <> 'personal' OR (
+	SELECT m.status = 'active' FROM memberships m WHERE m.clinic_id = e.clinic_id AND m.staff_id = e.owner_staff_id))`
+
 // ListScheduleEvents returns the events that overlap an inclusive range of clinic dates.
 func (h *Handler) ListScheduleEvents(ctx context.Context, request api.ListScheduleEventsRequestObject) (api.ListScheduleEventsResponseObject, error) {
 	principal := auth.GetPrincipal(ctx)
@@ -37,7 +42,7 @@ func (h *Handler) ListScheduleEvents(ctx context.Context, request api.ListSchedu
 		return nil, apierror.NewInvalidFields(map[string]string{"to": "range"})
 	}
 	events, err := postgres.QueryAll[api.ScheduleEvent](ctx, h.Pool, SelectEvents+`
-		WHERE e.clinic_id = @clinic_id
+		WHERE e.clinic_id = @clinic_id AND `+IsListedSQL+`
 		  AND e.end_at > @from::date::timestamp AT TIME ZONE @timezone
 		  AND e.start_at < (@to::date + 1)::timestamp AT TIME ZONE @timezone
 		ORDER BY e.start_at, e.id`,

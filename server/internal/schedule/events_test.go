@@ -43,6 +43,18 @@ func TestListHoldsColleaguesPersonalEvent(t *testing.T) {
 	assert.Equal(t, []api.ScheduleEvent{event}, *response.JSON200)
 }
 
+func TestListOmitsRevokedMembersPersonalEvent(t *testing.T) {
+	t.Parallel()
+	clinic := apitest.StartClinic(t)
+	director := clinic.SignIn(apitest.Director)
+	apitest.RequireStatus(t, sendCreate(t, director, buildEvent(api.ScheduleEventKindPersonal)), http.StatusCreated)
+	absence := *sendCreate(t, director, buildEvent(api.ScheduleEventKindDirectorAbsence)).JSON201
+
+	clinic.Exec(`UPDATE memberships SET status = 'revoked' WHERE staff_id = $1`, director.StaffID)
+
+	assert.Equal(t, []api.ScheduleEvent{absence}, *sendList(t, clinic.SignIn(apitest.Nurse), "2027-01-27", "2027-01-27").JSON200)
+}
+
 func TestListRejectsReversedOrOverlongRange(t *testing.T) {
 	t.Parallel()
 	user := apitest.StartClinic(t).SignIn(apitest.Nurse)

@@ -61,7 +61,7 @@ func (h *Handler) GetBoard(ctx context.Context, request api.GetBoardRequestObjec
 		SELECT id, name, kind, sort, archived, updated_at FROM rooms
 		WHERE clinic_id = @clinic_id ORDER BY sort, name, id`, args).Query(collectInto(&board.Rooms))
 	batch.Queue(schedule.SelectEvents+`
-		WHERE e.clinic_id = @clinic_id
+		WHERE e.clinic_id = @clinic_id AND `+schedule.IsListedSQL+`
 		  AND e.end_at > `+postgres.HideFromPlanner(`@date::date::timestamp AT TIME ZONE @timezone`)+`
 		  AND e.start_at < `+postgres.HideFromPlanner(`(@date::date + 1)::timestamp AT TIME ZONE @timezone`)+`
 		ORDER BY e.start_at, e.id`, args).Query(collectInto(&board.Events))

@@ -24,6 +24,20 @@ func TestBoardListsOnlyEventsOfItsDate(t *testing.T) {
 	assert.Equal(t, "Training", events[0].Title)
 }
 
+func TestBoardOmitsRevokedMembersPersonalEvent(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	ownerID := f.GetStaffID(apitest.Clinician)
+	f.Exec(`
+		INSERT INTO schedule_events (clinic_id, owner_staff_id, kind, title, start_at, end_at)
+		VALUES ($1, $2, 'personal', 'Dentist', '2027-01-12 14:00-05', '2027-01-12 15:00-05')`, f.ID, ownerID)
+	require.Len(t, f.getBoard(today).Events, 1)
+
+	f.Exec(`UPDATE memberships SET status = 'revoked' WHERE staff_id = $1`, ownerID)
+
+	assert.Empty(t, f.getBoard(today).Events)
+}
+
 func TestBoardLoadsVisitWithOnlyRequiredColumns(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

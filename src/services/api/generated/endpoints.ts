@@ -797,7 +797,7 @@ const injectedRtkApi = api
             to: queryArg.to,
           },
         }),
-        providesTags: ['schedule_event'],
+        providesTags: ['schedule_event', 'membership'],
       }),
       createScheduleEvent: build.mutation<
         CreateScheduleEventApiResponse,
