@@ -10,7 +10,7 @@ FROM appointments a WHERE a.id = v.appointment_id AND v.status = 'waiting';
 -- quarter hour. Near midnight they shrink, so that every time stays within the day.
 CREATE FUNCTION pg_temp.add_minutes(origin timestamptz, minutes int) RETURNS timestamptz LANGUAGE sql STRICT AS $$
   SELECT origin + minutes * least(interval '1 minute', CASE
-    WHEN minutes < 0 THEN (origin - origin::date::timestamptz) / 330
+    WHEN minutes < 0 THEN (origin - origin::date::timestamptz) / 120
     ELSE ((origin::date + 1)::timestamptz - origin) / 420 END)
 $$;
 
@@ -24,10 +24,10 @@ SELECT demo.clinic_id, now::date AS date, customers.id AS customer_id, staff.id 
   pg_temp.add_minutes(now, discharge_offset) AS discharged_at
 FROM demo
 CROSS JOIN (VALUES
-  ('10016', 'omar', 'Follow-up', NULL, -285, -300, -294, -275),
-  ('10015', 'hana', 'Skin check', NULL, -225, -240, -231, -200),
-  ('10014', 'omar', 'Consultation', NULL, -165, -180, -166, -135),
-  ('10013', 'priya', 'Suture removal', NULL, -90, -110, -104, -88),
+  ('10016', 'omar', 'Follow-up', NULL, -90, -106, -100, -81),
+  ('10015', 'hana', 'Skin check', NULL, -90, -109, -100, -69),
+  ('10014', 'priya', 'Consultation', NULL, -60, -84, -70, -39),
+  ('10013', 'priya', 'Suture removal', NULL, -90, -107, -101, -85),
   ('10012', 'omar', 'Mole removal', NULL, -60, -76, -65, -30),
   ('10011', 'hana', 'Consultation', NULL, -60, -74, -64, -36),
   ('10001', 'hana', 'Laser toning', 'Treatment 2', -30, -44, -32, NULL),
