@@ -91,8 +91,7 @@ func (t formattedText) splitIntoSpans() []api.ConsentSpan {
 
 // buildBlock returns a block that is bold if all visible text is, and that has spans only for further formats.
 func (t formattedText) buildBlock(kind api.ConsentBlockKind) api.ConsentBlock {
-	block := api.ConsentBlock{Kind: kind, Text: t.String()}
-	block.Bold = !t.containsVisibleRune(func(format textFormat) bool { return !format.isBold })
+	block := api.ConsentBlock{Kind: kind, Text: t.String(), Bold: t.isWhollyBold()}
 	text := slices.Clone(t)
 	if block.Bold {
 		for index := range text {
@@ -103,6 +102,10 @@ func (t formattedText) buildBlock(kind api.ConsentBlockKind) api.ConsentBlock {
 		block.Spans = text.splitIntoSpans()
 	}
 	return block
+}
+
+func (t formattedText) isWhollyBold() bool {
+	return !t.containsVisibleRune(func(format textFormat) bool { return !format.isBold })
 }
 
 func (t formattedText) containsVisibleRune(matchesFormat func(textFormat) bool) bool {

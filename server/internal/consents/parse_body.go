@@ -74,6 +74,7 @@ type blockCollector struct {
 	text         formattedText
 	kind         api.ConsentBlockKind
 	numberPrefix string
+	numberFormat textFormat
 }
 
 func (c *blockCollector) visitNode(node *html.Node, style textStyle) {
@@ -109,7 +110,7 @@ func (c *blockCollector) visitNode(node *html.Node, style textStyle) {
 	// The text may refer to an item by its number, so numbered items keep it.
 	if node.DataAtom == atom.Li && node.Parent.DataAtom == atom.Ol {
 		style.kind = api.ConsentBlockKindParagraph
-		c.numberPrefix = formatItemNumber(node) + ". "
+		c.numberPrefix, c.numberFormat = formatItemNumber(node)+". ", style.format
 	}
 	for child := range node.ChildNodes() {
 		c.visitNode(child, style)
@@ -125,10 +126,6 @@ func (c *blockCollector) appendText(text string, style textStyle) {
 		text = strings.ReplaceAll(text, "\n", " ")
 	}
 	if strings.TrimSpace(text) != "" {
-		if c.numberPrefix != "" {
-			c.text.appendText(c.numberPrefix, style.format)
-			c.numberPrefix = ""
-		}
 		c.kind = style.kind
 	}
 	c.text.appendText(text, style.format)
@@ -136,7 +133,13 @@ func (c *blockCollector) appendText(text string, style textStyle) {
 
 func (c *blockCollector) endBlock() {
 	if c.kind != "" {
-		c.blocks = append(c.blocks, c.text.normalizeWhiteSpace().buildBlock(c.kind))
+		// The number follows its text in weight, so that a wholly bold item is a bold block.
+		c.numberFormat.isBold = c.text.isWhollyBold()
+		var text formattedText
+		text.appendText(c.numberPrefix, c.numberFormat)
+		text = append(text, c.text.normalizeWhiteSpace()...)
+		c.blocks = append(c.blocks, text.buildBlock(c.kind))
+		c.numberPrefix = ""
 	}
 	c.text, c.kind = formattedText{}, ""
 }

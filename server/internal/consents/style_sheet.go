@@ -41,12 +41,14 @@ func parseStyleSheet(document *html.Node) styleSheet {
 			continue
 		}
 		for _, match := range cssRulePattern.FindAllStringSubmatch(cssCommentPattern.ReplaceAllString(node.Data, ""), -1) {
-			selectors, err := cascadia.ParseGroup(match[1])
+			selectors, err := cascadia.ParseGroupWithPseudoElements(match[1])
 			if err != nil {
 				continue
 			}
 			for _, selector := range selectors {
-				rules = append(rules, styleRule{selector: selector, declarations: match[2]})
+				if selector.PseudoElement() == "" {
+					rules = append(rules, styleRule{selector: selector, declarations: match[2]})
+				}
 			}
 		}
 	}
