@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.background,
   },
-  shortPrompt: { gap: spacing.xs, paddingVertical: spacing.xs },
+  shortPrompt: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

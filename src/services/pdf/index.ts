@@ -30,4 +30,4 @@ export async function findUnprintableCharacters(
 }
 
 export { listPrintedTexts } from './printedText';
-export { createPlainSpan, listSpans, sliceSpans } from './spans';
+export { createPlainSpan, sliceSpans } from './spans';

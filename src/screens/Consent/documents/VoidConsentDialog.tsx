@@ -6,6 +6,7 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { bindTextField } from '../../../components/formFields';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { TextField } from '../../../components/TextField';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import {
   type ConsentSummary,
   schemas,
@@ -40,28 +41,32 @@ export function VoidConsentDialog({
       }
     },
   });
+  const { requestClose, discardDialog } = useDiscardGuard(form.dirty, onClose);
   return (
-    <ConfirmDialog
-      icon="file-cancel-outline"
-      title={t('consent.void.title')}
-      message={t('consent.void.message')}
-      confirmLabel={t('consent.void.confirm')}
-      isDestructive
-      disabled={isOffline}
-      loading={form.isSubmitting}
-      onConfirm={form.submitForm}
-      onClose={onClose}
-    >
-      <TextField
-        label={t('consent.void.reason')}
-        multiline
-        {...bindTextField(form, 'reason')}
-      />
-      {isOffline ? (
-        <OfflineNotice />
-      ) : (
-        <ErrorNotice error={error} onRetry={form.submitForm} />
-      )}
-    </ConfirmDialog>
+    <>
+      <ConfirmDialog
+        icon="file-cancel-outline"
+        title={t('consent.void.title')}
+        message={t('consent.void.message')}
+        confirmLabel={t('consent.void.confirm')}
+        isDestructive
+        disabled={isOffline}
+        loading={form.isSubmitting}
+        onConfirm={form.submitForm}
+        onClose={requestClose}
+      >
+        <TextField
+          label={t('consent.void.reason')}
+          multiline
+          {...bindTextField(form, 'reason')}
+        />
+        {isOffline ? (
+          <OfflineNotice />
+        ) : (
+          <ErrorNotice error={error} onRetry={form.submitForm} />
+        )}
+      </ConfirmDialog>
+      {discardDialog}
+    </>
   );
 }
