@@ -289,3 +289,15 @@ test('dismissing a typed cancellation reason asks first', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('the sheet stays mounted when the customer search opens', async () => {
+  const backend = createBackend();
+  backend.setResponse('GET /customers', { customers: [], has_more: false });
+  const { pressButton } = await renderEditor(backend);
+  const sheet = screen.getByLabelText('New appointment');
+
+  await pressButton(/^Change/);
+
+  expect(await screen.findByText('Keep Minji Kim')).toBeOnTheScreen();
+  expect(sheet).toBeOnTheScreen();
+});

@@ -5,20 +5,15 @@ import type { AppointmentPeriod } from './appointmentText';
 import { AvailabilityNotices } from './AvailabilityNotices';
 import { AvailableSlots } from './AvailableSlots';
 import { DurationField } from './DurationField';
-import {
-  type AppointmentValues,
-  formatAppointmentFields,
-  parseDuration,
-} from './formValues';
+import { type AppointmentValues, parseDuration } from './formValues';
 import { ProcedureField } from './ProcedureField';
-import { ConflictNotice } from '../../components/ConflictNotice';
+import { useAppointmentStaffOptions } from './useAppointmentStaffOptions';
 import { DateField } from '../../components/DateField';
 import { FieldRow } from '../../components/FieldRow';
 import { bindTextField, getFieldError } from '../../components/formFields';
 import { SelectField } from '../../components/SelectField';
 import { TextField } from '../../components/TextField';
 import { TimeField } from '../../components/TimeField';
-import { useStaffOptions } from '../../components/useStaffOptions';
 import type { Appointment } from '../../services/api';
 import { useClinicToday } from '../../store/hooks';
 
@@ -38,20 +33,8 @@ export function AppointmentFields({
   const { t } = useTranslation();
   const today = useClinicToday();
   const { values } = form;
-  const staffOptions = useStaffOptions();
-  // An appointment may stay with someone who has left the clinic.
-  if (
-    appointment &&
-    !staffOptions.some(option => option.value === appointment.staff_id)
-  ) {
-    staffOptions.push({
-      value: appointment.staff_id,
-      label: appointment.staff_name,
-    });
-  }
+  const staffOptions = useAppointmentStaffOptions(appointment);
   const staff = staffOptions.find(option => option.value === values.staff_id);
-  const getStaffName = (staffId: string) =>
-    staffOptions.find(option => option.value === staffId)?.label ?? '';
   const durationMin = parseDuration(values.duration);
   const participants = {
     customerId: values.customer?.id,
@@ -68,12 +51,6 @@ export function AppointmentFields({
 
   return (
     <>
-      <ConflictNotice
-        form={form}
-        formatFields={stored =>
-          formatAppointmentFields(stored, getStaffName(stored.staff_id))
-        }
-      />
       <FieldRow>
         <ProcedureField
           value={values.procedure_type}

@@ -4,10 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentFields } from './AppointmentFields';
 import { describeAppointment, formatAppointmentTimes } from './appointmentText';
 import { ConflictDialog } from './ConflictDialog';
-import { type AppointmentPrefill, toCustomerSummary } from './formValues';
+import {
+  type AppointmentPrefill,
+  formatAppointmentFields,
+  toCustomerSummary,
+} from './formValues';
 import { useAppointmentForm } from './useAppointmentForm';
+import { useAppointmentStaffOptions } from './useAppointmentStaffOptions';
 import { Button } from '../../components/Button';
-import { EditorSheet } from '../../components/EditorSheet';
+import { ConflictNotice } from '../../components/ConflictNotice';
+import { SaveNotice } from '../../components/SaveNotice';
 import { Sheet } from '../../components/Sheet';
 import type { Appointment, CustomerSummary } from '../../services/api';
 import { useClinicTimezone, useIsOffline } from '../../store/hooks';
@@ -33,6 +39,7 @@ export function AppointmentSheet({
   const { t } = useTranslation();
   const timezone = useClinicTimezone();
   const isOffline = useIsOffline();
+  const staffOptions = useAppointmentStaffOptions(appointment);
   const [isChangingCustomer, setIsChangingCustomer] = useState(false);
   const {
     form,
@@ -48,9 +55,12 @@ export function AppointmentSheet({
     onSaved: onClose,
   });
   const { customer } = form.values;
-  const title = t(
-    appointment ? 'appointments.editTitle' : 'appointments.newTitle',
-  );
+  // Both steps render a Sheet, so that it stays mounted and does not slide in again.
+  const sheetProps = {
+    title: t(appointment ? 'appointments.editTitle' : 'appointments.newTitle'),
+    isDirty: form.dirty,
+    onClose,
+  };
 
   function selectCustomer(selected: CustomerSummary) {
     form.setFieldValue('customer', toCustomerSummary(selected));
@@ -71,12 +81,7 @@ export function AppointmentSheet({
 
   if (!customer || isChangingCustomer) {
     return (
-      <Sheet
-        title={title}
-        isDirty={form.dirty}
-        isScrollable={false}
-        onClose={onClose}
-      >
+      <Sheet {...sheetProps} isScrollable={false}>
         {customer && (
           <Button
             variant="tonal"
@@ -92,13 +97,29 @@ export function AppointmentSheet({
 
   return (
     <>
-      <EditorSheet
-        title={title}
-        actionLabel={getActionLabel()}
-        form={form}
-        error={error?.conflicts ? undefined : error}
-        onReload={reloadAppointment}
-        onClose={onClose}
+      <Sheet
+        {...sheetProps}
+        action={{
+          label: getActionLabel(),
+          onPress: form.submitForm,
+          disabled: isOffline,
+          loading: form.isSubmitting,
+        }}
+        notice={
+          <>
+            <ConflictNotice
+              form={form}
+              formatFields={values =>
+                formatAppointmentFields(values, staffOptions)
+              }
+            />
+            <SaveNotice
+              error={error?.conflicts ? undefined : error}
+              onRetry={form.submitForm}
+              onReload={reloadAppointment}
+            />
+          </>
+        }
       >
         <SelectedCustomer
           customer={customer}
@@ -128,7 +149,7 @@ export function AppointmentSheet({
             onPress={onCancelAppointment}
           />
         )}
-      </EditorSheet>
+      </Sheet>
       {error?.conflicts && period && (
         <ConflictDialog
           summary={describeAppointment(customer.name, period, timezone)}

@@ -6,10 +6,9 @@ import { describeAppointment } from './appointmentText';
 import { useIsEditable } from './useIsEditable';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { bindTextField } from '../../components/formFields';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import { Pill, PillRow } from '../../components/Pill';
+import { SaveNotice } from '../../components/SaveNotice';
 import { TextField } from '../../components/TextField';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import {
@@ -155,15 +154,11 @@ export function CancelReasonDialog({
             onPress={() => submitCancellation(true)}
           />
         )}
-        {isOffline ? (
-          <OfflineNotice />
-        ) : (
-          <ErrorNotice
-            error={error}
-            onRetry={form.submitForm}
-            onReload={() => reloadRecord(form)}
-          />
-        )}
+        <SaveNotice
+          error={error}
+          onRetry={form.submitForm}
+          onReload={() => reloadRecord(form)}
+        />
       </Dialog>
       {discardDialog}
     </>

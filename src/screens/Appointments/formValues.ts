@@ -1,6 +1,7 @@
 import type { FormikErrors } from 'formik';
 
 import type { FormattedFields } from '../../components/ConflictNotice';
+import type { Option } from '../../components/OptionsDialog';
 import { i18n } from '../../i18n';
 import {
   type Appointment,
@@ -99,9 +100,10 @@ export function toAppointmentValues(
 
 export function formatAppointmentFields(
   values: AppointmentValues,
-  staffName: string,
+  staffOptions: Option<string>[],
 ): FormattedFields<AppointmentValues> {
   const { t } = i18n;
+  const staff = staffOptions.find(option => option.value === values.staff_id);
   return {
     customer: {
       label: t('appointments.customer'),
@@ -111,7 +113,7 @@ export function formatAppointmentFields(
       label: t('appointments.procedure'),
       text: values.procedure_type,
     },
-    staff_id: { label: t('appointments.staff'), text: staffName },
+    staff_id: { label: t('appointments.staff'), text: staff?.label ?? '' },
     date: {
       label: t('appointments.date'),
       text: formatIsoDate(values.date, 'short'),

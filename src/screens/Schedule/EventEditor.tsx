@@ -15,7 +15,8 @@ import {
 } from './eventValues';
 import { Button } from '../../components/Button';
 import { ConflictNotice } from '../../components/ConflictNotice';
-import { EditorSheet } from '../../components/EditorSheet';
+import { SaveNotice } from '../../components/SaveNotice';
+import { Sheet } from '../../components/Sheet';
 import {
   type ScheduleEvent,
   type ScheduleEventKind,
@@ -87,14 +88,27 @@ export function EventEditor({
 
   return (
     <>
-      <EditorSheet
+      <Sheet
         title={t(event ? 'schedule.editEvent' : 'schedule.newEvent')}
-        form={form}
-        error={error}
-        onReload={() => reloadRecord(form)}
+        isDirty={form.dirty}
+        action={{
+          label: t('common.save'),
+          onPress: form.submitForm,
+          disabled: isOffline,
+          loading: form.isSubmitting,
+        }}
+        notice={
+          <>
+            <ConflictNotice form={form} formatFields={formatEventFields} />
+            <SaveNotice
+              error={error}
+              onRetry={form.submitForm}
+              onReload={() => reloadRecord(form)}
+            />
+          </>
+        }
         onClose={onClose}
       >
-        <ConflictNotice form={form} formatFields={formatEventFields} />
         <EventFields form={form} />
         {event && (
           <Button
@@ -105,7 +119,7 @@ export function EventEditor({
             onPress={() => setIsDeleting(true)}
           />
         )}
-      </EditorSheet>
+      </Sheet>
       {event && isDeleting && (
         <DeleteEventDialog
           event={event}

@@ -6,8 +6,8 @@ import { useBoardActions } from './BoardActions';
 import { ExistingVisitNotice } from './ExistingVisitNotice';
 import { useRoomOptions, useVisitStaffOptions } from './useAssignmentOptions';
 import { announceStep } from './visitCommands';
-import { EditorSheet } from '../../components/EditorSheet';
 import { getFieldError } from '../../components/formFields';
+import { SaveNotice } from '../../components/SaveNotice';
 import { SelectField } from '../../components/SelectField';
 import { Sheet } from '../../components/Sheet';
 import {
@@ -21,7 +21,7 @@ import {
 } from '../../services/api';
 import { useSaveRecord } from '../../services/api/useSaveRecord';
 import { visitCreated } from '../../store/boardSlice';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useIsOffline } from '../../store/hooks';
 import { validateWithSchema } from '../../utils/validation';
 import { ProcedureField } from '../Appointments';
 import { CustomerPicker, SelectedCustomer } from '../Customers';
@@ -66,6 +66,7 @@ function useWalkInSaver(customerId: string) {
 export function WalkInSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isOffline = useIsOffline();
   const { moveToStatus } = useBoardActions();
   const staffOptions = useVisitStaffOptions(true);
   const roomOptions = useRoomOptions();
@@ -94,26 +95,31 @@ export function WalkInSheet({ onClose }: { onClose(): void }) {
     moveToStatus(visit, 'waiting');
   }
 
+  // Both steps render a Sheet, so that it stays mounted and does not slide in again.
+  const sheetProps = { title: t('today.walkIn'), isDirty: form.dirty, onClose };
   if (!customer) {
     return (
-      <Sheet
-        title={t('today.walkIn')}
-        isDirty={form.dirty}
-        isScrollable={false}
-        onClose={onClose}
-      >
+      <Sheet {...sheetProps} isScrollable={false}>
         <CustomerPicker onSelect={setCustomer} />
       </Sheet>
     );
   }
   return (
-    <EditorSheet
-      title={t('today.walkIn')}
-      actionLabel={t('today.steps.waiting')}
-      form={form}
-      error={error}
-      onReload={() => reloadRecord(form)}
-      onClose={onClose}
+    <Sheet
+      {...sheetProps}
+      action={{
+        label: t('today.steps.waiting'),
+        onPress: form.submitForm,
+        disabled: isOffline,
+        loading: form.isSubmitting,
+      }}
+      notice={
+        <SaveNotice
+          error={error}
+          onRetry={form.submitForm}
+          onReload={() => reloadRecord(form)}
+        />
+      }
     >
       <SelectedCustomer
         customer={customer}
@@ -142,6 +148,6 @@ export function WalkInSheet({ onClose }: { onClose(): void }) {
         value={form.values.room_id}
         onChange={roomId => form.setFieldValue('room_id', roomId)}
       />
-    </EditorSheet>
+    </Sheet>
   );
 }
