@@ -79,7 +79,7 @@ export function DayList({
       data={isCollapsed ? items?.filter(item => !isDischarged(item)) : items}
       initialNumToRender={14}
       windowSize={7}
-      contentContainerStyle={styles.fill}
+      contentContainerStyle={[styles.fill, header !== undefined && styles.page]}
       renderItem={({ item }) => (
         <View style={styles.card}>
           <DayListRow item={item} actions={actions} />
@@ -148,6 +148,7 @@ export function DayList({
 // The card is drawn in parts, because its rows are separate cells of a virtualized list.
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
+  page: { paddingBottom: spacing.lg },
   card: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
   cardTop: {
     paddingTop: spacing.lg,

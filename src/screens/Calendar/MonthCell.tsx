@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   compactCell: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: 2,
+    paddingVertical: 2,
   },
   selected: {
     borderColor: colors.primary,
@@ -163,10 +163,12 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     justifyContent: 'flex-end',
     gap: 2,
+    marginHorizontal: -2,
     paddingBottom: spacing.xs,
   },
   track: {
     alignSelf: 'stretch',
+    marginHorizontal: -2,
     borderRadius: radius.pill,
     backgroundColor: colors.surfaceVariant,
   },

@@ -104,7 +104,9 @@ export function MonthGrid({
                       variant="caption"
                       color={colors.textSecondary}
                       maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-                      style={isCompact ? styles.centered : styles.outsideDay}
+                      style={
+                        isCompact ? styles.compactOutsideDay : styles.outsideDay
+                      }
                     >
                       {Number(date.slice(-2))}
                     </Text>
@@ -129,5 +131,6 @@ const styles = StyleSheet.create({
   compactGap: { gap: 3 },
   centered: { textAlign: 'center' },
   outsideDay: { padding: spacing.sm },
+  compactOutsideDay: { paddingTop: 6, textAlign: 'center' },
   inset: { paddingLeft: spacing.sm },
 });

@@ -63,9 +63,7 @@ export function MonthView({
       </View>
     </View>
   ) : (
-    <View style={styles.narrow}>
-      <DayList {...listProps} header={month} />
-    </View>
+    <DayList {...listProps} header={month} />
   );
 }
 
@@ -77,7 +75,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   short: { paddingBottom: spacing.sm },
-  narrow: { flex: 1, paddingBottom: spacing.sm },
   grid: { flex: 1 },
   month: { flexGrow: 1, gap: spacing.sm },
   monthAboveList: { marginBottom: spacing.md },

@@ -71,9 +71,17 @@ export function EventRow({ board }: { board: BoardData }) {
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      <AverageWait board={board} hasChart={false} style={styles.rowItem} />
+      <AverageWait
+        board={board}
+        hasChart={false}
+        style={[styles.rowItem, !board.isLoaded && styles.grow]}
+      />
       {board.events.map(event => (
-        <EventCard key={event.id} event={event} style={styles.rowItem} />
+        <EventCard
+          key={event.id}
+          event={event}
+          style={[styles.rowItem, styles.grow]}
+        />
       ))}
       {board.isLoaded && board.events.length === 0 && (
         <Card style={styles.emptyRow}>
@@ -111,6 +119,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { flexGrow: 1, gap: 10, paddingBottom: 10 },
   rowItem: { width: 187, justifyContent: 'center' },
+  grow: { flexGrow: 1 },
   emptyRow: {
     flexGrow: 1,
     flexDirection: 'row',
