@@ -126,6 +126,24 @@ test('an evening booking on 31 January is counted in January, although it is Feb
   );
 });
 
+test('an evening booking is listed on its date in the clinic’s time zone', async ({
+  clinic,
+  openDevice,
+}) => {
+  await clinic.insertAppointment(
+    await clinic.insertCustomer('Mira Holt'),
+    '2027-01-31T20:30:00-05:00',
+  );
+  const page = await openDevice(clinic, 'leo');
+  await openCalendar(page);
+
+  await getDayCell(page, '31 January').tap();
+
+  await expect(
+    page.getByRole('button', { name: /20:30.*Mira Holt/ }),
+  ).toBeVisible();
+});
+
 test('swiping left opens the next month', async ({ clinic, openDevice }) => {
   const page = await openDevice(clinic, 'leo');
   await openCalendar(page);

@@ -190,8 +190,9 @@ test('a search on a phone opens the column that has the match', async () => {
   expect(withinRegion('Waiting').getByText('Mira Holt')).toBeOnTheScreen();
 });
 
-test('large text on an upright tablet shows one column', async () => {
+test('large text on a tablet in portrait shows one column', async () => {
   await renderBoard([buildVisit()], { window: { fontScale: 2 } });
 
+  expect(withinRegion('Expected').getByText('Mira Holt')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Waiting')).toBeNull();
 });

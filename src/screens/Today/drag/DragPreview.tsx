@@ -7,9 +7,10 @@ import { Text } from '../../../components/Text';
 import { colors, radius, shadows, spacing } from '../../../styles';
 
 const WIDTH = 240;
-/** The preview has a fixed size, so that it stays above the finger. */
-const MAX_FONT_SCALE = 1.2;
+/** Keeps the preview above the finger. */
 const VERTICAL_OFFSET = 84;
+/** Larger text would make the preview taller than VERTICAL_OFFSET. */
+const MAX_FONT_SCALE = 1.2;
 
 interface DragPreviewProps {
   name: string;
