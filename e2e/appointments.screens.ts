@@ -60,12 +60,17 @@ test('changing', async ({ clinic, openDevice }) => {
   const page = await openDevice(clinic, 'leo');
   await chooseCardAction(page, LONG_NAME, 'Edit appointment');
   await page.getByLabel('Start time').fill('17:45');
+  await page.getByLabel('Memo').fill('Running late');
   await clinic.query(`UPDATE appointments SET memo = 'Called' WHERE id = $1`, [
     appointmentId,
   ]);
   await tapDialogButton(page, /^Save/);
   await expect(page.getByText('Updated elsewhere – reload')).toBeVisible();
   await captureScreen(page, 'appointment-stale');
+
+  await tapDialogButton(page, 'Reload');
+  await expect(page.getByText(/Memo: Called/)).toBeInViewport();
+  await captureScreen(page, 'appointment-reloaded');
 
   await page.context().setOffline(true);
   await expect(page.getByRole('button', { name: /^Save/ })).toBeDisabled();
@@ -82,7 +87,7 @@ test('cancelling', async ({ clinic, openDevice }) => {
   await expect(page.getByText(/^The start time has passed/)).toBeVisible();
   await captureScreen(page, 'appointment-details');
 
-  await tapDialogButton(page, 'Cancel appointment');
+  await tapDialogButton(page, 'Cancel or rebook');
   await expect(page.getByLabel('Reason')).toBeVisible();
   await tapDialogButton(page, 'Cancel and rebook');
   await expect(page.getByText(/^Give a reason/)).toBeVisible();

@@ -45,7 +45,10 @@ export function AppointmentDetailsSheet({
   const isOffline = useIsOffline();
   const isBooked = appointment.status === 'booked';
   const action = isBooked
-    ? { label: t('appointments.cancel.action'), onPress: onCancelAppointment }
+    ? {
+        label: t('appointments.cancel.cancelOrRebook'),
+        onPress: onCancelAppointment,
+      }
     : { label: t('appointments.bookAgain'), onPress: onBookAgain };
   return (
     <Sheet

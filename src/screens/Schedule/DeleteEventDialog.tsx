@@ -2,17 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { EventCard } from '../../components/EventCard';
-import { OfflineNotice } from '../../components/OfflineNotice';
+import { SaveNotice } from '../../components/SaveNotice';
 import {
   type ScheduleEvent,
   toApiError,
   useDeleteScheduleEventMutation,
   useLazyGetScheduleEventQuery,
 } from '../../services/api';
-import { useAppDispatch, useIsOffline } from '../../store/hooks';
+import {
+  useAppDispatch,
+  useClinicTimezone,
+  useIsOffline,
+} from '../../store/hooks';
 import { showToast } from '../../store/toastSlice';
+import { toClinicDate } from '../../utils/clinicTime';
+import { formatIsoDate } from '../../utils/dates';
 
 interface DeleteEventDialogProps {
   event: ScheduleEvent;
@@ -27,6 +32,7 @@ export function DeleteEventDialog({
 }: DeleteEventDialogProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const timezone = useClinicTimezone();
   const isOffline = useIsOffline();
   // Only the version that the user sees may be deleted.
   const [shownEvent, setShownEvent] = useState(event);
@@ -60,6 +66,10 @@ export function DeleteEventDialog({
     <ConfirmDialog
       icon="trash-can-outline"
       title={t('schedule.delete.title')}
+      message={formatIsoDate(
+        toClinicDate(shownEvent.start_at, timezone),
+        'long',
+      )}
       confirmLabel={t('common.delete')}
       cancelLabel={t('schedule.delete.keep')}
       isDestructive
@@ -69,15 +79,11 @@ export function DeleteEventDialog({
       onClose={onClose}
     >
       <EventCard event={shownEvent} />
-      {isOffline ? (
-        <OfflineNotice />
-      ) : (
-        <ErrorNotice
-          error={error}
-          onRetry={confirmDeletion}
-          onReload={reloadEvent}
-        />
-      )}
+      <SaveNotice
+        error={error}
+        onRetry={confirmDeletion}
+        onReload={reloadEvent}
+      />
     </ConfirmDialog>
   );
 }

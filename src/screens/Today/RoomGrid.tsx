@@ -39,7 +39,11 @@ export function RoomGrid({ board }: { board: BoardData }) {
       <StateView
         icon="door-open"
         title={t('today.rooms.emptyTitle')}
-        message={t('today.rooms.emptyMessage')}
+        message={t(
+          canAdminister
+            ? 'today.rooms.setUpMessage'
+            : 'today.rooms.emptyMessage',
+        )}
         action={canAdminister ? setUpAction : undefined}
       />
     );
