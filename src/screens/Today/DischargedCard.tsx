@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBoardActions } from './BoardActions';
 import { CustomerLabel, type VisitProps } from './CustomerLabel';
 import { MoreActionsButton } from './MoreActionsButton';
+import { StaffLabel } from './StaffLabel';
 import { formatMinutes, getFinishedWait } from './waitTimes';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -43,9 +44,7 @@ export const DischargedCard = memo(function DischargedCardContent({
         <Text variant="caption" color={colors.textSecondary}>
           {summary || visit.procedure_type}
         </Text>
-        <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
-          {visit.staff_name ?? t('today.anyClinician')}
-        </Text>
+        <StaffLabel visit={visit} />
       </Touchable>
       <View style={styles.button}>
         <MoreActionsButton visit={visit} />

@@ -196,3 +196,15 @@ test('large text on a tablet in portrait shows one column', async () => {
   expect(withinRegion('Expected').getByText('Mira Holt')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Waiting')).toBeNull();
 });
+
+test.each([
+  ['waiting', 'Any clinician'],
+  ['in_progress', 'No staff assigned'],
+  ['discharged', 'No staff assigned'],
+])('a visit without staff that is %s reads “%s”', async (status, label) => {
+  await renderBoard([
+    buildWaitingVisit({ status, staff_id: null, staff_name: null }),
+  ]);
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import { useBoardActions } from './BoardActions';
 import { CustomerLabel, type VisitProps } from './CustomerLabel';
 import { DraggableVisit, IGNORE_LONG_PRESS } from './drag/DraggableVisit';
 import { MoreActionsButton } from './MoreActionsButton';
+import { StaffLabel } from './StaffLabel';
 import { VisitBadges } from './VisitBadges';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,7 +18,7 @@ import {
   useClinicToday,
   useIsOffline,
 } from '../../store/hooks';
-import { colors, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import { toClinicTime } from '../../utils/clinicTime';
 
 const NEXT_STATUSES = {
@@ -64,13 +65,7 @@ export const VisitCard = memo(function VisitCardContent({
             </Text>
             {visit.procedure_type !== '' && ` · ${visit.procedure_type}`}
           </Text>
-          <Text
-            variant="caption"
-            color={colors.textSecondary}
-            numberOfLines={1}
-          >
-            {visit.staff_name ?? t('today.anyClinician')}
-          </Text>
+          <StaffLabel visit={visit} />
           <VisitBadges visit={visit} />
         </Touchable>
         <View style={styles.actions}>
