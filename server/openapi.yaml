@@ -846,7 +846,7 @@ paths:
       tags:
         - consent_document
       summary: Create a draft with a snapshot of the template. The caller is its witness.
-      description: A deactivated template gives 409 `template_inactive`.
+      description: A deactivated template gives 409 `template_inactive`, and an unreadable one 409 `template_unreadable`.
       requestBody:
         required: true
         content:
@@ -3396,6 +3396,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ConsentBlock'
+        unreadable:
+          description: True if the HTML is nested too deeply to tell which text is struck through. `blocks` is then empty.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
         required_checks:
           type: array
           items:

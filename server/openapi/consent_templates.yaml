@@ -165,6 +165,10 @@ components:
         title: { type: string }
         blocks:
           { type: array, items: { $ref: '#/components/schemas/ConsentBlock' } }
+        unreadable:
+          description: True if the HTML is nested too deeply to tell which text is struck through. `blocks` is then empty.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
         required_checks: { type: array, items: { type: string } }
         version: { type: integer }
         active: { type: boolean }

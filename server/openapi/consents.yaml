@@ -7,7 +7,7 @@ paths:
       operationId: startConsent
       tags: [consent_document]
       summary: Create a draft with a snapshot of the template. The caller is its witness.
-      description: A deactivated template gives 409 `template_inactive`.
+      description: A deactivated template gives 409 `template_inactive`, and an unreadable one 409 `template_unreadable`.
       requestBody:
         required: true
         content:

@@ -12,7 +12,10 @@ import (
 	"dayward/internal/postgres"
 )
 
-var errTemplateInactive = apierror.New(http.StatusConflict, "template_inactive", "the template is deactivated")
+var (
+	errTemplateInactive   = apierror.New(http.StatusConflict, "template_inactive", "the template is deactivated")
+	errTemplateUnreadable = apierror.New(http.StatusConflict, "template_unreadable", errUnreadableBody.Error())
+)
 
 const draftColumns = `id, customer_id, witness_staff_id, snapshot`
 
@@ -50,6 +53,9 @@ func buildSnapshot(ctx context.Context, tx pgx.Tx, principal auth.Principal, bod
 	}
 	if !template.Active {
 		return api.ConsentSnapshot{}, errTemplateInactive
+	}
+	if template.Unreadable {
+		return api.ConsentSnapshot{}, errTemplateUnreadable
 	}
 	snapshot := api.ConsentSnapshot{
 		Blocks: template.Blocks, RequiredChecks: template.RequiredChecks, TemplateVersion: template.Version,

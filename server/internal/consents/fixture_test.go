@@ -78,6 +78,10 @@ func (f *fixture) voidDocument(user *apitest.User, document *api.ConsentSummary,
 		&api.VoidConsentParams{IfUnmodifiedSince: document.UpdatedAt}, api.VoidConsentJSONRequestBody{Reason: reason}))
 }
 
+func (f *fixture) storeUnreadableBody() {
+	f.Exec(`UPDATE consent_templates SET body_html = repeat('<div>', 600) || 'I <s>do not</s> agree.'`)
+}
+
 func (f *fixture) getTemplate() *api.ConsentTemplate {
 	return apitest.Must(f.user.GetConsentTemplateWithResponse(f.t.Context(), f.templateID)).JSON200
 }

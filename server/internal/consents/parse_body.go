@@ -1,6 +1,7 @@
 package consents
 
 import (
+	"errors"
 	"regexp"
 	"strconv"
 	"strings"
@@ -17,10 +18,12 @@ var markupPattern = regexp.MustCompile(`(?is)</?([a-z][\w:-]*)` +
 	`(?:\s+(?:[\w:-]+\s*=\s*(?:"[^"]*"|'[^']*'|[^\s<>"']+)|checked|compact|disabled|hidden|noshade|nowrap|open|readonly|required|selected))*\s*/?>` +
 	`|<!--.*?-->|<(?:!doctype|!\[if|!\[endif|\?xml)[^<>]*>|<`)
 
-// flatteningPolicy keeps only those elements that cannot nest. It removes struck-through text, which
-// would otherwise read as part of the agreement.
-var flatteningPolicy = bluemonday.NewPolicy().AllowElements("p", "br").SkipElementsContent("s", "del", "strike").
-	AddSpaceWhenStrippingTag(true)
+// flatteningPolicy keeps only those elements that cannot nest, and so removes all formats.
+var flatteningPolicy = bluemonday.NewPolicy().AllowElements("p", "br").AddSpaceWhenStrippingTag(true)
+
+var strikethroughPattern = regexp.MustCompile(`(?i)<(s|del|strike)\b|line-through`)
+
+var errUnreadableBody = errors.New("body_html has struck-through text and more than 512 open elements")
 
 // escapeLiteralBrackets escapes each "<" that starts no HTML markup. The HTML parser would
 // otherwise read "a<b" or "<initials>" as a tag and drop its text.
@@ -41,12 +44,16 @@ func isElementName(tagName string) bool {
 	return strings.Contains(tagName, ":") || (tagAtom != 0 && tagAtom != atom.Name)
 }
 
-// parseBodyHTML converts any HTML to blocks, keeping all of its visible text.
+// parseBodyHTML converts HTML to blocks, keeping all of its visible text. It returns errUnreadableBody
+// if struck-through text would lose its format and so read as part of the agreement.
 func parseBodyHTML(bodyHTML string) ([]api.ConsentBlock, error) {
 	escapedHTML := escapeLiteralBrackets(bodyHTML)
 	document, err := html.ParseWithOptions(strings.NewReader(escapedHTML), html.ParseOptionEnableScripting(false))
 	if err != nil {
 		// The parser refuses more than 512 open elements, which unclosed tags can reach.
+		if strikethroughPattern.MatchString(escapedHTML) {
+			return nil, errUnreadableBody
+		}
 		document, err = html.Parse(strings.NewReader(flatteningPolicy.Sanitize(escapedHTML)))
 	}
 	if err != nil {

@@ -65,7 +65,7 @@ func TestParseBodyHTMLKeepsFormats(t *testing.T) {
 		"struck ancestor":    {`<del><p style="text-decoration:none">A</p><ol><li>B</li></ol></del>`, `<p><s>A</s></p><p><s>1. B</s></p>`},
 		"partly struck item": {`<ol><li><s>Old</s> new</li></ol>`, `<p>1. <s>Old</s> new</p>`},
 		"bold item":          {`<ol><li><b>New</b></li></ol>`, `<p><strong>1. New</strong></p>`},
-		"pseudo-element":     {`<style>p::after, .gone{text-decoration:line-through}</style><p>Do <span class=gone>not</span> drive`, struckNot},
+		"pseudo-element":     {`<style>p::after,p.x{text-decoration:line-through}</style><p class=x>A</p><p>B</p>`, `<p><s>A</s></p><p>B</p>`},
 		"partly bold":        {`Do <b>not</b> drive`, `<p>Do <strong>not</strong> drive</p>`},
 		"wholly bold":        {`<b>Do</b> <span style="font-weight:700">not</span>`, `<p><strong>Do not</strong></p>`},
 		"bold reset":         {`<b>Do <span style="font-weight:normal">not</span></b>`, `<p><strong>Do </strong>not</p>`},

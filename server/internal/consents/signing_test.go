@@ -65,6 +65,16 @@ func TestDraftRequiresActiveTemplate(t *testing.T) {
 	apitest.RequireError(t, response, http.StatusConflict, "template_inactive")
 }
 
+func TestDraftRequiresReadableTemplate(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.storeUnreadableBody()
+
+	response := apitest.Must(f.user.StartConsentWithResponse(t.Context(), f.buildNewConsent()))
+
+	apitest.RequireError(t, response, http.StatusConflict, "template_unreadable")
+}
+
 func TestDraftRejectsAnotherClinicsCustomer(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

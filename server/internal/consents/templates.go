@@ -2,6 +2,7 @@ package consents
 
 import (
 	"context"
+	"errors"
 	"slices"
 	"strings"
 	"time"
@@ -29,8 +30,12 @@ type templateRow struct {
 
 func (r templateRow) parseTemplate() (api.ConsentTemplate, error) {
 	blocks, err := parseBodyHTML(r.BodyHTML)
+	isUnreadable := errors.Is(err, errUnreadableBody)
+	if isUnreadable {
+		blocks, err = []api.ConsentBlock{}, nil
+	}
 	return api.ConsentTemplate{
-		ID: r.ID, Title: normalizeLine(r.Title), Blocks: blocks, RequiredChecks: normalizeChecks(r.RequiredChecks),
+		ID: r.ID, Title: normalizeLine(r.Title), Blocks: blocks, Unreadable: isUnreadable, RequiredChecks: normalizeChecks(r.RequiredChecks),
 		Version: r.Version, Active: r.Active, UpdatedAt: r.UpdatedAt,
 	}, err
 }

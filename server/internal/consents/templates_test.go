@@ -97,6 +97,17 @@ func TestDeactivationKeepsVersion(t *testing.T) {
 	assert.Equal(t, 1, response.JSON200.Version)
 }
 
+func TestUnreadableTemplateIsFlaggedAndHasNoBlocks(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.storeUnreadableBody()
+
+	template := f.getTemplate()
+
+	assert.True(t, template.Unreadable)
+	assert.Empty(t, template.Blocks)
+}
+
 func TestListTemplatesHidesOtherClinics(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

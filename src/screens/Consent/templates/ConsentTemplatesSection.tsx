@@ -11,7 +11,10 @@ import { QueryFallback } from '../../../components/QueryFallback';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StateView } from '../../../components/StateView';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
-import { useListConsentTemplatesQuery } from '../../../services/api';
+import {
+  type ConsentTemplate,
+  useListConsentTemplatesQuery,
+} from '../../../services/api';
 import { useIsOffline } from '../../../store/hooks';
 
 export function ConsentTemplatesSection() {
@@ -29,6 +32,17 @@ export function ConsentTemplatesSection() {
     disabled: isOffline,
     onPress: () => setIsEditing(true),
   } as const;
+
+  function renderBadge({ active, unreadable }: ConsentTemplate) {
+    if (!active) {
+      return <Badge tone="neutral" label={t('consent.templates.inactive')} />;
+    }
+    return (
+      unreadable && (
+        <Badge tone="error" label={t('consent.templates.unreadable')} />
+      )
+    );
+  }
 
   return (
     <>
@@ -70,11 +84,7 @@ export function ConsentTemplatesSection() {
                 size={40}
               />
             }
-            badges={
-              !item.active && (
-                <Badge tone="neutral" label={t('consent.templates.inactive')} />
-              )
-            }
+            badges={renderBadge(item)}
             onPress={() => setSelectedId(item.id)}
           />
         )}

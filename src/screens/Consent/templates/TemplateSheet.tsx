@@ -5,6 +5,7 @@ import { TemplatePreview } from './TemplatePreview';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Sheet } from '../../../components/Sheet';
 import {
@@ -80,6 +81,9 @@ export function TemplateSheet({
           style={styles.toggle}
         />
       </View>
+      {template.unreadable && (
+        <Notice message={t('consent.templates.unreadableMessage')} />
+      )}
       <TemplatePreview template={template} />
     </Sheet>
   );

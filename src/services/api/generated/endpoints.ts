@@ -1788,6 +1788,8 @@ export type ConsentTemplate = {
   id: string;
   title: string;
   blocks: ConsentBlock[];
+  /** True if the HTML is nested too deeply to tell which text is struck through. `blocks` is then empty. */
+  unreadable?: boolean;
   required_checks: string[];
   version: number;
   active: boolean;
