@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { TwoPanelLayout } from '../../components/TwoPanelLayout';
+import { useHasLargePanel } from '../../components/useHasLargePanel';
 import { useAppSelector } from '../../store/hooks';
-import { colors, useLayout } from '../../styles';
+import { colors } from '../../styles';
 
 interface WelcomePageProps {
   title: string;
@@ -16,8 +17,7 @@ interface WelcomePageProps {
 /** The frame of the device gate, sign-in and access request. */
 export function WelcomePage({ title, message, children }: WelcomePageProps) {
   const { t } = useTranslation();
-  const { isCompact, isShort } = useLayout();
-  const hasLargePanel = !isCompact && !isShort;
+  const hasLargePanel = useHasLargePanel();
   const clinicName = useAppSelector(state => state.session.approvedClinicName);
   const panel = (
     <View>

@@ -8,13 +8,13 @@ import { CredentialPrompt } from './CredentialPrompt';
 import { StaffSwitcher } from './StaffSwitcher';
 import { Notice } from '../../components/Notice';
 import { TwoPanelLayout } from '../../components/TwoPanelLayout';
+import { useHasLargePanel } from '../../components/useHasLargePanel';
 import { translateErrorCode } from '../../i18n';
 import { api } from '../../services/api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { type LockReason, selectIsLockRestricted } from '../../store/lockSlice';
 import { sessionUnlocked } from '../../store/sessionSlice';
 import type { AppThunk, RootState } from '../../store/types';
-import { useLayout } from '../../styles';
 import { SignInScreen } from '../Access';
 
 /** The active staff member comes first, so that their row is in view. */
@@ -49,7 +49,7 @@ function unlockSession(staffId: string): AppThunk {
 export function LockScreen({ reason }: { reason: LockReason }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isCompact, isShort } = useLayout();
+  const hasLargePanel = useHasLargePanel();
   const profiles = useAppSelector(selectSortedProfiles);
   const isRestricted = useAppSelector(selectIsLockRestricted);
   const endReason = useAppSelector(state => state.session.endReason);
@@ -84,7 +84,6 @@ export function LockScreen({ reason }: { reason: LockReason }) {
     return <SignInScreen onClose={showPinPad} />;
   }
 
-  const hasLargePanel = !isCompact && !isShort;
   const panel = (
     <View style={styles.panel}>
       {(hasLargePanel || isRestricted) && (

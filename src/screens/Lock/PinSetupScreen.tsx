@@ -5,19 +5,20 @@ import { NewPinForm } from './NewPinForm';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { TwoPanelLayout } from '../../components/TwoPanelLayout';
+import { useHasLargePanel } from '../../components/useHasLargePanel';
 import { signOut } from '../../services/api/signOut';
 import { useAppDispatch, useProfile } from '../../store/hooks';
-import { colors, useLayout } from '../../styles';
+import { colors } from '../../styles';
 
 export function PinSetupScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isCompact, isShort } = useLayout();
+  const hasLargePanel = useHasLargePanel();
   const { staff_id: staffId, display_name: name } = useProfile();
   const panel = (
     <View>
       <Text
-        variant={isCompact || isShort ? 'section' : 'display'}
+        variant={hasLargePanel ? 'display' : 'section'}
         color={colors.onPrimary}
       >
         {t('lock.setup.greeting', { name })}

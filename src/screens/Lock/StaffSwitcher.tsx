@@ -5,6 +5,7 @@ import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargePanel } from '../../components/useHasLargePanel';
 import type { Profile } from '../../services/api';
 import {
   colors,
@@ -34,11 +35,12 @@ export function StaffSwitcher({
   onAdd,
 }: StaffSwitcherProps) {
   const { t } = useTranslation();
-  const { isWide, isCompact, isShort } = useLayout();
+  const { isWide, isShort } = useLayout();
+  const hasLargePanel = useHasLargePanel();
   const isRow = !isWide && !isShort;
   const maxColumnHeight = isShort ? SHORT_MAX_LIST_HEIGHT : MAX_LIST_HEIGHT;
   const title = t(
-    isCompact || isShort ? 'lock.staff.titleOnPhone' : 'lock.staff.title',
+    hasLargePanel ? 'lock.staff.title' : 'lock.staff.titleOnPhone',
   );
 
   function renderProfile({
