@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DeviceRequestRow } from './DeviceRequestRow';
 import { DeviceRow } from './DeviceRow';
-import { SettingsList } from './SettingsList';
 import { useAdminSummary } from './useAdminSummary';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SettingsList } from '../../components/SettingsList';
 import { useListDevicesQuery } from '../../services/api';
 
 export function DevicesSection() {

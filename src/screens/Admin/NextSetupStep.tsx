@@ -53,5 +53,10 @@ export function NextSetupStep({
 }
 
 const styles = StyleSheet.create({
-  button: { marginTop: spacing.sm, marginBottom: spacing.md },
+  // The horizontal margin equals that of SettingsList's cards.
+  button: {
+    marginHorizontal: 2,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+  },
 });

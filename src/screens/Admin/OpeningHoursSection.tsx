@@ -9,10 +9,10 @@ import {
   type OpeningHoursValues,
 } from './openingHoursForm';
 import { SECTION_ICONS } from './sections';
-import { SettingsList } from './SettingsList';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SettingsList } from '../../components/SettingsList';
 import { StateView } from '../../components/StateView';
 import { useListOpeningHoursQuery } from '../../services/api';
 import { useClinicTimezone } from '../../store/hooks';

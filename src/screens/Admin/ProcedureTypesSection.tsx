@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ProcedureTypeEditor } from './ProcedureTypeEditor';
 import { SECTION_ICONS } from './sections';
-import { SettingsList } from './SettingsList';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SettingsList } from '../../components/SettingsList';
 import { StateView } from '../../components/StateView';
 import {
   type ProcedureType,

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessRequestRow } from './AccessRequestRow';
 import { DeviceRequestRow } from './DeviceRequestRow';
 import { SECTION_ICONS } from './sections';
-import { SettingsList } from './SettingsList';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SettingsList } from '../../components/SettingsList';
 import { StateView } from '../../components/StateView';
 import {
   useListAccessRequestsQuery,

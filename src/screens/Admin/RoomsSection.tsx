@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { RoomEditor } from './RoomEditor';
 import { SECTION_ICONS } from './sections';
-import { SettingsList } from './SettingsList';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { ROOM_ICONS } from '../../components/roomIcons';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SettingsList } from '../../components/SettingsList';
 import { StateView } from '../../components/StateView';
 import {
   getErrorMessage,

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SECTION_ICONS, type SectionName, SETUP_STEPS } from './sections';
-import { SettingsList } from './SettingsList';
 import { useRemainingSetupStepCount } from './useAdminSummary';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SettingsList } from '../../components/SettingsList';
 import { Text } from '../../components/Text';
 import { useGetAdminSummaryQuery } from '../../services/api';
 import { spacing } from '../../styles';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { MembershipRow } from './MembershipRow';
-import { SettingsList } from './SettingsList';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SettingsList } from '../../components/SettingsList';
 import { useListMembershipsQuery } from '../../services/api';
 
 export function StaffSection() {

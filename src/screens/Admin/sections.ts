@@ -6,7 +6,7 @@ export const SECTION_ICONS = {
   staff: 'account-group-outline',
   devices: 'tablet-cellphone',
   rooms: 'door',
-  procedureTypes: 'medical-bag',
+  procedureTypes: 'clipboard-pulse-outline',
   openingHours: 'clock-outline',
   consentTemplates: 'file-sign',
   auditLog: 'history',

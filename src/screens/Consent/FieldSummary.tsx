@@ -7,14 +7,20 @@ import { colors, radius, spacing } from '../../styles';
 interface FieldSummaryProps {
   fields: { label: string; value: string }[];
   textScale?: number;
+  /** Aligns the fields in two columns, for a list that needs several rows. */
+  hasColumns?: boolean;
 }
 
 /** Labelled, read-only values on a tinted box. */
-export function FieldSummary({ fields, textScale = 1 }: FieldSummaryProps) {
+export function FieldSummary({
+  fields,
+  textScale = 1,
+  hasColumns,
+}: FieldSummaryProps) {
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, hasColumns && styles.columns]}>
       {fields.map(({ label, value }) => (
-        <View key={label} style={styles.field}>
+        <View key={label} style={hasColumns ? styles.column : styles.field}>
           <Text
             variant="caption"
             color={colors.textSecondary}
@@ -46,4 +52,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   field: { maxWidth: '100%' },
+  columns: { columnGap: 0 },
+  column: { width: '50%', paddingRight: spacing.sm },
 });

@@ -81,7 +81,11 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
           />
           <ConsentText blocks={snapshot.blocks} textScale={SHEET_TEXT_SCALE} />
           {snapshot.required_checks.length > 0 && (
-            <Text variant="cardTitle" role="heading">
+            <Text
+              variant="cardTitle"
+              role="heading"
+              style={styles.sectionTitle}
+            >
               {t('consent.pdf.checks')}
             </Text>
           )}
@@ -93,11 +97,7 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
               isSelected={signature.checked_items.includes(index)}
             />
           ))}
-          <Text
-            variant="cardTitle"
-            role="heading"
-            style={styles.signatureTitle}
-          >
+          <Text variant="cardTitle" role="heading" style={styles.sectionTitle}>
             {t('consent.pdf.signature')}
           </Text>
           <View style={styles.signature}>
@@ -107,6 +107,7 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
             />
           </View>
           <FieldSummary
+            hasColumns
             fields={[
               {
                 label: t('consent.fields.signer'),
@@ -118,7 +119,10 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
         </>
       ) : (
         <>
-          <FieldSummary fields={[procedureField, ...witnessFields]} />
+          <FieldSummary
+            hasColumns
+            fields={[procedureField, ...witnessFields]}
+          />
           <Notice
             tone="info"
             icon="information-outline"
@@ -133,5 +137,5 @@ export function ConsentRecordView({ record }: { record: ConsentRecord }) {
 const styles = StyleSheet.create({
   record: { gap: spacing.sm },
   signature: { maxWidth: MAX_SIGNATURE_WIDTH },
-  signatureTitle: { marginTop: spacing.sm },
+  sectionTitle: { marginTop: spacing.sm },
 });

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
 
 import { TemplateEditor } from './TemplateEditor';
 import { TemplateSheet } from './TemplateSheet';
 import { Badge } from '../../../components/Badge';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
-import { QueryFallback } from '../../../components/QueryFallback';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { SettingsList } from '../../../components/SettingsList';
 import { StateView } from '../../../components/StateView';
-import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import {
   type ConsentTemplate,
   useListConsentTemplatesQuery,
@@ -21,7 +19,6 @@ export function ConsentTemplatesSection() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const query = useListConsentTemplatesQuery();
-  const refreshProps = usePullToRefresh(query.refetch);
   const [selectedId, setSelectedId] = useState<string>();
   const [isEditing, setIsEditing] = useState(false);
   const templates = query.data;
@@ -46,31 +43,25 @@ export function ConsentTemplatesSection() {
 
   return (
     <>
-      <FlatList
-        {...refreshProps}
-        data={templates}
-        keyExtractor={template => template.id}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
+      <SettingsList
+        query={query}
+        items={templates}
+        header={
           <SectionHeader
             title={t('consent.templates.title')}
             description={t('consent.templates.description')}
             action={templates?.length ? createAction : undefined}
           />
         }
-        ListEmptyComponent={
-          templates ? (
-            <StateView
-              icon="file-sign"
-              title={t('consent.templates.emptyTitle')}
-              message={t('consent.templates.empty')}
-              action={createAction}
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )
+        emptyState={
+          <StateView
+            icon="file-sign"
+            title={t('consent.templates.emptyTitle')}
+            message={t('consent.templates.empty')}
+            action={createAction}
+          />
         }
-        renderItem={({ item }) => (
+        renderItem={item => (
           <ListRow
             title={item.title}
             detail={t('consent.templates.detail', {
@@ -105,7 +96,3 @@ export function ConsentTemplatesSection() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

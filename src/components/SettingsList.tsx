@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { QueryFallback } from '../../components/QueryFallback';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
-import { spacing } from '../../styles';
+import { QueryFallback } from './QueryFallback';
+import { usePullToRefresh } from './usePullToRefresh';
+import { spacing } from '../styles';
 
 interface SettingsListProps<Item> {
   query: { error?: unknown; refetch(): PromiseLike<unknown> };
@@ -16,7 +16,7 @@ interface SettingsListProps<Item> {
   onEndReached?(): void;
 }
 
-/** A section's scrolling content, with its loading, error and empty states. */
+/** A settings section's scrolling content, with its loading, error and empty states. */
 export function SettingsList<Item extends { id: string | number }>({
   query,
   items,
