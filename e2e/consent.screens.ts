@@ -64,7 +64,7 @@ test('a long name and a failed upload', async ({ clinic, openDevice }) => {
   await failUploads(page);
   await completeForm(page);
   await getButton(page, 'Sign').tap();
-  await expect(page.getByText(/kept on this tablet/)).toBeVisible();
+  await expect(page.getByText(/until it can be sent/)).toBeVisible();
   await captureScreen(page, 'consent-signed');
 
   await leaveSigningMode(page);
@@ -122,6 +122,19 @@ test('a desktop template with struck text, signed and voided', async ({
   await page.getByRole('button', { name: TEMPLATE_TITLE }).tap();
   await getButton(page, 'Edit').tap();
   await captureScreen(page, 'consent-template-formatted');
+});
+
+test('an unreadable desktop template', async ({ clinic, openDevice }) => {
+  await insertTemplates(clinic);
+  await clinic.query(
+    `UPDATE consent_templates SET body_html = repeat('<div>', 600) || $2 WHERE clinic_id = $1`,
+    [clinic.id, FORMATTED_BODY_HTML],
+  );
+  const page = await openDevice(clinic, 'dana');
+  await openAdminSection(page, 'Consent templates');
+  await page.getByRole('button', { name: TEMPLATE_TITLE }).tap();
+  await expect(page.getByText(/its text is hidden/)).toBeVisible();
+  await captureScreen(page, 'consent-template-unreadable');
 });
 
 test('a timeout when signing starts', async ({ clinic, openDevice }) => {

@@ -85,7 +85,7 @@ test('a failed upload survives a restart and gives one document', async ({
   await startSigning(tablet);
   await completeForm(tablet);
   await getButton(tablet, 'Sign').tap();
-  await expect(tablet.getByText(/kept on this tablet/)).toBeVisible();
+  await expect(tablet.getByText(/until it can be sent/)).toBeVisible();
   expect(await listStatuses(clinic)).toEqual(['draft']);
 
   await tablet.reload();

@@ -41,7 +41,7 @@ async function signWithFailingUpload(page: Page) {
   await startSigning(page);
   await completeForm(page);
   await getButton(page, 'Sign').tap();
-  await expect(page.getByText(/kept on this tablet/)).toBeVisible();
+  await expect(page.getByText(/until it can be sent/)).toBeVisible();
   await leaveSigningMode(page);
 }
 

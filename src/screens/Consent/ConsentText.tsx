@@ -49,6 +49,13 @@ function describeSpans(spans: ConsentSpan[]): string {
     .join('');
 }
 
+function isListEnd(blocks: ConsentBlock[], index: number): boolean {
+  return (
+    blocks[index]?.kind === 'list_item' &&
+    blocks[index + 1]?.kind !== 'list_item'
+  );
+}
+
 interface ConsentTextProps {
   blocks: ConsentBlock[];
   textScale: number;
@@ -67,7 +74,13 @@ export const ConsentText = memo(function ConsentTextView({
   return (
     <View>
       {blocks.map(({ kind, text, bold, spans }, index) => (
-        <View key={index} style={blockStyles[kind]}>
+        <View
+          key={index}
+          style={[
+            blockStyles[kind],
+            isListEnd(blocks, index) && styles.listEnd,
+          ]}
+        >
           {kind === 'list_item' && (
             <View style={[styles.marker, markerSize]}>
               <View style={styles.bullet} />
@@ -99,6 +112,7 @@ const blockStyles = {
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  listEnd: { marginBottom: spacing.sm },
   marker: { justifyContent: 'center' },
   bullet: {
     aspectRatio: 1,
