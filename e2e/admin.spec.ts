@@ -25,6 +25,17 @@ test('the setup steps lead to the first room and the opening hours', async ({
   await expect(page.getByText('Done', { exact: true })).toHaveCount(2);
 });
 
+test('saving a room is confirmed', async ({ clinic, openDevice }) => {
+  const page = await openDevice(clinic, 'dana');
+  await openAdminSection(page, 'Rooms');
+
+  await page.getByRole('button', { name: 'Add room' }).tap();
+  await page.getByLabel('Name', { exact: true }).fill('Laser room');
+  await tapDialogButton(page, 'Save');
+
+  await expect(page.getByText('“Laser room” was saved.')).toBeVisible();
+});
+
 test('the last setup step leads to the overview', async ({
   clinic,
   openDevice,

@@ -40,10 +40,13 @@ export function MembershipRow({ membership }: { membership: Membership }) {
     resetPin: () => resetPin({ id }),
     revoke: () => revokeMembership({ id }),
   };
-  const detail = t('admin.staff.detail', {
-    role: t(`common.roles.${membership.role}`),
-    staffId: membership.groupware_staff_id,
-  });
+  const detail = t(
+    membership.is_active ? 'admin.staff.detail' : 'admin.staff.revokedDetail',
+    {
+      role: t(`common.roles.${membership.role}`),
+      staffId: membership.groupware_staff_id,
+    },
+  );
 
   function renderDialog(shownName: Action | 'actions') {
     if (shownName === 'actions') {

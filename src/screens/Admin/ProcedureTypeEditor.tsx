@@ -18,6 +18,8 @@ import {
   useUpdateProcedureTypeMutation,
 } from '../../services/api';
 import { useSaveRecord } from '../../services/api/useSaveRecord';
+import { useAppDispatch } from '../../store/hooks';
+import { showToast } from '../../store/toastSlice';
 import { validateWithSchema } from '../../utils/validation';
 
 interface FormValues {
@@ -70,6 +72,7 @@ export function ProcedureTypeEditor({
   onClose,
 }: ProcedureTypeEditorProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [createProcedureType] = useCreateProcedureTypeMutation();
   const [updateProcedureType] = useUpdateProcedureTypeMutation();
   const [deleteProcedureType] = useDeleteProcedureTypeMutation();
@@ -94,6 +97,11 @@ export function ProcedureTypeEditor({
     validate: validateValues,
     async onSubmit(values) {
       if (await saveRecord(values)) {
+        dispatch(
+          showToast({
+            message: t('admin.saved', { name: values.name.trim() }),
+          }),
+        );
         onClose();
       }
     },

@@ -15,6 +15,8 @@ import {
   useUpdateRoomMutation,
 } from '../../services/api';
 import { useSaveRecord } from '../../services/api/useSaveRecord';
+import { useAppDispatch } from '../../store/hooks';
+import { showToast } from '../../store/toastSlice';
 import { validateWithSchema } from '../../utils/validation';
 
 type RoomValues = Pick<Room, 'name' | 'kind' | 'archived'>;
@@ -33,6 +35,7 @@ export function RoomEditor({
   onClose(): void;
 }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [createRoom] = useCreateRoomMutation();
   const [updateRoom] = useUpdateRoomMutation();
   const [fetchRooms] = useLazyListRoomsQuery();
@@ -50,6 +53,11 @@ export function RoomEditor({
     validate: values => validateWithSchema(schemas.UpdateRoomBody, values),
     async onSubmit(values) {
       if (await saveRecord(values)) {
+        dispatch(
+          showToast({
+            message: t('admin.saved', { name: values.name.trim() }),
+          }),
+        );
         onClose();
       }
     },

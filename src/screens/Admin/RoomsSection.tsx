@@ -105,7 +105,11 @@ export function RoomsSection() {
         header={
           <SectionHeader
             title={t('admin.rooms.title')}
-            description={t('admin.rooms.description')}
+            description={t(
+              rooms?.length === 0
+                ? 'admin.rooms.emptyDescription'
+                : 'admin.rooms.description',
+            )}
             action={rooms?.length ? addAction : undefined}
           />
         }
