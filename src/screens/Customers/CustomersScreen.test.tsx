@@ -41,7 +41,7 @@ test('the recent list shows a name that changed after the chart was opened', asy
   expect(await screen.findByText('Mira Lane')).toBeOnTheScreen();
 });
 
-test.each(['holt mira', '555-0123', '#10482'])(
+test.each(['holt mira', '555-0123', '#10482', 'holt 0123'])(
   'offline, "%s" finds a recently opened chart',
   async query => {
     const backend = new FakeBackend();

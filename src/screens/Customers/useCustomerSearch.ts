@@ -31,12 +31,12 @@ function useDebouncedText(text: string): string {
   return debouncedText;
 }
 
-function isCustomerMatch(customer: CustomerSummary, query: string): boolean {
-  const isNumber = /^[\d\s()+.#-]+$/.test(query);
-  const digits = query.replace(/\D/g, '');
+function isTermMatch(customer: CustomerSummary, term: string): boolean {
+  const isNumber = /^[\d()+.#-]+$/.test(term);
+  const digits = term.replace(/\D/g, '');
   return (
-    isNameMatch(customer.name, query) ||
-    isNameMatch(customer.chart_no, query.replace('#', '')) ||
+    isNameMatch(customer.name, term) ||
+    isNameMatch(customer.chart_no, term.replace('#', '')) ||
     (isNumber && customer.phone.replace(/\D/g, '').includes(digits))
   );
 }
@@ -74,7 +74,9 @@ export function useCustomerSearch(text: string): CustomerSearch {
     };
   }
   const recentMatches = isOffline
-    ? recentCustomers.filter(customer => isCustomerMatch(customer, query))
+    ? recentCustomers.filter(customer =>
+        query.split(/\s+/).every(term => isTermMatch(customer, term)),
+      )
     : [];
   if (recentMatches.length > 0) {
     return {
