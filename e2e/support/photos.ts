@@ -19,8 +19,8 @@ export async function insertProcedureRecords(
   attachmentKeys: string[] = [],
 ): Promise<void> {
   await clinic.query(
-    `INSERT INTO procedure_records (customer_id, name, performed_by, attachment_keys)
-     SELECT customers.id, 'Laser toning', director_staff_id, $2
+    `INSERT INTO procedure_records (customer_id, name, performed_by, performed_at, attachment_keys)
+     SELECT customers.id, 'Laser toning', director_staff_id, '2027-01-05T14:00:00-05:00', $2
      FROM customers JOIN clinics ON clinics.id = clinic_id WHERE clinic_id = $1`,
     [clinic.id, attachmentKeys],
   );
