@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FullScreenOverlay } from './FullScreenOverlay';
 import { DownloadedImage } from './PhotoImage';
@@ -27,7 +27,15 @@ function AttachmentImage({
     [procedureRecordId, attachmentKey],
   );
   const image = useImageDownload(loadImage);
-  return <DownloadedImage {...image} />;
+  return image.uri ? (
+    <ZoomableImage>
+      <DownloadedImage {...image} />
+    </ZoomableImage>
+  ) : (
+    <View style={styles.fill}>
+      <DownloadedImage {...image} />
+    </View>
+  );
 }
 
 /** A file that the desktop program attached. It has no photo record, and so no thumbnail or details. */
@@ -54,9 +62,7 @@ export function DesktopAttachment(props: DesktopAttachmentProps) {
           subtitle={t('photos.attachments.desktopFile')}
           onClose={() => setIsOpen(false)}
         >
-          <ZoomableImage>
-            <AttachmentImage {...props} />
-          </ZoomableImage>
+          <AttachmentImage {...props} />
         </FullScreenOverlay>
       )}
     </>
@@ -74,5 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
+  fill: { flex: 1 },
   fileName: { flexShrink: 1 },
 });

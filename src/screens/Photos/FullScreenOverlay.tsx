@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Overlay } from '../../components/Overlay';
 import { Text } from '../../components/Text';
-import { useIsCondensed } from '../../components/useIsCondensed';
 import { colors, spacing } from '../../styles';
 
 interface FullScreenOverlayProps {
@@ -29,7 +28,6 @@ export function FullScreenOverlay({
   children,
 }: FullScreenOverlayProps) {
   const { t } = useTranslation();
-  const isCondensed = useIsCondensed();
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: insets.top + spacing.md,
@@ -59,7 +57,7 @@ export function FullScreenOverlay({
               variant="section"
               role="heading"
               color={colors.onPrimary}
-              numberOfLines={isCondensed ? 2 : 4}
+              numberOfLines={2}
             >
               {title}
             </Text>

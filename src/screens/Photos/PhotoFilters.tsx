@@ -3,13 +3,43 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { formatPhotoDate, type PhotoFilter } from './photoItems';
+import type { IconName } from '../../components/Icon';
 import { OptionsDialog } from '../../components/OptionsDialog';
 import { Pill } from '../../components/Pill';
 import { useGetPhotoFilterOptionsQuery } from '../../services/api';
 import { useClinicToday } from '../../store/hooks';
-import { spacing } from '../../styles';
+import { spacing, useLayout } from '../../styles';
 
 const KINDS = [undefined, 'procedure', 'progress'] as const;
+
+interface FilterPillProps {
+  icon: IconName;
+  label: string;
+  /** Replaces `label` while the filter is set. */
+  valueLabel: string | undefined;
+  onOpen(): void;
+  onClear(): void;
+}
+
+function FilterPill({
+  icon,
+  label,
+  valueLabel,
+  onOpen,
+  onClear,
+}: FilterPillProps) {
+  return valueLabel === undefined ? (
+    <Pill icon={icon} label={label} onPress={onOpen} />
+  ) : (
+    <Pill
+      icon="close"
+      label={valueLabel}
+      selected
+      isCheckbox
+      onPress={onClear}
+    />
+  );
+}
 
 interface PhotoFiltersProps {
   customerId: string;
@@ -23,6 +53,9 @@ export function PhotoFilters({
   onChange,
 }: PhotoFiltersProps) {
   const { t } = useTranslation();
+  const { isCompact, isShort, pagePadding } = useLayout();
+  // Extends the row over the page padding, so that its last pill is partly visible.
+  const overflowWidth = isCompact && !isShort ? pagePadding : 0;
   const today = useClinicToday();
   const { currentData: options } = useGetPhotoFilterOptionsQuery({
     id: customerId,
@@ -54,7 +87,11 @@ export function PhotoFilters({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.pills}
+        style={{ marginHorizontal: -overflowWidth }}
+        contentContainerStyle={[
+          styles.pills,
+          { paddingHorizontal: overflowWidth },
+        ]}
       >
         {KINDS.map(kind => (
           <Pill
@@ -64,25 +101,29 @@ export function PhotoFilters({
             onPress={() => onChange({ ...filter, kind })}
           />
         ))}
-        <Pill
+        <FilterPill
           icon="calendar-outline"
-          label={
-            filter.date
-              ? formatPhotoDate(filter.date, today)
-              : t('photos.filters.anyDate')
-          }
-          onPress={() => setOpenField('date')}
+          label={t(
+            isCompact ? 'photos.filters.date' : 'photos.filters.anyDate',
+          )}
+          valueLabel={filter.date && formatPhotoDate(filter.date, today)}
+          onOpen={() => setOpenField('date')}
+          onClear={() => onChange({ ...filter, date: undefined })}
         />
-        <Pill
+        <FilterPill
           icon="human"
-          label={filter.bodyArea ?? t('photos.filters.anyArea')}
-          onPress={() => setOpenField('bodyArea')}
+          label={t(
+            isCompact ? 'photos.filters.area' : 'photos.filters.anyArea',
+          )}
+          valueLabel={filter.bodyArea}
+          onOpen={() => setOpenField('bodyArea')}
+          onClear={() => onChange({ ...filter, bodyArea: undefined })}
         />
       </ScrollView>
       {openField && (
         <OptionsDialog<string | null>
           {...dialogs[openField]}
-          selectedValue={filter[openField] ?? null}
+          selectedValue={null}
           onSelect={value =>
             onChange({ ...filter, [openField]: value ?? undefined })
           }

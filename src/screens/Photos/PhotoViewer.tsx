@@ -73,17 +73,26 @@ export function PhotoViewer({
   }
 
   const photo = isStoredPhoto(item) ? item : undefined;
-  const facts = [
+  const headerFacts = [
     `${formatPhotoDate(item.taken_on, today)}, ${toClinicTime(item.taken_at, timezone)}`,
     t(`photos.kinds.${item.kind}`),
-    photo?.photographer_name,
+  ];
+  const footerFacts = [
+    t(
+      query?.hasNextPage
+        ? 'photos.viewer.position'
+        : 'photos.viewer.positionOfTotal',
+      { position: index + 1, total: items.length },
+    ),
+    photo?.photographer_name &&
+      t('photos.viewer.photographer', { name: photo.photographer_name }),
   ];
   return (
     <>
       <FullScreenOverlay
         label={t('photos.viewer.title')}
         title={formatBodyArea(item.body_area)}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={headerFacts.join(' · ')}
         onClose={onClose}
         actions={
           photo && (
@@ -124,20 +133,18 @@ export function PhotoViewer({
             style={index === 0 && styles.dimmed}
             onPress={() => moveBy(-1)}
           />
-          <ScrollView
-            style={styles.caption}
-            contentContainerStyle={styles.captionContent}
-          >
+          <ScrollView style={styles.caption}>
             {item.note !== '' && (
-              <Text color={colors.onPrimary}>{item.note}</Text>
+              <Text color={colors.onPrimary} style={styles.centered}>
+                {item.note}
+              </Text>
             )}
-            <Text variant="caption" color={colors.onDarkSecondary}>
-              {t(
-                query?.hasNextPage
-                  ? 'photos.viewer.position'
-                  : 'photos.viewer.positionOfTotal',
-                { position: index + 1, total: items.length },
-              )}
+            <Text
+              variant="caption"
+              color={colors.onDarkSecondary}
+              style={styles.centered}
+            >
+              {footerFacts.filter(Boolean).join(' · ')}
             </Text>
           </ScrollView>
           <Button
@@ -169,5 +176,5 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   dimmed: { opacity: 0.25 },
   caption: { flex: 1, maxHeight: 120 },
-  captionContent: { alignItems: 'center' },
+  centered: { textAlign: 'center' },
 });
