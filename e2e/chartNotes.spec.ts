@@ -42,7 +42,7 @@ test('an old note takes an addendum that links to it', async ({
   await tapButton(page, 'Save addendum');
 
   await expect(page.getByRole('article').first()).toContainText(
-    /Addendum to Dr\. Hana Seo · 5 Jan 2027, 09:00.*Benign\./,
+    /Addendum to Dr\. Hana Seo’s note\s5 Jan 2027, 09:00.*Benign\./,
   );
 });
 

@@ -94,7 +94,7 @@ export function ChartTabStrip({ selectedTab, onSelect }: ChartTabStripProps) {
       {hasTabsBeyondEdge && (
         <Touchable
           aria-label={t('chart.tabs.more')}
-          hitSlop={spacing.sm}
+          hitSlop={spacing.md}
           onPress={() => scrollRef.current?.scrollToEnd()}
           style={styles.more}
         >

@@ -92,10 +92,12 @@ export function InfoTab({ customer, onRefresh, children }: InfoTabProps) {
             label={t('customers.fields.phone')}
             value={customer.phone}
           />
-          <InfoField
-            label={t('chart.info.externalId')}
-            value={customer.external_id}
-          />
+          {customer.external_id !== null && (
+            <InfoField
+              label={t('chart.info.externalId')}
+              value={customer.external_id}
+            />
+          )}
         </View>
         <View style={styles.fields}>
           <InfoField label={t('customers.fields.memo')} value={customer.memo} />

@@ -86,8 +86,13 @@ export const ProcedureCard = memo(
           <View style={styles.texts}>
             <Text variant="cardTitle">{record.name}</Text>
             <Text variant="caption" color={colors.textSecondary}>
-              {joinFacts(time, record.performer_name, visit)}
+              {joinFacts(time, record.performer_name, !isCompact && visit)}
             </Text>
+            {isCompact && visit !== null && (
+              <Text variant="caption" color={colors.textSecondary}>
+                {visit}
+              </Text>
+            )}
           </View>
           {canWrite && (
             <Button
