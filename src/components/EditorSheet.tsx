@@ -2,8 +2,8 @@ import type { FormikProps } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from './ErrorNotice';
-import { OfflineNotice } from './OfflineNotice';
+import { ConflictNotice, type FormattedFields } from './ConflictNotice';
+import { SaveNotice } from './SaveNotice';
 import { Sheet } from './Sheet';
 import { useIsOffline } from '../store/hooks';
 
@@ -12,6 +12,8 @@ interface EditorSheetProps<Values> {
   form: FormikProps<Values>;
   /** Replaces "Save". */
   actionLabel?: string;
+  /** Formats the other writer's values, which are shown after a reload. */
+  formatFields?(values: Values): FormattedFields<Values>;
   error: unknown;
   onReload(): void;
   onClose(): void;
@@ -19,9 +21,10 @@ interface EditorSheetProps<Values> {
 }
 
 /** The Sheet around a record's form, with its Save button and notices. */
-export function EditorSheet<Values>({
+export function EditorSheet<Values extends object>({
   form,
   actionLabel,
+  formatFields,
   error,
   onReload,
   ...sheetProps
@@ -39,15 +42,16 @@ export function EditorSheet<Values>({
         loading: form.isSubmitting,
       }}
       notice={
-        isOffline ? (
-          <OfflineNotice />
-        ) : (
-          <ErrorNotice
+        <>
+          {formatFields && (
+            <ConflictNotice form={form} formatFields={formatFields} />
+          )}
+          <SaveNotice
             error={error}
             onRetry={form.submitForm}
             onReload={onReload}
           />
-        )
+        </>
       }
     />
   );

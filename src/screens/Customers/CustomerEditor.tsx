@@ -12,16 +12,9 @@ import {
 } from './customerForm';
 import { DuplicatesDialog } from './DuplicatesDialog';
 import { useSaveCustomer } from './useSaveCustomer';
-import { ConflictNotice } from '../../components/ConflictNotice';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { Sheet } from '../../components/Sheet';
+import { EditorSheet } from '../../components/EditorSheet';
 import type { Customer } from '../../services/api';
-import {
-  useAppDispatch,
-  useClinicToday,
-  useIsOffline,
-} from '../../store/hooks';
+import { useAppDispatch, useClinicToday } from '../../store/hooks';
 import { showToast } from '../../store/toastSlice';
 
 interface CustomerEditorProps {
@@ -44,7 +37,6 @@ export function CustomerEditor({
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const today = useClinicToday();
-  const isOffline = useIsOffline();
   const saver = useSaveCustomer(customer);
   const [initialValues] = useState(() =>
     customer ? toFormValues(customer) : buildNewFormValues(searchText),
@@ -78,33 +70,17 @@ export function CustomerEditor({
 
   return (
     <>
-      <Sheet
+      <EditorSheet
         title={t(customer ? 'customers.editCustomer' : 'customers.newCustomer')}
         onClose={onClose}
-        isDirty={form.dirty}
-        action={{
-          label: t(customer ? 'common.save' : 'customers.create'),
-          onPress: form.submitForm,
-          disabled: isOffline,
-          loading: form.isSubmitting,
-        }}
-        notice={
-          <>
-            <ConflictNotice form={form} formatFields={formatCustomerFields} />
-            {isOffline ? (
-              <OfflineNotice />
-            ) : (
-              <ErrorNotice
-                error={saver.error}
-                onRetry={form.submitForm}
-                onReload={() => saver.reloadCustomer(form)}
-              />
-            )}
-          </>
-        }
+        form={form}
+        actionLabel={customer ? undefined : t('customers.create')}
+        formatFields={formatCustomerFields}
+        error={saver.error}
+        onReload={() => saver.reloadCustomer(form)}
       >
         <CustomerFields form={form} />
-      </Sheet>
+      </EditorSheet>
       {saver.duplicates.length > 0 && (
         <DuplicatesDialog
           duplicates={saver.duplicates}

@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoFields, validatePhotoForm } from './PhotoFields';
 import { formatPhotoDate, moveToDate } from './photoItems';
-import {
-  ConflictNotice,
-  type FormattedFields,
-} from '../../components/ConflictNotice';
+import type { FormattedFields } from '../../components/ConflictNotice';
 import { DateField } from '../../components/DateField';
 import { EditorSheet } from '../../components/EditorSheet';
 import {
@@ -88,11 +85,11 @@ export function PhotoEditor({
     <EditorSheet
       title={t('photos.viewer.edit')}
       form={form}
+      formatFields={formatFields}
       error={error}
       onReload={() => reloadRecord(form)}
       onClose={onClose}
     >
-      <ConflictNotice form={form} formatFields={formatFields} />
       <DateField
         label={t('photos.fields.date')}
         value={toClinicDate(form.values.taken_at, timezone)}

@@ -14,9 +14,7 @@ import {
   validateEvent,
 } from './eventValues';
 import { Button } from '../../components/Button';
-import { ConflictNotice } from '../../components/ConflictNotice';
-import { SaveNotice } from '../../components/SaveNotice';
-import { Sheet } from '../../components/Sheet';
+import { EditorSheet } from '../../components/EditorSheet';
 import {
   type ScheduleEvent,
   type ScheduleEventKind,
@@ -88,25 +86,12 @@ export function EventEditor({
 
   return (
     <>
-      <Sheet
+      <EditorSheet
         title={t(event ? 'schedule.editEvent' : 'schedule.newEvent')}
-        isDirty={form.dirty}
-        action={{
-          label: t('common.save'),
-          onPress: form.submitForm,
-          disabled: isOffline,
-          loading: form.isSubmitting,
-        }}
-        notice={
-          <>
-            <ConflictNotice form={form} formatFields={formatEventFields} />
-            <SaveNotice
-              error={error}
-              onRetry={form.submitForm}
-              onReload={() => reloadRecord(form)}
-            />
-          </>
-        }
+        form={form}
+        formatFields={formatEventFields}
+        error={error}
+        onReload={() => reloadRecord(form)}
         onClose={onClose}
       >
         <EventFields form={form} />
@@ -119,7 +104,7 @@ export function EventEditor({
             onPress={() => setIsDeleting(true)}
           />
         )}
-      </Sheet>
+      </EditorSheet>
       {event && isDeleting && (
         <DeleteEventDialog
           event={event}

@@ -5,19 +5,16 @@ import { MaterialFields } from './MaterialFields';
 import { formatProcedureFields } from './procedureForm';
 import { useProcedureForm } from './useProcedureForm';
 import { VisitField } from './VisitField';
-import { ConflictNotice } from '../../../components/ConflictNotice';
 import { DateField } from '../../../components/DateField';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { EditorSheet } from '../../../components/EditorSheet';
 import { FieldRow } from '../../../components/FieldRow';
 import { bindTextField, getFieldError } from '../../../components/formFields';
-import { OfflineNotice } from '../../../components/OfflineNotice';
 import { SelectField } from '../../../components/SelectField';
-import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { TimeField } from '../../../components/TimeField';
 import { useStaffOptions } from '../../../components/useStaffOptions';
 import type { Customer, ProcedureRecord } from '../../../services/api';
-import { useClinicToday, useIsOffline } from '../../../store/hooks';
+import { useClinicToday } from '../../../store/hooks';
 import { spacing } from '../../../styles';
 import type { IsoDate } from '../../../utils/dates';
 import { ProcedureField } from '../../Appointments';
@@ -37,7 +34,6 @@ export function ProcedureEditor({
 }: ProcedureEditorProps) {
   const { t } = useTranslation();
   const today = useClinicToday();
-  const isOffline = useIsOffline();
   const staffOptions = useStaffOptions();
   const { form, error, latestRecord, reloadProcedure } = useProcedureForm(
     customer.id,
@@ -67,35 +63,16 @@ export function ProcedureEditor({
   }
 
   return (
-    <Sheet
+    <EditorSheet
       title={t(record ? 'chart.procedures.editTitle' : 'chart.procedures.add')}
-      isDirty={form.dirty}
-      onClose={onClose}
-      action={{
-        label: t('chart.procedures.save'),
-        onPress: form.submitForm,
-        loading: form.isSubmitting,
-        disabled: isOffline,
-      }}
-      notice={
-        <>
-          <ConflictNotice
-            form={form}
-            formatFields={storedValues =>
-              formatProcedureFields(
-                storedValues,
-                latestRecord?.performer_name ?? '',
-              )
-            }
-          />
-          <ErrorNotice
-            error={error}
-            onRetry={form.submitForm}
-            onReload={reloadProcedure}
-          />
-          <OfflineNotice />
-        </>
+      form={form}
+      actionLabel={t('chart.procedures.save')}
+      formatFields={storedValues =>
+        formatProcedureFields(storedValues, latestRecord?.performer_name ?? '')
       }
+      error={error}
+      onReload={reloadProcedure}
+      onClose={onClose}
     >
       <View style={styles.customer}>
         <SelectedCustomer customer={customer} />
@@ -136,7 +113,7 @@ export function ProcedureEditor({
         onChange={visitId => form.setFieldValue('visit_id', visitId)}
       />
       <MaterialFields form={form} />
-    </Sheet>
+    </EditorSheet>
   );
 }
 
