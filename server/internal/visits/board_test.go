@@ -47,6 +47,17 @@ func TestBoardLoadsVisitWithOnlyRequiredColumns(t *testing.T) {
 	assert.Equal(t, []api.VisitStatus{"discharged"}, f.listStatuses(today))
 }
 
+func TestBoardListsEachVisitAsItIsStored(t *testing.T) {
+	f := newFixture(t)
+	expected := []api.Visit{
+		f.bookVisit(today),
+		f.checkInVisit(),
+		f.moveVisit(f.checkInVisit(), api.VisitStatusInProgress, new(f.InsertRoom("Laser room"))),
+	}
+
+	assert.ElementsMatch(t, expected, f.getBoard(today).Visits)
+}
+
 func TestBoardCarriesOverCheckedInVisitsAtMidnight(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
