@@ -88,14 +88,15 @@ for (const { section, rowName, fileName } of [
   });
 }
 
-test('admin audit log', async ({ demoClinic, openDevice }) => {
-  const page = await openDevice(demoClinic, 'dana');
+test('admin audit log', async ({ clinic, openDevice }) => {
+  await clinic.insertCustomer('Minji Kim');
+  const page = await openDevice(clinic, 'dana');
   await openAdminSection(page, 'Audit log');
   await expect(page.getByText(/^The desktop program/).first()).toBeVisible();
   await captureScreen(page, 'admin-audit-log');
 
   await page.getByRole('button', { name: 'Date', exact: true }).tap();
-  await page.getByRole('radio', { name: 'Sunday, 31 January' }).tap();
+  await page.getByRole('radio', { name: 'Friday, 1 January' }).tap();
   await expect(page.getByText('No entries match')).toBeVisible();
   await captureScreen(page, 'admin-audit-log-empty');
 });

@@ -34,6 +34,9 @@ test('starting and signing a consent', async ({ clinic, openDevice }) => {
   await page.getByLabel('Relationship to the customer').fill('Mother');
   await getButton(page, 'Start signing').tap();
   await expect(page.getByText(/Add its Latin spelling/)).toBeVisible();
+  await expect(page.getByLabel('Relationship to the customer')).toBeInViewport({
+    ratio: 1,
+  });
   await captureScreen(page, 'consent-start-spelling');
 
   await page.getByRole('radio', { name: 'The customer' }).tap();
